@@ -1,0 +1,1 @@
+export type ModelStatus = 'installed' | 'downloading' | 'missing' | 'unsupported';

@@ -1,0 +1,16 @@
+import type { Timestamp } from '../time/time';
+
+export const PHOTO_KINDS = ['booth', 'card', 'product', 'other'] as const;
+export type PhotoKind = (typeof PHOTO_KINDS)[number];
+
+export interface Photo {
+  readonly id: string;
+  readonly visitId: string;
+  /** JPEG files, relative to the document directory. */
+  readonly path: string;
+  readonly thumbnailPath: string;
+  readonly widthPx: number;
+  readonly heightPx: number;
+  readonly kind: PhotoKind;
+  readonly takenAt: Timestamp;
+}

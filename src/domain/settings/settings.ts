@@ -1,0 +1,19 @@
+import type { InterfaceLanguage, Language } from '../language/language';
+import type { Timestamp } from '../time/time';
+
+export interface Settings {
+  /** Null follows the device's language. */
+  readonly interfaceLanguage: InterfaceLanguage | null;
+  readonly defaultCounterpartLanguage: Language;
+  readonly isCloudSummaryEnabled: boolean;
+  readonly consentAt: Timestamp | null;
+  readonly backendUrl: string;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  interfaceLanguage: null,
+  defaultCounterpartLanguage: 'zh',
+  isCloudSummaryEnabled: false,
+  consentAt: null,
+  backendUrl: '',
+};

@@ -1,0 +1,31 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type RouteParameters = {
+  Shows: undefined;
+  ShowHome: { showId: string };
+  Exhibitors: { showId: string; isSearchFocused?: boolean };
+  ExhibitorDetail: { exhibitorId: string };
+  Visit: { visitId: string };
+  Visits: { showId: string };
+  VisitReview: { visitId: string };
+  Camera: { visitId: string };
+  Report: { showId: string };
+
+  // Sheets
+  OptionPicker: undefined;
+  /** Without `showId` the form creates a show. */
+  ShowForm: { showId?: string };
+};
+
+export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenProps<
+  RouteParameters,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this global to type useNavigation.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging requires an interface.
+    interface RootParamList extends RouteParameters {}
+  }
+}
