@@ -1,0 +1,15 @@
+import type { Clip } from '../clip/clip';
+import type { Exhibitor } from '../exhibitor/exhibitor';
+import type { FollowUp } from '../followUp/followUp';
+import type { Photo } from '../photo/photo';
+import type { Visit } from './visit';
+
+/** A visit with everything recorded during it. Each list is in chronological order. */
+export interface VisitRecord {
+  readonly visit: Visit;
+  /** Null when Visit.exhibitorId is null. */
+  readonly exhibitor: Exhibitor | null;
+  readonly clips: readonly Clip[];
+  readonly photos: readonly Photo[];
+  readonly followUps: readonly FollowUp[];
+}
