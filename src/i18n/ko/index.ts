@@ -1,0 +1,31 @@
+import { activeVisit } from './activeVisit';
+import { clips } from './clips';
+import { common } from './common';
+import { exhibitors } from './exhibitors';
+import { packImport } from './packImport';
+import { permissions } from './permissions';
+import { photos } from './photos';
+import { recovery } from './recovery';
+import { report } from './report';
+import { showHome } from './showHome';
+import { shows } from './shows';
+import { visit } from './visit';
+import { visitReview } from './visitReview';
+import { visits } from './visits';
+
+export const ko = {
+  activeVisit,
+  clips,
+  common,
+  exhibitors,
+  packImport,
+  permissions,
+  photos,
+  recovery,
+  report,
+  showHome,
+  shows,
+  visit,
+  visitReview,
+  visits,
+};

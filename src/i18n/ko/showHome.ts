@@ -1,0 +1,4 @@
+import type { showHome as english } from '../en/showHome';
+import type { KoreanCatalogue } from './KoreanCatalogue';
+
+export const showHome: KoreanCatalogue<typeof english> = {};
