@@ -1,0 +1,37 @@
+import { normalizeSearchText } from '../search/searchKeys';
+import { getBuiltInTemplate } from './builtInTemplates';
+import { EXCLUDED_WORDS, INDUSTRY_KEYWORDS } from './industryKeywords';
+import { INDUSTRIES, type Industry, type Template } from './template';
+
+const WORD_SEPARATORS = /[\s\p{P}]+/u;
+const EXCLUDED_WORD_PATTERN = new RegExp(EXCLUDED_WORDS.join('|'), 'g');
+
+function normalizeCategory(category: string): string {
+  return category
+    .split(WORD_SEPARATORS)
+    .map(normalizeSearchText)
+    .join(' ')
+    .replace(EXCLUDED_WORD_PATTERN, ' ');
+}
+
+/** The last keyword wins: a compound ends with its head noun, as in "battery connectors". */
+function findIndustry(category: string): Industry | null {
+  const text = normalizeCategory(category);
+  let matchedIndustry: Industry | null = null;
+  let matchedIndex = -1;
+  for (const industry of INDUSTRIES) {
+    for (const keyword of INDUSTRY_KEYWORDS[industry]) {
+      const index = text.lastIndexOf(keyword);
+      if (index > matchedIndex) {
+        matchedIndustry = industry;
+        matchedIndex = index;
+      }
+    }
+  }
+  return matchedIndustry;
+}
+
+/** Returns the template of the first category that names an industry, or the general template. */
+export function selectTemplate(categories: readonly string[]): Template {
+  return getBuiltInTemplate(categories.map(findIndustry).find(Boolean) ?? 'general');
+}
