@@ -1,0 +1,54 @@
+import { splitPrintableLines } from './plainText';
+import { getImagePath, type ReportBlock, type ReportDocument } from './reportDocument';
+
+const INLINE_SYNTAX = /[\\`*_[\]<>|~#]|&(?=\w+;)/g;
+const BLOCK_MARKER = /^[-+=:]/;
+const ORDERED_LIST_MARKER = /^(\d+)([.)])(?=\s|$)/;
+const HARD_LINE_BREAK = '  \n';
+
+function escapeLine(line: string): string {
+  return line
+    .replace(INLINE_SYNTAX, '\\$&')
+    .replace(BLOCK_MARKER, '\\$&')
+    .replace(ORDERED_LIST_MARKER, '$1\\$2');
+}
+
+function escapeText(text: string, lineSeparator = HARD_LINE_BREAK): string {
+  return splitPrintableLines(text).map(escapeLine).join(lineSeparator);
+}
+
+function renderTableRow(cells: readonly string[]): string {
+  return `| ${cells.map((cell) => escapeText(cell, '<br>')).join(' | ')} |`;
+}
+
+function renderBlockLines(block: ReportBlock): string[] {
+  switch (block.type) {
+    case 'heading':
+      return [`${'#'.repeat(block.level)} ${escapeText(block.text, ' ')}`];
+    case 'paragraph':
+      return [escapeText(block.text)];
+    case 'caption':
+      return [`> ${escapeText(block.text, `${HARD_LINE_BREAK}> `)}`];
+    case 'list':
+      return block.items.map((item) => `- ${escapeText(item, `${HARD_LINE_BREAK}  `)}`);
+    case 'checklist':
+      return block.items.map(
+        (item) => `- [${item.isDone ? 'x' : ' '}] ${escapeText(item.text, `${HARD_LINE_BREAK}  `)}`,
+      );
+    case 'table':
+      return [
+        renderTableRow(block.header),
+        `|${' --- |'.repeat(block.header.length)}`,
+        ...block.rows.map(renderTableRow),
+      ];
+    case 'images':
+      return block.images.map(
+        (image) => `![${escapeText(image.caption, ' ')}](${getImagePath(image.photo)})`,
+      );
+  }
+}
+
+/** Renders GitHub Flavored Markdown in which no text of the document is read as markup. */
+export function renderMarkdown(document: ReportDocument): string {
+  return `${document.blocks.map((block) => renderBlockLines(block).join('\n')).join('\n\n')}\n`;
+}
