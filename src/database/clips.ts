@@ -1,0 +1,63 @@
+import { Q, type Database } from '@nozbe/watermelondb';
+import type { Observable } from 'rxjs';
+
+import type { Clip, ClipStatus } from '../domain/clip/clip';
+import { getClipAudioPath } from '../domain/media/mediaPaths';
+import { generateId } from './generateId';
+import { getEntities, getEntity, observeEntity, observeQuery } from './queries';
+import { clipsTable } from './tables';
+import { insertVisitChild } from './visits';
+import { updateEntity, type Changes } from './writers';
+
+export type NewClip = Pick<
+  Clip,
+  'visitId' | 'question' | 'kind' | 'sourceLanguage' | 'targetLanguage' | 'recordedAt'
+>;
+
+export function getClip(database: Database, id: string): Promise<Clip | null> {
+  return getEntity(database, clipsTable, id);
+}
+
+export function observeClip(database: Database, id: string): Observable<Clip | null> {
+  return observeEntity(database, clipsTable, id);
+}
+
+/** Oldest first. */
+export function getVisitClips(database: Database, visitId: string): Promise<Clip[]> {
+  return getEntities(database, clipsTable, Q.where('visit_id', visitId), Q.sortBy('recorded_at'));
+}
+
+export function observeVisitClips(database: Database, visitId: string): Observable<Clip[]> {
+  return observeQuery(database, [clipsTable], () => getVisitClips(database, visitId));
+}
+
+/** Returns matching clips of every visit, oldest first. */
+export function getClipsByStatus(database: Database, ...statuses: ClipStatus[]): Promise<Clip[]> {
+  return getEntities(
+    database,
+    clipsTable,
+    Q.where('status', Q.oneOf(statuses)),
+    Q.sortBy('recorded_at'),
+  );
+}
+
+/** Inserts an empty clip with status `recording`. The caller then writes the file at `audioPath`. */
+export function createClip(database: Database, fields: NewClip): Promise<Clip> {
+  const id = generateId();
+  return insertVisitChild(database, clipsTable, {
+    ...fields,
+    id,
+    audioPath: getClipAudioPath(fields.visitId, id),
+    durationMs: 0,
+    waveform: [],
+    transcript: '',
+    segments: [],
+    translation: '',
+    status: 'recording',
+    errorCode: null,
+  });
+}
+
+export function updateClip(database: Database, id: string, changes: Changes<Clip>): Promise<void> {
+  return updateEntity(database, clipsTable, id, changes);
+}

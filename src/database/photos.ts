@@ -1,0 +1,35 @@
+import { Q, type Database } from '@nozbe/watermelondb';
+import type { Observable } from 'rxjs';
+
+import type { Photo } from '../domain/photo/photo';
+import type { Operation } from './operations';
+import { getEntities, observeQuery } from './queries';
+import { photosTable } from './tables';
+import { insertVisitChild } from './visits';
+import { updateEntity, type Changes } from './writers';
+
+/** Oldest first. */
+export function getVisitPhotos(database: Database, visitId: string): Promise<Photo[]> {
+  return getEntities(database, photosTable, Q.where('visit_id', visitId), Q.sortBy('taken_at'));
+}
+
+export function observeVisitPhotos(database: Database, visitId: string): Observable<Photo[]> {
+  return observeQuery(database, [photosTable], () => getVisitPhotos(database, visitId));
+}
+
+/** Use MediaStore.savePhoto, which writes the files and supplies `keepFileOperations`. */
+export function createPhoto(
+  database: Database,
+  photo: Photo,
+  keepFileOperations: readonly Operation[],
+): Promise<Photo> {
+  return insertVisitChild(database, photosTable, photo, keepFileOperations);
+}
+
+export function updatePhoto(
+  database: Database,
+  id: string,
+  changes: Changes<Photo>,
+): Promise<void> {
+  return updateEntity(database, photosTable, id, changes);
+}

@@ -1,0 +1,12 @@
+import { appSchema } from '@nozbe/watermelondb';
+
+import type { Entity, Table } from './defineTable';
+import { migrations } from './migrations';
+import * as tables from './tables';
+
+export const ALL_TABLES: readonly Table<Entity>[] = Object.values(tables);
+
+export const schema = appSchema({
+  version: migrations.maxVersion,
+  tables: ALL_TABLES.map((table) => table.schema),
+});

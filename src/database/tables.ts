@@ -1,0 +1,192 @@
+import type { Clip } from '../domain/clip/clip';
+import type { Exhibitor } from '../domain/exhibitor/exhibitor';
+import type { FollowUp } from '../domain/followUp/followUp';
+import type { InterpreterTurn } from '../domain/interpreter/interpreterTurn';
+import type { Photo } from '../domain/photo/photo';
+import type { Phrase } from '../domain/phrase/phrase';
+import { buildSearchText, buildSortKey } from '../domain/search/searchKeys';
+import type { Settings } from '../domain/settings/settings';
+import type { Hall } from '../domain/show/hall';
+import type { Show } from '../domain/show/show';
+import type { Template } from '../domain/template/template';
+import type { Visit } from '../domain/visit/visit';
+import { defineTable, type Entity } from './defineTable';
+
+// Every value exported from this module is a table of the schema. A change needs a migration.
+
+export const showsTable = defineTable<Show>({
+  name: 'shows',
+  fields: {
+    name: 'string',
+    startDate: 'string',
+    endDate: 'string',
+    city: 'string?',
+    packVersion: 'string?',
+    importedAt: 'number',
+    counterpartLanguage: 'string?',
+    localCurrency: 'string?',
+  },
+});
+
+export const hallsTable = defineTable<Hall>({
+  name: 'halls',
+  fields: {
+    showId: 'string',
+    name: 'string',
+    planImagePath: 'string?',
+    widthPx: 'number',
+    heightPx: 'number',
+    planSource: 'string?',
+  },
+  indexedFields: ['showId'],
+});
+
+export const exhibitorsTable = defineTable<Exhibitor>({
+  name: 'exhibitors',
+  fields: {
+    showId: 'string',
+    name: 'string',
+    localName: 'string?',
+    boothCode: 'string',
+    hallId: 'string?',
+    hallName: 'string?',
+    position: 'json',
+    country: 'string?',
+    categories: 'json',
+    website: 'string?',
+    note: 'string',
+    isTarget: 'boolean',
+    isVisited: 'boolean',
+    source: 'string',
+  },
+  indexedFields: ['showId'],
+  derivedColumns: { search_text: buildSearchText, sort_key: buildSortKey },
+});
+
+export const templatesTable = defineTable<Template>({
+  name: 'templates',
+  fields: {
+    industry: 'string',
+    title: 'json',
+    questions: 'json',
+    checkpoints: 'json',
+    isBuiltIn: 'boolean',
+  },
+});
+
+export const visitsTable = defineTable<Visit>({
+  name: 'visits',
+  fields: {
+    showId: 'string',
+    exhibitorId: 'string?',
+    template: 'json',
+    status: 'string',
+    startedAt: 'number',
+    finishedAt: 'number?',
+    utcOffsetMinutes: 'number',
+    counterpartLanguage: 'string',
+    notes: 'string',
+    completedCheckpointIds: 'json',
+    summary: 'json',
+    dismissedSourceKeys: 'json',
+    rating: 'number?',
+  },
+  indexedFields: ['showId', 'exhibitorId', 'status'],
+});
+
+export const clipsTable = defineTable<Clip>({
+  name: 'clips',
+  fields: {
+    visitId: 'string',
+    question: 'json',
+    kind: 'string',
+    audioPath: 'string',
+    durationMs: 'number',
+    waveform: 'json',
+    sourceLanguage: 'string',
+    targetLanguage: 'string',
+    transcript: 'string',
+    segments: 'json',
+    translation: 'string',
+    status: 'string',
+    errorCode: 'string?',
+    recordedAt: 'number',
+  },
+  indexedFields: ['visitId', 'status'],
+});
+
+export const photosTable = defineTable<Photo>({
+  name: 'photos',
+  fields: {
+    visitId: 'string',
+    path: 'string',
+    thumbnailPath: 'string',
+    widthPx: 'number',
+    heightPx: 'number',
+    kind: 'string',
+    takenAt: 'number',
+  },
+  indexedFields: ['visitId'],
+});
+
+export const followUpsTable = defineTable<FollowUp>({
+  name: 'follow_ups',
+  fields: {
+    visitId: 'string',
+    text: 'string',
+    dueDate: 'string?',
+    isDone: 'boolean',
+    sourceKey: 'string?',
+    isEdited: 'boolean',
+    createdAt: 'number',
+  },
+  indexedFields: ['visitId'],
+});
+
+export const phrasesTable = defineTable<Phrase>({
+  name: 'phrases',
+  fields: {
+    text: 'string',
+    language: 'string',
+    translation: 'string',
+    targetLanguage: 'string',
+    usedCount: 'number',
+    createdAt: 'number',
+  },
+});
+
+export const interpreterTurnsTable = defineTable<InterpreterTurn>({
+  name: 'interpreter_turns',
+  fields: {
+    visitId: 'string?',
+    side: 'string',
+    sourceLanguage: 'string',
+    targetLanguage: 'string',
+    original: 'string',
+    translation: 'string',
+    audioPath: 'string?',
+    spokenAt: 'number',
+  },
+  indexedFields: ['visitId'],
+});
+
+export const settingsTable = defineTable<Settings & Entity>({
+  name: 'settings',
+  fields: {
+    interfaceLanguage: 'string?',
+    defaultCounterpartLanguage: 'string',
+    isCloudSummaryEnabled: 'boolean',
+    consentAt: 'number?',
+    backendUrl: 'string',
+  },
+});
+
+export interface PendingDeletion extends Entity {
+  /** A file or directory, relative to the document directory. */
+  readonly path: string;
+}
+
+export const pendingDeletionsTable = defineTable<PendingDeletion>({
+  name: 'pending_deletions',
+  fields: { path: 'string' },
+});

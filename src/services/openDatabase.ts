@@ -1,0 +1,102 @@
+import type { AppSchema, DatabaseAdapter } from '@nozbe/watermelondb';
+import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+
+import { createDatabase, type Database } from '../database/createDatabase';
+import { migrations } from '../database/migrations';
+import { schema } from '../database/schema';
+import { MEDIA_DIRECTORY } from '../domain/media/mediaPaths';
+import type { FileSystem } from '../platform/FileSystem';
+import type { Platform } from '../platform/Platform';
+
+export interface DatabaseDefinition {
+  readonly schema: AppSchema;
+  readonly migrations: SchemaMigrations;
+}
+
+/** Resolves once the adapter has created or migrated the database. */
+export type CreateDatabaseAdapter = (definition: DatabaseDefinition) => Promise<DatabaseAdapter>;
+
+/**
+ * - `newerVersion`: a later release of the app wrote the database.
+ * - `noMigrationPath`: the migrations do not cover every earlier schema version.
+ * - `databaseMissing`: the database is new although media files exist.
+ * - `failed`: any other failure, such as a corrupt file or a full disk.
+ */
+export type DatabaseOpenErrorCode =
+  'newerVersion' | 'noMigrationPath' | 'databaseMissing' | 'failed';
+
+export class DatabaseOpenError extends Error {
+  constructor(
+    readonly code: DatabaseOpenErrorCode,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+    this.name = 'DatabaseOpenError';
+  }
+}
+
+const SCHEMA_VERSION_PATH = 'schema-version.txt';
+const INITIALIZED_KEY = 'isInitialized';
+
+function assertMigrationPath(definition: DatabaseDefinition): void {
+  const { minVersion, maxVersion } = definition.migrations;
+  const { version } = definition.schema;
+  if (minVersion !== 1 || maxVersion !== version) {
+    throw new DatabaseOpenError(
+      'noMigrationPath',
+      `migrations cover versions ${minVersion} to ${maxVersion}, expected 1 to ${version}`,
+    );
+  }
+}
+
+/**
+ * WatermelonDB resets a newer database as soon as an adapter is constructed, so the version is kept
+ * in a separate file. It is written before migrating and is never lower than the database's.
+ */
+async function recordSchemaVersion(fileSystem: FileSystem, version: number): Promise<void> {
+  const storedVersion = (await fileSystem.fileExists(SCHEMA_VERSION_PATH))
+    ? Number(new TextDecoder().decode(await fileSystem.readFile(SCHEMA_VERSION_PATH)))
+    : 0;
+  if (storedVersion > version) {
+    throw new DatabaseOpenError(
+      'newerVersion',
+      `Stored schema version ${storedVersion} exceeds supported version ${version}`,
+    );
+  }
+  if (storedVersion !== version) await fileSystem.writeFile(SCHEMA_VERSION_PATH, String(version));
+}
+
+/**
+ * Android replaces a corrupt database with an empty one. Beside existing media that database is
+ * never marked as initialized, so every later launch detects the loss too.
+ */
+async function markInitialized(database: Database, fileSystem: FileSystem): Promise<void> {
+  if (await database.localStorage.get(INITIALIZED_KEY)) return;
+  const mediaFiles = await fileSystem.listFiles(MEDIA_DIRECTORY);
+  if (mediaFiles.length > 0) {
+    throw new DatabaseOpenError(
+      'databaseMissing',
+      `The database is new, but ${mediaFiles.length} media files exist`,
+    );
+  }
+  await database.localStorage.set(INITIALIZED_KEY, true);
+}
+
+/** Opens, creates or migrates the database, and never resets it. Rejects with DatabaseOpenError. */
+export async function openDatabase(
+  { fileSystem }: Pick<Platform, 'fileSystem'>,
+  createDatabaseAdapter: CreateDatabaseAdapter,
+  definition: DatabaseDefinition = { schema, migrations },
+): Promise<Database> {
+  try {
+    assertMigrationPath(definition);
+    await recordSchemaVersion(fileSystem, definition.schema.version);
+    const database = createDatabase(await createDatabaseAdapter(definition));
+    await markInitialized(database, fileSystem);
+    return database;
+  } catch (error) {
+    if (error instanceof DatabaseOpenError) throw error;
+    throw new DatabaseOpenError('failed', 'Failed to open the database', { cause: error });
+  }
+}
