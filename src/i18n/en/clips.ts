@@ -1,1 +1,30 @@
-export const clips = {};
+export const clips = {
+  play: 'Play recording',
+  pause: 'Pause recording',
+  position: 'Playback position',
+  playbackFailed: 'Couldn’t play this recording',
+  delete: {
+    label: 'Delete recording',
+    title: 'Delete this {{duration}} recording?',
+    message: 'Its transcript and translation are deleted too. This can’t be undone.',
+  },
+  download: {
+    label: 'Download',
+    offline: 'Connect to the internet first',
+    failed: 'The download didn’t finish',
+  },
+  openSettings: 'Open Settings',
+  notices: {
+    waiting: 'Saved. Waiting to transcribe…',
+    transcribing: 'Transcribing…',
+    translating: 'Translating…',
+    noSpeech: 'No {{language}} speech was heard in this recording.',
+    speechModelMissing: 'The audio is saved. Download {{language}} to get the transcript.',
+    translationModelMissing: 'Download {{language}} translation to read this in your language.',
+    speechDenied: 'The audio is saved. Allow speech recognition to get the transcript.',
+    speechUnsupported: 'The audio is saved. This phone can’t transcribe {{language}}.',
+    translationUnsupported: 'This phone can’t translate {{language}}.',
+    transcriptionFailed: 'Couldn’t transcribe this. The audio is saved.',
+    translationFailed: 'Couldn’t translate this. The transcript is saved.',
+  },
+};

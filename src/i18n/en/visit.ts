@@ -1,1 +1,45 @@
-export const visit = {};
+export const visit = {
+  title: 'Visit',
+  progressLabel: 'Visit progress',
+  progress: '{{doneCount}} of {{totalCount}} · {{percent}}%',
+  template: { title: 'Question template', none: 'No template' },
+  language: { title: 'Language they speak' },
+  recordAnswer: 'Record answer',
+  recordAgain: 'Record more',
+  otherRecordings: 'Other recordings',
+  freeRecording: {
+    title: 'What are you recording?',
+    answer: 'Conversation',
+    memo: 'My voice memo',
+  },
+  checkpoints: 'Checkpoints',
+  photos: 'Photos',
+  notes: { title: 'Notes', placeholder: 'Prices shown, impressions, anything to remember' },
+  toolbar: { record: 'Record', photo: 'Photo', note: 'Note' },
+  finish: 'Finish visit',
+  recording: {
+    title: 'Recording',
+    level: 'Microphone level',
+    silent: 'No sound is coming in. Is the microphone covered?',
+    stop: 'Stop recording',
+    takePhoto: 'Take a photo while recording',
+    startFailed: {
+      title: 'Couldn’t start recording',
+      message: 'End any call, check that the phone has free space, then try again.',
+    },
+  },
+  interruption: {
+    continue: 'Continue recording',
+    saved: 'Everything recorded so far is saved.',
+    reasons: {
+      durationLimit: 'Stopped at the 10-minute limit',
+      background: 'Stopped when you left the app',
+      microphoneStalled: 'A call or another app took the microphone',
+      writeFailed: 'Stopped because storage is full',
+    },
+  },
+  lowStorage: {
+    title: 'Less than 500 MB of storage left',
+    message: 'Free up some space so that recordings and photos keep saving.',
+  },
+};

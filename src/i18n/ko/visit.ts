@@ -1,4 +1,48 @@
 import type { visit as english } from '../en/visit';
 import type { KoreanCatalogue } from './KoreanCatalogue';
 
-export const visit: KoreanCatalogue<typeof english> = {};
+export const visit: KoreanCatalogue<typeof english> = {
+  title: '방문',
+  progressLabel: '방문 진행률',
+  progress: '{{totalCount}}개 중 {{doneCount}}개 · {{percent}}%',
+  template: { title: '질문 템플릿', none: '템플릿 없음' },
+  language: { title: '상대방 언어' },
+  recordAnswer: '답변 녹음',
+  recordAgain: '추가 녹음',
+  otherRecordings: '그 밖의 녹음',
+  freeRecording: {
+    title: '무엇을 녹음할까요?',
+    answer: '대화',
+    memo: '내 음성 메모',
+  },
+  checkpoints: '체크포인트',
+  photos: '사진',
+  notes: { title: '메모', placeholder: '보여 준 가격, 인상, 기억할 내용을 적어 두세요' },
+  toolbar: { record: '녹음', photo: '사진', note: '메모' },
+  finish: '방문 마치기',
+  recording: {
+    title: '녹음 중',
+    level: '마이크 음량',
+    silent: '소리가 들어오지 않아요. 마이크가 가려졌나요?',
+    stop: '녹음 끝내기',
+    takePhoto: '녹음하면서 사진 찍기',
+    startFailed: {
+      title: '녹음을 시작하지 못했어요',
+      message: '통화 중인지, 저장 공간이 남아 있는지 확인하고 다시 시도해 주세요.',
+    },
+  },
+  interruption: {
+    continue: '이어서 녹음',
+    saved: '지금까지 녹음한 내용은 저장했어요.',
+    reasons: {
+      durationLimit: '10분이 되어 녹음을 멈췄어요',
+      background: '앱을 벗어나 녹음을 멈췄어요',
+      microphoneStalled: '통화나 다른 앱 때문에 녹음을 멈췄어요',
+      writeFailed: '저장 공간이 부족해 녹음을 멈췄어요',
+    },
+  },
+  lowStorage: {
+    title: '저장 공간이 500MB도 남지 않았어요',
+    message: '녹음과 사진을 계속 저장할 수 있게 공간을 비워 주세요.',
+  },
+};

@@ -1,0 +1,37 @@
+import type { Clip } from './clip';
+
+/** What a clip still lacks, and why. */
+export type ClipNotice =
+  | 'waiting'
+  | 'transcribing'
+  | 'translating'
+  | 'noSpeech'
+  | 'speechModelMissing'
+  | 'translationModelMissing'
+  | 'speechDenied'
+  | 'speechUnsupported'
+  | 'translationUnsupported'
+  | 'transcriptionFailed'
+  | 'translationFailed';
+
+/** Returns null when the clip has its transcript and needs nothing more. */
+export function getClipNotice(
+  clip: Pick<Clip, 'status' | 'errorCode' | 'transcript'>,
+): ClipNotice | null {
+  const hasTranscript = clip.transcript !== '';
+  if (clip.status === 'done') return hasTranscript ? null : 'noSpeech';
+  if (clip.status === 'transcribing') return hasTranscript ? 'translating' : 'transcribing';
+
+  switch (clip.errorCode) {
+    case null:
+      return 'waiting';
+    case 'modelMissing':
+      return hasTranscript ? 'translationModelMissing' : 'speechModelMissing';
+    case 'denied':
+      return 'speechDenied';
+    case 'unsupported':
+      return hasTranscript ? 'translationUnsupported' : 'speechUnsupported';
+    case 'failed':
+      return hasTranscript ? 'translationFailed' : 'transcriptionFailed';
+  }
+}

@@ -1,0 +1,81 @@
+import { calculateLevel } from '../domain/audio/levels';
+import { MAX_CLIP_DURATION_MS } from '../domain/audio/recordingMeter';
+import { MS_PER_SECOND } from '../domain/time/time';
+import type { MicrophoneBuffer, MicrophoneStream } from '../platform/Microphone';
+import type { Platform } from '../platform/Platform';
+import { openWavWriter } from './wavFile';
+
+export const STALL_TIMEOUT_MS = 3 * MS_PER_SECOND;
+
+/** `microphoneStalled` includes a phone call, which the microphone does not report. */
+export type InterruptionReason =
+  'durationLimit' | 'background' | 'microphoneStalled' | 'writeFailed';
+
+export interface CaptureListener {
+  onLevel(level: number, durationMs: number): void;
+  /** Called at most once. Nothing is written afterwards, but stopCapture must still be called. */
+  onInterruption(reason: InterruptionReason): void;
+}
+
+export interface AudioCapture {
+  stopCapture(): void;
+}
+
+/** Appends the microphone's PCM to the WAV file at `audioPath` as it arrives. */
+export async function startAudioCapture(
+  platform: Platform,
+  audioPath: string,
+  listener: CaptureListener,
+): Promise<AudioCapture> {
+  const writer = openWavWriter(platform.fileSystem, audioPath, MAX_CLIP_DURATION_MS);
+  let isWritable = true;
+  let stream: MicrophoneStream | undefined;
+  let stallTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function interruptCapture(reason: InterruptionReason) {
+    if (!isWritable) return;
+    isWritable = false;
+    listener.onInterruption(reason);
+  }
+
+  function restartStallTimer() {
+    clearTimeout(stallTimer);
+    stallTimer = setTimeout(() => interruptCapture('microphoneStalled'), STALL_TIMEOUT_MS);
+  }
+
+  function handleBuffer(buffer: MicrophoneBuffer) {
+    if (!isWritable) return;
+    restartStallTimer();
+    try {
+      const durationMs = writer.appendBuffer(buffer);
+      listener.onLevel(calculateLevel(buffer.samples), durationMs);
+      if (durationMs >= MAX_CLIP_DURATION_MS) interruptCapture('durationLimit');
+    } catch (error) {
+      platform.logger.logError(`Failed to append PCM to ${audioPath}`, error);
+      interruptCapture('writeFailed');
+    }
+  }
+
+  const removeLifecycleListener = platform.appLifecycle.addListener((appState) => {
+    if (appState === 'background') interruptCapture('background');
+  });
+
+  function stopCapture() {
+    isWritable = false;
+    clearTimeout(stallTimer);
+    removeLifecycleListener();
+    platform.device.setKeepAwake(false);
+    stream?.stop();
+    writer.closeFile();
+  }
+
+  try {
+    stream = await platform.microphone.startStream(handleBuffer);
+  } catch (error) {
+    stopCapture();
+    throw error;
+  }
+  platform.device.setKeepAwake(true);
+  restartStallTimer();
+  return { stopCapture };
+}

@@ -1,0 +1,124 @@
+import { BehaviorSubject, type Subscription } from 'rxjs';
+
+import {
+  createClip,
+  getClipsByStatus,
+  type NewClip,
+  observeClip,
+  updateClip,
+} from '../database/clips';
+import { advanceMeter, INITIAL_METER, type RecordingMeter } from '../domain/audio/recordingMeter';
+import { type AudioCapture, type InterruptionReason, startAudioCapture } from './audioCapture';
+import type { Services } from './Services';
+import { finalizeWavFile } from './wavFile';
+
+export type RecordingRequest = Omit<NewClip, 'recordedAt'>;
+
+export type RecorderState =
+  | { readonly status: 'idle' }
+  | { readonly status: 'recording'; readonly request: RecordingRequest }
+  | {
+      readonly status: 'interrupted';
+      readonly request: RecordingRequest;
+      readonly reason: InterruptionReason;
+    };
+
+/** Records one clip at a time, independently of any screen. */
+export interface Recorder {
+  readonly state: BehaviorSubject<RecorderState>;
+  /** Emits for every microphone buffer, so only the meter and the timer should subscribe. */
+  readonly meter: BehaviorSubject<RecordingMeter>;
+  /** Does nothing while a clip is being recorded. */
+  startRecording(request: RecordingRequest): Promise<void>;
+  /** Resolves once the clip, if any, is saved and queued. It also clears an interruption. */
+  stopRecording(): Promise<void>;
+  /** Repairs the clips that were being recorded when the process ended. Never rejects. */
+  recoverClips(): Promise<void>;
+}
+
+type RecorderDependencies = Pick<
+  Services,
+  'database' | 'platform' | 'mediaStore' | 'playback' | 'transcriptionQueue'
+>;
+
+/** Moves every `recording` row to `recorded`, or deletes it when its file holds no audio. */
+async function finalizeClips({ database, platform, mediaStore }: RecorderDependencies) {
+  const clips = await getClipsByStatus(database, 'recording');
+  await Promise.all(
+    clips.map(async (clip) => {
+      const audio = finalizeWavFile(platform.fileSystem, clip.audioPath);
+      if (audio) await updateClip(database, clip.id, { ...audio, status: 'recorded' });
+      else await mediaStore.deleteClip(clip.id);
+    }),
+  );
+}
+
+export function createRecorder(dependencies: RecorderDependencies): Recorder {
+  const { database, platform, playback, transcriptionQueue } = dependencies;
+  const state = new BehaviorSubject<RecorderState>({ status: 'idle' });
+  const meter = new BehaviorSubject(INITIAL_METER);
+  let session: { clipId: string; capture: AudioCapture; deletion: Subscription } | null = null;
+  let lastCommand: Promise<unknown> = Promise.resolve();
+
+  /** Serializes starts and stops, so that a double tap cannot open two streams. */
+  function enqueueCommand(runCommand: () => Promise<void>): Promise<void> {
+    const command = lastCommand.then(runCommand, runCommand);
+    lastCommand = command;
+    return command;
+  }
+
+  function logSaveError(error: unknown) {
+    platform.logger.logError('Failed to finalize a clip', error);
+  }
+
+  async function closeSession(nextState: RecorderState) {
+    const closingSession = session;
+    session = null;
+    state.next(nextState);
+    if (!closingSession) return;
+
+    closingSession.deletion.unsubscribe();
+    closingSession.capture.stopCapture();
+    platform.haptics.playEffect(nextState.status === 'interrupted' ? 'warning' : 'recordingStop');
+    await finalizeClips(dependencies);
+    void transcriptionQueue.processPendingClips();
+  }
+
+  function scheduleClose(clipId: string, nextState: RecorderState) {
+    enqueueCommand(async () => {
+      if (session?.clipId === clipId) await closeSession(nextState);
+    }).catch(logSaveError);
+  }
+
+  async function openSession(request: RecordingRequest) {
+    if (session) return;
+    playback.stopPlayback();
+    const recordedAt = platform.clock.getTimestamp();
+    const clip = await createClip(database, { ...request, recordedAt });
+    meter.next(INITIAL_METER);
+    // iOS suppresses haptics while the microphone is open.
+    platform.haptics.playEffect('recordingStart');
+
+    const capture = await startAudioCapture(platform, clip.audioPath, {
+      onLevel: (level, durationMs) => meter.next(advanceMeter(meter.value, level, durationMs)),
+      onInterruption: (reason) =>
+        scheduleClose(clip.id, { status: 'interrupted', request, reason }),
+    }).catch(async (error: unknown) => {
+      await finalizeClips(dependencies);
+      throw error;
+    });
+    const deletion = observeClip(database, clip.id).subscribe((currentClip) => {
+      if (!currentClip) scheduleClose(clip.id, { status: 'idle' });
+    });
+    session = { clipId: clip.id, capture, deletion };
+    state.next({ status: 'recording', request });
+  }
+
+  return {
+    state,
+    meter,
+    startRecording: (request) => enqueueCommand(() => openSession(request)),
+    stopRecording: () => enqueueCommand(() => closeSession({ status: 'idle' })),
+    recoverClips: () => finalizeClips(dependencies).catch(logSaveError),
+  };
+}
