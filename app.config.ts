@@ -1,0 +1,60 @@
+import type { ExpoConfig } from 'expo/config';
+
+import englishStrings from './locales/en.json';
+
+const ACCENT_COLOR = '#1F4FE0';
+
+const config: ExpoConfig = {
+  name: 'Visit Log',
+  slug: 'trade-show-visit-log',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  primaryColor: ACCENT_COLOR,
+  locales: { en: './locales/en.json', ko: './locales/ko.json' },
+  ios: {
+    bundleIdentifier: 'app.tradeshowvisitlog',
+    // CocoaPods autolinking skips modules/on-device-language below its podspec's iOS version.
+    deploymentTarget: '26.0',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { ...englishStrings.ios, CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: 'app.tradeshowvisitlog',
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT_COLOR },
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    // Without scene support, an app built with Xcode 27 crashes at launch.
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true }, android: { minSdkVersion: 33 } },
+    ],
+    ['@morrowdigital/watermelondb-expo-plugin', { disableJsi: true }],
+    ['expo-audio', { enableBackgroundPlayback: false }],
+    ['expo-camera', { barcodeScannerEnabled: false }],
+    'expo-image-picker',
+    ['expo-localization', { supportedLocales: ['en', 'ko'] }],
+    [
+      '@react-native-community/datetimepicker',
+      { android: { datePicker: { colorAccent: { light: ACCENT_COLOR, dark: '#8FABFF' } } } },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: '#F4F5F7',
+        dark: { image: './assets/splash-icon.png', backgroundColor: '#0B0D12' },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,55 @@
+import { Fragment } from 'react';
+
+import { getOnDeviceLanguageModule } from '../../modules/on-device-language';
+import type { Platform } from '../platform/Platform';
+import { createAudioPlayer } from './audioPlayer';
+import {
+  createAppLifecycle,
+  createClock,
+  createDevice,
+  createLogger,
+  createNetwork,
+} from './device';
+import { createDialogs } from './dialogs';
+import { createFileSystem } from './fileSystem';
+import { createHaptics } from './haptics';
+import { createImageProcessor } from './imageProcessor';
+import { createTranscriber } from './language/transcriber';
+import { createTranslator } from './language/translator';
+import { createMicrophone } from './microphone';
+import { createPdfPrinter } from './pdfPrinter';
+import { createPermissions } from './permissions';
+import { createFilePicker, createShareSheet, createToaster } from './systemUi';
+import { CameraPreview } from './views/CameraPreview';
+import { DatePicker } from './views/DatePicker';
+
+export function createPhonePlatform(): Platform {
+  const logger = createLogger();
+  const languageModule = getOnDeviceLanguageModule();
+
+  return {
+    appLifecycle: createAppLifecycle(),
+    audioPlayer: createAudioPlayer(),
+    clock: createClock(),
+    device: createDevice(logger),
+    dialogs: createDialogs(),
+    filePicker: createFilePicker(),
+    fileSystem: createFileSystem(),
+    haptics: createHaptics(logger),
+    imageProcessor: createImageProcessor(),
+    logger,
+    microphone: createMicrophone(),
+    network: createNetwork(),
+    pdfPrinter: createPdfPrinter(),
+    permissions: createPermissions(languageModule),
+    shareSheet: createShareSheet(),
+    toaster: createToaster(),
+    transcriber: createTranscriber(languageModule),
+    translator: createTranslator(languageModule),
+    views: {
+      CameraPreview,
+      DatePicker,
+      sheetPresenter: { presentation: 'formSheet', Frame: Fragment, dismissalDurationMs: 500 },
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { FileEntry, FileHandle, FileSystem } from '../platform/FileSystem';
+import { listDatabaseFiles } from './database';
+import { getDocumentUri, prepareOutputFile } from './documentFiles';
+
+function openFile(path: string): FileHandle {
+  const file = prepareOutputFile(path);
+  if (!file.exists) file.create();
+  const handle = file.open(FileMode.ReadWrite);
+
+  return {
+    getByteCount() {
+      const byteCount = handle.size;
+      if (byteCount === null) throw new Error('Cannot read the size of a closed file handle');
+      return byteCount;
+    },
+    readBytes(offset, byteCount) {
+      handle.offset = offset;
+      return handle.readBytes(byteCount);
+    },
+    writeBytes(offset, bytes) {
+      handle.offset = offset;
+      handle.writeBytes(bytes);
+    },
+    close: () => handle.close(),
+  };
+}
+
+function listEntries(directory: Directory, pathSegments: readonly string[]): FileEntry[] {
+  return directory.list().flatMap((entry) => {
+    const entrySegments = [...pathSegments, entry.name];
+    return entry instanceof Directory
+      ? listEntries(entry, entrySegments)
+      : { path: entrySegments.join('/'), byteCount: entry.size };
+  });
+}
+
+export function createFileSystem(): FileSystem {
+  return {
+    getUri: getDocumentUri,
+    openFile,
+    fileExists: async (path) => new File(getDocumentUri(path)).exists,
+    readFile: async (path) => new File(getDocumentUri(path)).bytes(),
+    readExternalFile: async (uri) => new File(uri).bytes(),
+    writeFile: async (path, content) => prepareOutputFile(path).write(content),
+    getFreeByteCount: async () => Paths.availableDiskSpace,
+
+    async deletePath(path) {
+      const uri = getDocumentUri(path);
+      const { exists, isDirectory } = Paths.info(uri);
+      if (!exists) return;
+      const entry = isDirectory ? new Directory(uri) : new File(uri);
+      entry.delete();
+    },
+
+    async listFiles(directoryPath) {
+      const directory = new Directory(getDocumentUri(directoryPath));
+      if (!directory.exists) return [];
+      return listEntries(directory, directoryPath.split('/').filter(Boolean));
+    },
+
+    async copyDatabaseFiles(outputDirectory) {
+      for (const file of listDatabaseFiles()) {
+        await file.copy(prepareOutputFile(`${outputDirectory}/${file.name}`), { overwrite: true });
+      }
+    },
+  };
+}
