@@ -1,0 +1,2 @@
+export { DatabaseErrorScreen } from './DatabaseErrorScreen';
+export { ErrorBoundary } from './ErrorBoundary';
