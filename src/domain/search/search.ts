@@ -1,0 +1,23 @@
+import type { Exhibitor } from '../exhibitor/exhibitor';
+
+export const EXHIBITOR_FILTERS = ['all', 'targets', 'visited', 'notVisited'] as const;
+export type ExhibitorFilter = (typeof EXHIBITOR_FILTERS)[number];
+
+/** Bounds the term count, and so the depth of the SQL expression, when the user pastes text. */
+export const MAX_QUERY_LENGTH = 100;
+
+export interface SearchRequest {
+  readonly query: string;
+  readonly filter: ExhibitorFilter;
+  /** Maximum number of exhibitors to load. */
+  readonly limit: number;
+}
+
+export interface SearchResult {
+  readonly request: SearchRequest;
+  /** The normalized words of `request.query`. */
+  readonly terms: readonly string[];
+  readonly exhibitors: readonly Exhibitor[];
+  /** The number of matches under each filter, regardless of `request.limit`. */
+  readonly counts: Readonly<Record<ExhibitorFilter, number>>;
+}

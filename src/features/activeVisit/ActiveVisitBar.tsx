@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { observeActiveVisitSummary } from '../../database/activeVisitSummary';
+import { useQuery } from '../../hooks';
+import {
+  BottomBar,
+  createThemedStyles,
+  Icon,
+  Pressable,
+  radii,
+  shadows,
+  spacing,
+  Text,
+} from '../../ui';
+import { ElapsedTime } from './ElapsedTime';
+
+interface ActiveVisitBarProps {
+  /** Omits the margins and the safe-area inset, for use inside a screen's own BottomBar. */
+  isEmbedded?: boolean;
+}
+
+/** Opens the active visit. Renders nothing while no visit is active. */
+export function ActiveVisitBar({ isEmbedded = false }: ActiveVisitBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const activeVisit = useQuery(observeActiveVisitSummary);
+  if (!activeVisit) return null;
+
+  const name = activeVisit.exhibitorName ?? t('activeVisit.unnamed');
+  const button = (
+    <Pressable
+      aria-label={t('activeVisit.resumeNamed', { name })}
+      onPress={() => navigation.navigate('Visit', { visitId: activeVisit.id })}
+      style={styles.button}
+    >
+      <View style={styles.text}>
+        <Text variant="caption" color="textOnFill">
+          {t('activeVisit.inProgress')}
+        </Text>
+        <Text variant="headline" color="textOnFill" numberOfLines={1}>
+          {name}
+        </Text>
+      </View>
+      <ElapsedTime startedAt={activeVisit.startedAt} variant="headline" color="textOnFill" />
+      <Icon icon={ChevronRight} color="textOnFill" />
+    </Pressable>
+  );
+  return isEmbedded ? button : <BottomBar variant="plain">{button}</BottomBar>;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    borderRadius: radii.card,
+    borderCurve: 'continuous',
+    backgroundColor: colors.accentFill,
+    boxShadow: shadows.floating,
+  },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,58 @@
+import Store from 'lucide-react-native/icons/store';
+import { useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { observeExhibitor } from '../../database/exhibitors';
+import { useQuery } from '../../hooks';
+import type { ScreenProps } from '../../routes';
+import { EmptyState, radii, ScrollScreen, Skeleton } from '../../ui';
+import { StartVisitBar } from '../activeVisit';
+import { BoothCard } from './BoothCard';
+import { ExhibitorHeader } from './ExhibitorHeader';
+import { ExhibitorProfile } from './ExhibitorProfile';
+import { PastVisits } from './PastVisits';
+import { TargetToggle } from './TargetToggle';
+
+export function ExhibitorDetailScreen({ navigation, route }: ScreenProps<'ExhibitorDetail'>) {
+  const { t } = useTranslation();
+  const exhibitor = useQuery(observeExhibitor, route.params.exhibitorId);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: t('exhibitors.detail.title'),
+      headerRight: () => exhibitor && <TargetToggle exhibitor={exhibitor} />,
+    });
+  }, [navigation, t, exhibitor]);
+
+  if (exhibitor === undefined) {
+    return (
+      <ScrollScreen aria-busy>
+        <Skeleton width="70%" height={36} />
+        <Skeleton height={86} radius={radii.card} />
+        <Skeleton height={186} radius={radii.card} />
+      </ScrollScreen>
+    );
+  }
+
+  if (exhibitor === null) {
+    return (
+      <ScrollScreen>
+        <EmptyState
+          icon={Store}
+          title={t('exhibitors.detail.missing.title')}
+          message={t('exhibitors.detail.missing.message')}
+          action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <ScrollScreen footer={<StartVisitBar exhibitor={exhibitor} />}>
+      <ExhibitorHeader exhibitor={exhibitor} />
+      <BoothCard exhibitor={exhibitor} />
+      <ExhibitorProfile exhibitor={exhibitor} />
+      <PastVisits exhibitor={exhibitor} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import Check from 'lucide-react-native/icons/check';
+import Star from 'lucide-react-native/icons/star';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
+import { Badge, spacing, Text } from '../../ui';
+
+const MAX_LARGE_TITLE_LENGTH = 32;
+
+export function ExhibitorHeader({ exhibitor }: { exhibitor: Exhibitor }) {
+  const { t } = useTranslation();
+  const { name, localName, isTarget, isVisited } = exhibitor;
+  return (
+    <View style={styles.header}>
+      <Text
+        role="heading"
+        variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
+        selectable
+      >
+        {name}
+      </Text>
+      {localName ? (
+        <Text color="textSecondary" selectable>
+          {localName}
+        </Text>
+      ) : null}
+      {(isTarget || isVisited) && (
+        <View style={styles.badges}>
+          {isTarget && <Badge label={t('exhibitors.detail.target')} tone="warning" icon={Star} />}
+          {isVisited && (
+            <Badge label={t('exhibitors.filters.visited')} tone="success" icon={Check} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs, paddingBottom: spacing.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.xs },
+});

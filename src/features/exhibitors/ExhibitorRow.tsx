@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import isDeepEqual from 'fast-deep-equal';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
+import { joinDetails } from '../../i18n';
+import { Icon, Pressable } from '../../ui';
+import { ExhibitorBoothBadge } from './ExhibitorBoothBadge';
+import { HighlightedText } from './HighlightedText';
+import { rowStyles } from './rowStyles';
+import { TargetToggle } from './TargetToggle';
+
+interface ExhibitorRowProps {
+  exhibitor: Exhibitor;
+  terms: readonly string[];
+}
+
+/** Compares props by value, because every query result holds new objects. */
+export const ExhibitorRow = memo(function ExhibitorRow({ exhibitor, terms }: ExhibitorRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name, localName, hallName, boothCode, country, categories, isVisited } = exhibitor;
+  const details = joinDetails([localName, country, categories.join(', ')]);
+
+  function openDetail() {
+    Keyboard.dismiss();
+    navigation.navigate('ExhibitorDetail', { exhibitorId: exhibitor.id });
+  }
+
+  return (
+    <View style={rowStyles.row}>
+      <Pressable
+        aria-label={joinDetails([
+          name,
+          hallName,
+          boothCode,
+          isVisited && t('exhibitors.filters.visited'),
+          details,
+        ])}
+        onPress={openDetail}
+        style={rowStyles.content}
+      >
+        <ExhibitorBoothBadge exhibitor={exhibitor} />
+        <View style={rowStyles.text}>
+          <HighlightedText text={name} terms={terms} weight="semibold" numberOfLines={2} />
+          {(isVisited || details !== '') && (
+            <View style={rowStyles.details}>
+              {isVisited && <Icon icon={CircleCheck} size={16} color="success" />}
+              <HighlightedText
+                text={details || t('exhibitors.filters.visited')}
+                terms={terms}
+                variant="footnote"
+                color="textSecondary"
+                numberOfLines={1}
+                style={rowStyles.detailsText}
+              />
+            </View>
+          )}
+        </View>
+      </Pressable>
+      <TargetToggle exhibitor={exhibitor} style={rowStyles.toggle} />
+    </View>
+  );
+}, isDeepEqual);

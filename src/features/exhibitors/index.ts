@@ -1,0 +1,2 @@
+export { ExhibitorDetailScreen } from './ExhibitorDetailScreen';
+export { ExhibitorsScreen } from './ExhibitorsScreen';
