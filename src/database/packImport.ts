@@ -1,0 +1,89 @@
+import type { Database } from '@nozbe/watermelondb';
+
+import { planMerge, type StagedContent } from '../domain/pack/planMerge';
+import type { Show } from '../domain/show/show';
+import { buildNewShow, isSameShow, type ShowDetails } from '../domain/show/showDetails';
+import type { Timestamp } from '../domain/time/time';
+import { getShowExhibitors } from './exhibitors';
+import { generateId } from './generateId';
+import { getShowHalls } from './halls';
+import { commitOperations, type Operation, prepareCreate, prepareUpdate } from './operations';
+import { preparePendingDeletion } from './pendingDeletions';
+import { getShow, getShows } from './shows';
+import { exhibitorsTable, hallsTable, showsTable } from './tables';
+
+/** A stored show, or the details of a show that is created unless its name and dates exist. */
+export type ImportDestination = { readonly showId: string } | ShowDetails;
+
+interface PackImport {
+  readonly destination: ImportDestination;
+  readonly content: StagedContent;
+  readonly packVersion: string | null;
+  readonly importedAt: Timestamp;
+}
+
+export interface MergeResult {
+  readonly showId: string;
+  /** True when the show already had exhibitors. */
+  readonly isReimport: boolean;
+  readonly addedCount: number;
+  readonly updatedCount: number;
+}
+
+async function resolveShow(
+  database: Database,
+  { destination, importedAt }: PackImport,
+): Promise<{ show: Show; isStored: boolean }> {
+  if ('showId' in destination) {
+    const show = await getShow(database, destination.showId);
+    if (!show) throw new Error(`Cannot import: showId ${destination.showId} does not exist`);
+    return { show, isStored: true };
+  }
+  const storedShow = (await getShows(database)).find((show) => isSameShow(show, destination));
+  if (!storedShow) {
+    return {
+      show: { ...buildNewShow(destination, importedAt), id: generateId() },
+      isStored: false,
+    };
+  }
+  // The user may have edited these fields, so an import only fills empty ones.
+  const city = storedShow.city ?? destination.city;
+  const counterpartLanguage = storedShow.counterpartLanguage ?? destination.counterpartLanguage;
+  return { show: { ...storedShow, city, counterpartLanguage }, isStored: true };
+}
+
+/** Merges the content into its show and commits `otherOperations`, all in one transaction. */
+export function commitPackImport(
+  database: Database,
+  packImport: PackImport,
+  otherOperations: readonly Operation[],
+): Promise<MergeResult> {
+  const { content, packVersion, importedAt } = packImport;
+  return database.write(async () => {
+    const { show, isStored } = await resolveShow(database, packImport);
+    const halls = await getShowHalls(database, show.id);
+    const exhibitors = await getShowExhibitors(database, show.id);
+    const plan = planMerge({ showId: show.id, halls, exhibitors }, content, generateId);
+    const prepareShowWrite = isStored ? prepareUpdate : prepareCreate;
+
+    await commitOperations(database, [
+      prepareShowWrite(showsTable, {
+        ...show,
+        importedAt,
+        packVersion: packVersion ?? show.packVersion,
+      }),
+      ...plan.addedHalls.map((hall) => prepareCreate(hallsTable, hall)),
+      ...plan.updatedHalls.map((hall) => prepareUpdate(hallsTable, hall)),
+      ...plan.replacedPlanPaths.map(preparePendingDeletion),
+      ...plan.addedExhibitors.map((exhibitor) => prepareCreate(exhibitorsTable, exhibitor)),
+      ...plan.updatedExhibitors.map((exhibitor) => prepareUpdate(exhibitorsTable, exhibitor)),
+      ...otherOperations,
+    ]);
+    return {
+      showId: show.id,
+      isReimport: exhibitors.length > 0,
+      addedCount: plan.addedExhibitors.length,
+      updatedCount: plan.updatedExhibitors.length,
+    };
+  });
+}

@@ -1,0 +1,50 @@
+import { type Database, Q } from '@nozbe/watermelondb';
+import type { Observable } from 'rxjs';
+
+import type { Exhibitor } from '../domain/exhibitor/exhibitor';
+import { countEntities, getEntities, observeQuery } from './queries';
+import { clipsTable, exhibitorsTable, photosTable } from './tables';
+import { getShowVisits } from './visits';
+
+export interface ShowContentCounts {
+  readonly exhibitorCount: number;
+  readonly visitCount: number;
+  readonly clipCount: number;
+  readonly photoCount: number;
+}
+
+export async function countShowContents(
+  database: Database,
+  showId: string,
+): Promise<ShowContentCounts> {
+  const visitIds = (await getShowVisits(database, showId)).map((visit) => visit.id);
+  const inVisits = Q.where('visit_id', Q.oneOf(visitIds));
+  const [exhibitorCount, clipCount, photoCount] = await Promise.all([
+    countEntities(database, exhibitorsTable, Q.where('show_id', showId)),
+    countEntities(database, clipsTable, inVisits),
+    countEntities(database, photosTable, inVisits),
+  ]);
+  return { exhibitorCount, visitCount: visitIds.length, clipCount, photoCount };
+}
+
+/** Emits the targets that have no finished visit, in hall and booth order. */
+export function observeRemainingTargets(
+  database: Database,
+  showId: string,
+): Observable<Exhibitor[]> {
+  const { compare } = new Intl.Collator('en', { numeric: true });
+  return observeQuery(database, [exhibitorsTable], async () => {
+    const targets = await getEntities(
+      database,
+      exhibitorsTable,
+      Q.where('show_id', showId),
+      Q.where('is_target', true),
+      Q.where('is_visited', false),
+    );
+    return targets.sort(
+      (first, second) =>
+        compare(first.hallName ?? '', second.hallName ?? '') ||
+        compare(first.boothCode, second.boothCode),
+    );
+  });
+}

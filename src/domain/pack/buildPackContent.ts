@@ -1,0 +1,111 @@
+import type { BoothPosition } from '../exhibitor/exhibitor';
+import { buildIdentityKey } from '../show/identityKey';
+import { decodePlanImage } from './decodePlanImage';
+import { MAX_ROW_COUNT, type PackContent, type PackExhibitor, type PackHall } from './pack';
+import { PackError } from './PackError';
+import { type ExhibitorRow, exhibitorRowSchema, type HallRow, parsePackValue } from './packSchema';
+
+interface HallIndex {
+  readonly hallsById: Map<string, PackHall>;
+  readonly hallsByName: Map<string, PackHall>;
+}
+
+function buildHallIndex(rows: readonly HallRow[]): HallIndex {
+  const hallsById = new Map<string, PackHall>();
+  const hallsByName = new Map<string, PackHall>();
+  rows.forEach((row, index) => {
+    const path = ['halls', index];
+    const name = row.name ?? row.id;
+    if (name === null) throw new PackError('invalidValue', { path, subject: 'name' });
+    const idKey = buildIdentityKey(row.id ?? name);
+    const nameKey = buildIdentityKey(name);
+    if (hallsById.has(idKey) || hallsByName.has(nameKey)) {
+      throw new PackError('duplicateHall', { path, subject: name });
+    }
+    const plan = row.planImageBase64
+      ? decodePlanImage(row.planImageBase64, name, [...path, 'planImageBase64'])
+      : null;
+    const hall = { name, plan };
+    hallsById.set(idKey, hall);
+    hallsByName.set(nameKey, hall);
+  });
+  return { hallsById, hallsByName };
+}
+
+/** `reference` is a hall's id or name. An undeclared hall is added with no plan. */
+function findOrAddHall({ hallsById, hallsByName }: HallIndex, reference: string): PackHall {
+  const key = buildIdentityKey(reference);
+  const knownHall = hallsById.get(key) ?? hallsByName.get(key);
+  if (knownHall) return knownHall;
+  const hall = { name: reference, plan: null };
+  hallsByName.set(key, hall);
+  return hall;
+}
+
+/** Returns null for coordinates that are incomplete or outside the hall's plan. */
+function getBoothPosition({ x, y }: ExhibitorRow, hall: PackHall | null): BoothPosition | null {
+  if (x === null || y === null || x < 0 || y < 0) return null;
+  if (hall?.plan && (x > hall.plan.widthPx || y > hall.plan.heightPx)) return null;
+  return { x, y, source: 'pack' };
+}
+
+/** Some lists repeat an exhibitor's row once for each of its categories. */
+function combineDuplicates(first: PackExhibitor, rows: readonly PackExhibitor[]): PackExhibitor {
+  const findValue = <Field extends keyof PackExhibitor>(field: Field) =>
+    rows.find((row) => row[field] !== null)?.[field] ?? null;
+  return {
+    ...first,
+    localName: findValue('localName'),
+    position: findValue('position'),
+    country: findValue('country'),
+    website: findValue('website'),
+    categories: [...new Set(rows.flatMap((row) => row.categories))],
+  };
+}
+
+function deduplicateExhibitors(exhibitors: readonly PackExhibitor[]): PackExhibitor[] {
+  const groups = new Map<string, [PackExhibitor, ...PackExhibitor[]]>();
+  for (const exhibitor of exhibitors) {
+    const key = buildIdentityKey(exhibitor.hallName, exhibitor.boothCode, exhibitor.name);
+    const group = groups.get(key);
+    if (group) group.push(exhibitor);
+    else groups.set(key, [exhibitor]);
+  }
+  return [...groups.values()].map((group) => combineDuplicates(group[0], group));
+}
+
+/** Validates the rows of any file format. A thrown PackError has a path but no position. */
+export function buildPackContent(
+  hallRows: readonly HallRow[],
+  exhibitorRows: readonly unknown[],
+): PackContent {
+  if (exhibitorRows.length > MAX_ROW_COUNT) throw new PackError('tooManyRows');
+  const hallIndex = buildHallIndex(hallRows);
+  const [onlyHall = null] = hallRows.length === 1 ? hallIndex.hallsByName.values() : [];
+
+  const exhibitors = exhibitorRows.flatMap((value, index): PackExhibitor[] => {
+    const row = parsePackValue(exhibitorRowSchema, value ?? {}, ['exhibitors', index]);
+    const name = row.name ?? row.localName;
+    if (name === null) return [];
+    const hall = row.hall === null ? onlyHall : findOrAddHall(hallIndex, row.hall);
+    return [
+      {
+        name,
+        localName: row.localName === name ? null : row.localName,
+        boothCode: row.booth ?? '',
+        hallName: hall?.name ?? null,
+        position: getBoothPosition(row, hall),
+        country: row.country,
+        categories: row.categories,
+        website: row.website,
+      },
+    ];
+  });
+  if (exhibitors.length === 0) throw new PackError('noExhibitors');
+
+  return {
+    halls: [...hallIndex.hallsByName.values()],
+    exhibitors: deduplicateExhibitors(exhibitors),
+    skippedRowCount: exhibitorRows.length - exhibitors.length,
+  };
+}

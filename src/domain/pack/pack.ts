@@ -1,0 +1,45 @@
+import type { Exhibitor } from '../exhibitor/exhibitor';
+import type { ShowDetails } from '../show/showDetails';
+
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const MAX_PACK_MEGABYTES = 100;
+export const MAX_PLAN_MEGABYTES = 20;
+export const MAX_ROW_COUNT = 100_000;
+
+export interface PlanImage {
+  readonly bytes: Uint8Array;
+  readonly extension: string;
+  readonly widthPx: number;
+  readonly heightPx: number;
+}
+
+export interface PackHall {
+  readonly name: string;
+  readonly plan: PlanImage | null;
+}
+
+export type PackExhibitor = Pick<
+  Exhibitor,
+  | 'name'
+  | 'localName'
+  | 'boothCode'
+  | 'hallName'
+  | 'position'
+  | 'country'
+  | 'categories'
+  | 'website'
+>;
+
+/** Has at least one exhibitor, no duplicates, and a hall for every `hallName`. */
+export interface PackContent {
+  readonly halls: readonly PackHall[];
+  readonly exhibitors: readonly PackExhibitor[];
+  /** Rows that have no name. */
+  readonly skippedRowCount: number;
+}
+
+export interface Pack extends PackContent {
+  /** Null for a table, which lists only exhibitors. */
+  readonly show: ShowDetails | null;
+  readonly version: string | null;
+}
