@@ -3,7 +3,7 @@ import { SILENCE_LEVEL } from './levels';
 
 export const MAX_CLIP_DURATION_MS = 10 * MS_PER_MINUTE;
 
-const METER_LEVEL_COUNT = 64;
+const METER_LEVEL_COUNT = 96;
 const SILENCE_WARNING_DELAY_MS = 4 * MS_PER_SECOND;
 
 export interface RecordingMeter {

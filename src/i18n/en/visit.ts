@@ -7,11 +7,8 @@ export const visit = {
   recordAnswer: 'Record answer',
   recordAgain: 'Record more',
   otherRecordings: 'Other recordings',
-  freeRecording: {
-    title: 'What are you recording?',
-    answer: 'Conversation',
-    memo: 'My voice memo',
-  },
+  recordingAnswer: 'Recording this answer…',
+  recordMemo: 'Voice memo',
   checkpoints: 'Checkpoints',
   photos: 'Photos',
   notes: { title: 'Notes', placeholder: 'Prices shown, impressions, anything to remember' },
@@ -22,6 +19,7 @@ export const visit = {
     level: 'Microphone level',
     silent: 'No sound is coming in. Is the microphone covered?',
     stop: 'Stop recording',
+    saved: 'Recording saved',
     takePhoto: 'Take a photo while recording',
     startFailed: {
       title: 'Couldn’t start recording',

@@ -10,11 +10,8 @@ export const visit: KoreanCatalogue<typeof english> = {
   recordAnswer: '답변 녹음',
   recordAgain: '추가 녹음',
   otherRecordings: '그 밖의 녹음',
-  freeRecording: {
-    title: '무엇을 녹음할까요?',
-    answer: '대화',
-    memo: '내 음성 메모',
-  },
+  recordingAnswer: '답변을 녹음하는 중…',
+  recordMemo: '음성 메모',
   checkpoints: '체크포인트',
   photos: '사진',
   notes: { title: '메모', placeholder: '보여 준 가격, 인상, 기억할 내용을 적어 두세요' },
@@ -25,6 +22,7 @@ export const visit: KoreanCatalogue<typeof english> = {
     level: '마이크 음량',
     silent: '소리가 들어오지 않아요. 마이크가 가려졌나요?',
     stop: '녹음 끝내기',
+    saved: '녹음을 저장했어요',
     takePhoto: '녹음하면서 사진 찍기',
     startFailed: {
       title: '녹음을 시작하지 못했어요',

@@ -1,0 +1,80 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Download from 'lucide-react-native/icons/download';
+import Info from 'lucide-react-native/icons/info';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Clip } from '../../domain/clip/clip';
+import type { ClipNotice } from '../../domain/clip/clipNotice';
+import { useAction, useExclusiveAction, useServices } from '../../hooks';
+import { downloadClipModels } from '../../services/downloadClipModels';
+import { Button, Icon, Skeleton, spacing, Text } from '../../ui';
+
+type Recovery = 'retry' | 'download' | 'openSettings';
+
+const PENDING_NOTICES: readonly ClipNotice[] = ['waiting', 'transcribing', 'translating'];
+
+const RECOVERIES: Partial<Record<ClipNotice, Recovery>> = {
+  transcriptionFailed: 'retry',
+  translationFailed: 'retry',
+  speechModelMissing: 'download',
+  translationModelMissing: 'download',
+  speechDenied: 'openSettings',
+};
+
+function RecoveryButton({ clip, recovery }: { clip: Clip; recovery: Recovery }) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const retryClip = useAction(() => services.transcriptionQueue.retryClip(clip.id));
+  const openSettings = useAction(() => services.platform.permissions.openSystemSettings());
+  const [downloadModels, isDownloading] = useExclusiveAction(async () => {
+    const outcome = await downloadClipModels(services, clip);
+    if (outcome === 'installed') return;
+    services.platform.toaster.showToast(t(`clips.download.${outcome}`), 'error');
+  });
+
+  const buttonProps = {
+    retry: { label: t('common.retry'), icon: RotateCw, onPress: retryClip },
+    download: { label: t('clips.download.label'), icon: Download, onPress: downloadModels },
+    openSettings: { label: t('clips.openSettings'), icon: Settings, onPress: openSettings },
+  }[recovery];
+  return (
+    <Button
+      variant="secondary"
+      size="small"
+      isLoading={isDownloading}
+      style={styles.button}
+      {...buttonProps}
+    />
+  );
+}
+
+export function ClipNoticeView({ clip, notice }: { clip: Clip; notice: ClipNotice }) {
+  const { t } = useTranslation();
+  const isPending = PENDING_NOTICES.includes(notice);
+  const recovery = RECOVERIES[notice];
+  const hasFailed = clip.status === 'failed';
+  const color = hasFailed ? 'danger' : 'textSecondary';
+  return (
+    <View style={styles.notice}>
+      {isPending && <Skeleton />}
+      {isPending && <Skeleton width="60%" />}
+      <View style={styles.messageRow}>
+        {!isPending && <Icon icon={hasFailed ? CircleAlert : Info} size={18} color={color} />}
+        <Text aria-live="polite" variant="footnote" color={color} style={styles.message}>
+          {t(`clips.notices.${notice}`, { language: t(`common.languages.${clip.sourceLanguage}`) })}
+        </Text>
+      </View>
+      {recovery && <RecoveryButton clip={clip} recovery={recovery} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: spacing.sm, marginTop: spacing.xs },
+  messageRow: { flexDirection: 'row', gap: spacing.sm },
+  message: { flex: 1 },
+  button: { alignSelf: 'flex-start' },
+});

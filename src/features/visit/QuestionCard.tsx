@@ -1,0 +1,92 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Mic from 'lucide-react-native/icons/mic';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Clip } from '../../domain/clip/clip';
+import { getLocalizedText, type Language } from '../../domain/language/language';
+import type { Question } from '../../domain/template/template';
+import { useInterfaceLanguage } from '../../i18n';
+import { Button, Card, createThemedStyles, Icon, MIN_TOUCH_SIZE, spacing, Text } from '../../ui';
+import { ClipList } from './ClipList';
+import type { VisitRecording } from './useVisitRecording';
+
+const BORDER_WIDTH = 2;
+
+interface QuestionCardProps {
+  question: Question;
+  counterpartLanguage: Language;
+  answers: readonly Clip[];
+  recording: VisitRecording;
+}
+
+export function QuestionCard({
+  question,
+  counterpartLanguage,
+  answers,
+  recording,
+}: QuestionCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const interfaceLanguage = useInterfaceLanguage();
+  const text = getLocalizedText(question.text, interfaceLanguage);
+  const counterpartText = getLocalizedText(question.text, counterpartLanguage);
+  const isAnswered = answers.length > 0;
+  const isRecording =
+    recording.state?.status === 'recording' && recording.state.request.question?.id === question.id;
+
+  return (
+    <Card
+      style={[styles.card, isAnswered && styles.answeredCard, isRecording && styles.recordingCard]}
+    >
+      <View style={styles.question}>
+        <Text role="heading" variant="headline" language={interfaceLanguage}>
+          {text}
+        </Text>
+        {counterpartText !== text && (
+          <Text color="textSecondary" language={counterpartLanguage}>
+            {counterpartText}
+          </Text>
+        )}
+      </View>
+      <ClipList clips={answers} />
+      {isRecording ? (
+        <View style={styles.recordingStatus}>
+          <Icon icon={AudioLines} color="danger" />
+          <Text weight="semibold" color="danger">
+            {t('visit.recordingAnswer')}
+          </Text>
+        </View>
+      ) : (
+        <Button
+          label={t(isAnswered ? 'visit.recordAgain' : 'visit.recordAnswer')}
+          accessibilityHint={text}
+          variant={isAnswered ? 'plain' : 'secondary'}
+          size="small"
+          icon={Mic}
+          disabled={recording.isMicrophoneDenied}
+          onPress={() => recording.startRecording({ kind: 'answer', question })}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    padding: spacing.lg - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.surface,
+  },
+  answeredCard: { paddingBottom: spacing.xxs },
+  recordingCard: { borderColor: colors.danger },
+  question: { gap: spacing.xs, marginBottom: spacing.md },
+  // As tall as the button that it replaces, so that the list does not shift under the finger.
+  recordingStatus: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+}));

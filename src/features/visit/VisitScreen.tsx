@@ -1,0 +1,61 @@
+import { useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { observeVisitRecord } from '../../database/visitRecords';
+import { useExclusiveAction, useQuery, useServices } from '../../hooks';
+import type { ScreenProps } from '../../routes';
+import { finishVisit } from '../../services/finishVisit';
+import { radii, ScrollScreen, Skeleton, useTheme } from '../../ui';
+import { ElapsedTime } from '../activeVisit';
+import { VisitContent } from './VisitContent';
+
+const SKELETON_CARD_KEYS = [1, 2, 3];
+
+function VisitSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen aria-busy aria-label={t('common.loading')}>
+      <Skeleton width={200} height={36} radius={radii.full} />
+      {SKELETON_CARD_KEYS.map((key) => (
+        <Skeleton key={key} height={136} radius={radii.card} />
+      ))}
+    </ScrollScreen>
+  );
+}
+
+export function VisitScreen({ navigation, route }: ScreenProps<'Visit'>) {
+  const { visitId } = route.params;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const services = useServices();
+  const record = useQuery(observeVisitRecord, visitId);
+  const title = record ? (record.exhibitor?.name ?? t('visit.title')) : '';
+  const startedAt = record?.visit.startedAt;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title,
+      headerStyle: { backgroundColor: colors.surface },
+      headerRight: () =>
+        startedAt !== undefined && (
+          <ElapsedTime startedAt={startedAt} weight="semibold" color="textSecondary" />
+        ),
+    });
+  }, [navigation, title, startedAt, colors]);
+
+  const [finishAndReview, isFinishing] = useExclusiveAction(async () => {
+    await finishVisit(services, visitId);
+    services.platform.haptics.playEffect('success');
+    navigation.replace('VisitReview', { visitId });
+  });
+
+  if (!record) return <VisitSkeleton />;
+  return (
+    <VisitContent
+      key={record.visit.id}
+      record={record}
+      isFinishing={isFinishing}
+      onFinish={finishAndReview}
+    />
+  );
+}
