@@ -1,9 +1,13 @@
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
+import logger from '@nozbe/watermelondb/utils/common/logger';
 
 import { createDatabase, type Database } from '../src/database/createDatabase';
 import { migrations } from '../src/database/migrations';
 import { schema } from '../src/database/schema';
 import type { CreateDatabaseAdapter } from '../src/services/openDatabase';
+
+// WatermelonDB logs every schema setup.
+logger.silence();
 
 /** `databaseFilePath` is absolute and ends in `.db`, or is `:memory:`. */
 export function createSqliteAdapterFactory(databaseFilePath: string): CreateDatabaseAdapter {

@@ -86,12 +86,13 @@ export async function commitOperations(
   if (operations.length === 0) return;
   const models = await fetchModels(database, operations);
   await database.batch(
-    operations.map((operation) => {
+    operations.flatMap((operation) => {
       const collection = database.get(operation.tableName);
       if (operation.type === 'create') return collection.prepareCreateFromDirtyRaw(operation.row);
       const model = models.get(getRowKey(operation.tableName, operation.id));
-      if (operation.type === 'delete') return model?.prepareDestroyPermanently();
-      return model?.prepareUpdate(() => {
+      if (!model) return [];
+      if (operation.type === 'delete') return model.prepareDestroyPermanently();
+      return model.prepareUpdate(() => {
         model._raw = sanitizedRaw(operation.row, collection.schema);
       });
     }),
