@@ -5,7 +5,7 @@ import { radii, TRANSITION_DURATION_MS } from './tokens';
 import { useTheme } from './useTheme';
 
 const VARIANTS = {
-  default: { foreground: 'accentFill', background: 'border' },
+  default: { foreground: 'accent', background: 'border' },
   inverse: { foreground: 'target', background: 'trackOnInverse' },
 } as const;
 

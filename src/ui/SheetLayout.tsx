@@ -1,6 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+import {
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -33,10 +39,13 @@ export function SheetLayout({
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const maxHeight = windowHeight - insets.top - TOP_CLEARANCE - keyboardHeight;
-  const paddingBottom = Math.max(keyboardHeight > 0 ? 0 : insets.bottom, spacing.md);
+  // iOS adds the bottom safe-area inset to a sheet's height itself.
+  const bottomInset = Platform.OS === 'ios' || keyboardHeight > 0 ? 0 : insets.bottom;
+  const paddingBottom = Math.max(bottomInset, spacing.md);
 
+  // If this view is flattened, react-native-screens stretches the ScrollView over the whole sheet.
   return (
-    <View style={[styles.sheet, { maxHeight, paddingBottom }]}>
+    <View collapsable={false} style={[styles.sheet, { maxHeight, paddingBottom }]}>
       <View style={styles.header}>
         <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
           {title}
