@@ -5,7 +5,7 @@ import type { Permissions } from '../../src/platform/Permissions';
 import type { Transcriber } from '../../src/platform/Transcriber';
 import { cycleItems } from './cycleItems';
 import { FakeLanguageEngine } from './FakeLanguageEngine';
-import { ANSWER_TOPICS, SUPPLIER_ANSWERS } from './supplierAnswers';
+import { ANSWER_TOPICS, type AnswerTopic, SUPPLIER_ANSWERS } from './supplierAnswers';
 
 const SEGMENT_DURATION_MS = 3000;
 const SENTENCE_BOUNDARY = /(?<=。)|(?<=\.)\s+/;
@@ -25,6 +25,8 @@ function createTranscription(text: string): Transcription {
 /** Ignores the audio and returns queued transcripts, then SUPPLIER_ANSWERS in rotation. */
 export class FakeTranscriber extends FakeLanguageEngine implements Transcriber {
   readonly calls: { audioUri: string; language: Language }[] = [];
+  /** While set, it replaces the rotation. */
+  fixedTopic: AnswerTopic | undefined;
   private readonly queuedTranscripts: string[] = [];
   private readonly topics = cycleItems(ANSWER_TOPICS);
 
@@ -49,12 +51,14 @@ export class FakeTranscriber extends FakeLanguageEngine implements Transcriber {
   }
 
   private async recognizeSpeech(language: Language, signal?: AbortSignal): Promise<Transcription> {
+    const { fixedTopic } = this;
     if ((await this.permissions.getStatus('speech')) === 'denied') throw this.createError('denied');
     await this.assertModelsInstalled(language);
     await this.simulateCall();
     if (signal?.aborted) throw this.createError('cancelled');
     return createTranscription(
-      this.queuedTranscripts.shift() ?? SUPPLIER_ANSWERS[this.topics.next().value][language],
+      this.queuedTranscripts.shift() ??
+        SUPPLIER_ANSWERS[fixedTopic ?? this.topics.next().value][language],
     );
   }
 }

@@ -10,7 +10,7 @@ import type {
   Unsubscribe,
 } from '../../src/platform/device';
 
-const SHANGHAI_UTC_OFFSET_MINUTES = 480;
+export const SHANGHAI_UTC_OFFSET_MINUTES = 480;
 
 function subscribeListener<Value>(
   source: Observable<Value>,

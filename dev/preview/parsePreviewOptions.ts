@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { INTERFACE_LANGUAGES } from '../../src/domain/language/language';
+
+const previewOptionsSchema = z.object({
+  language: z.enum(INTERFACE_LANGUAGES).optional(),
+  scenario: z
+    .enum([
+      'emptyShow',
+      'imported',
+      'newVisit',
+      'trip',
+      'activeVisit',
+      'longNames',
+      'databaseError',
+    ])
+    .optional(),
+  /** The route to open, with the scenario's ids as its parameters. */
+  screen: z
+    .enum([
+      'ShowHome',
+      'ShowForm',
+      'Exhibitors',
+      'ExhibitorDetail',
+      'Visit',
+      'Camera',
+      'Visits',
+      'VisitReview',
+      'Report',
+    ])
+    .optional(),
+});
+
+export type PreviewOptions = z.infer<typeof previewOptionsSchema>;
+
+export function parsePreviewOptions(queryString: string): PreviewOptions {
+  return previewOptionsSchema.parse(Object.fromEntries(new URLSearchParams(queryString)));
+}
