@@ -1,0 +1,66 @@
+import { Q, type Database } from '@nozbe/watermelondb';
+import type { Observable } from 'rxjs';
+
+import type { VisitRecord } from '../domain/visit/visitRecord';
+import { getEntities, observeQuery } from './queries';
+import { clipsTable, exhibitorsTable, followUpsTable, photosTable, visitsTable } from './tables';
+
+const RECORD_TABLES = [visitsTable, exhibitorsTable, clipsTable, photosTable, followUpsTable];
+
+function groupByVisitId<T extends { readonly visitId: string }>(entities: readonly T[]) {
+  const groups = new Map<string, T[]>();
+  for (const entity of entities) {
+    const group = groups.get(entity.visitId);
+    if (group) group.push(entity);
+    else groups.set(entity.visitId, [entity]);
+  }
+  return groups;
+}
+
+/** Runs five queries, regardless of how many visits match `visitClause`. */
+async function getVisitRecords(database: Database, visitClause: Q.Clause): Promise<VisitRecord[]> {
+  const visits = await getEntities(database, visitsTable, visitClause, Q.sortBy('started_at'));
+  const exhibitorIds = visits.map(({ exhibitorId }) => exhibitorId).filter((id) => id !== null);
+  const childClause = Q.where('visit_id', Q.oneOf(visits.map(({ id }) => id)));
+  const [exhibitors, clips, photos, followUps] = await Promise.all([
+    getEntities(database, exhibitorsTable, Q.where('id', Q.oneOf(exhibitorIds))),
+    getEntities(database, clipsTable, childClause, Q.sortBy('recorded_at')).then(groupByVisitId),
+    getEntities(database, photosTable, childClause, Q.sortBy('taken_at')).then(groupByVisitId),
+    getEntities(database, followUpsTable, childClause, Q.sortBy('created_at')).then(groupByVisitId),
+  ]);
+  const exhibitorsById = new Map(exhibitors.map((exhibitor) => [exhibitor.id, exhibitor]));
+  return visits.map((visit) => ({
+    visit,
+    exhibitor: visit.exhibitorId === null ? null : (exhibitorsById.get(visit.exhibitorId) ?? null),
+    clips: clips.get(visit.id) ?? [],
+    photos: photos.get(visit.id) ?? [],
+    followUps: followUps.get(visit.id) ?? [],
+  }));
+}
+
+export async function getVisitRecord(
+  database: Database,
+  visitId: string,
+): Promise<VisitRecord | null> {
+  const [record] = await getVisitRecords(database, Q.where('id', visitId));
+  return record ?? null;
+}
+
+export function observeVisitRecord(
+  database: Database,
+  visitId: string,
+): Observable<VisitRecord | null> {
+  return observeQuery(database, RECORD_TABLES, () => getVisitRecord(database, visitId));
+}
+
+/** Oldest first, including an active visit. */
+export function getShowVisitRecords(database: Database, showId: string): Promise<VisitRecord[]> {
+  return getVisitRecords(database, Q.where('show_id', showId));
+}
+
+export function observeShowVisitRecords(
+  database: Database,
+  showId: string,
+): Observable<VisitRecord[]> {
+  return observeQuery(database, RECORD_TABLES, () => getShowVisitRecords(database, showId));
+}

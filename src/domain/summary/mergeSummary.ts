@@ -1,0 +1,84 @@
+import type { FollowUp } from '../followUp/followUp';
+import { type ExtractedItem, MAX_KEY_POINT_COUNT } from './extractSummary';
+import type { KeyPoint, Summary } from './summary';
+
+/** A generated summary, before the user's edits and deletions are applied to it. */
+export interface SummaryDraft extends Pick<Summary, 'text' | 'source' | 'generatedAt'> {
+  readonly keyPoints: readonly ExtractedItem[];
+  readonly followUps: readonly ExtractedItem[];
+}
+
+export interface FollowUpChanges {
+  readonly additions: readonly ExtractedItem[];
+  readonly deletedIds: readonly string[];
+}
+
+function mergeKeyPoints(
+  current: readonly KeyPoint[],
+  generated: readonly ExtractedItem[],
+  dismissedSourceKeys: readonly string[],
+): KeyPoint[] {
+  const added = current.filter(({ sourceKey }) => sourceKey === null);
+  const edited = current.filter(({ sourceKey, isEdited }) => sourceKey !== null && isEdited);
+  const excludedKeys = new Set([
+    ...dismissedSourceKeys,
+    ...edited.map(({ sourceKey }) => sourceKey),
+  ]);
+  const regenerated = generated
+    .filter(({ sourceKey }) => !excludedKeys.has(sourceKey))
+    .slice(0, Math.max(0, MAX_KEY_POINT_COUNT - edited.length))
+    .map((item) => ({ ...item, id: item.sourceKey, isEdited: false }));
+
+  function getSortIndex({ sourceKey }: KeyPoint): number {
+    const index = generated.findIndex((item) => item.sourceKey === sourceKey);
+    return index === -1 ? generated.length : index;
+  }
+
+  const merged = [...regenerated, ...edited].sort(
+    (left, right) => getSortIndex(left) - getSortIndex(right),
+  );
+  return [...merged, ...added];
+}
+
+/** Applies `draft`, keeping what the user wrote or edited and omitting what the user deleted. */
+export function mergeSummary(
+  current: Summary | null,
+  draft: SummaryDraft,
+  dismissedSourceKeys: readonly string[],
+): Summary {
+  return {
+    text: current?.isTextEdited ? current.text : draft.text,
+    isTextEdited: current?.isTextEdited ?? false,
+    keyPoints: mergeKeyPoints(current?.keyPoints ?? [], draft.keyPoints, dismissedSourceKeys),
+    source: draft.source,
+    generatedAt: draft.generatedAt,
+  };
+}
+
+function isUserOwned({ sourceKey, isEdited, isDone, dueDate }: FollowUp): boolean {
+  return sourceKey === null || isEdited || isDone || dueDate !== null;
+}
+
+/** Replaces outdated generated follow-ups. One that the user added, edited, dated or completed stays. */
+export function planFollowUpChanges(
+  current: readonly FollowUp[],
+  generated: readonly ExtractedItem[],
+  dismissedSourceKeys: readonly string[],
+): FollowUpChanges {
+  const generatedTexts = new Map<string | null, string>(
+    generated.map(({ sourceKey, text }) => [sourceKey, text]),
+  );
+  const excludedKeys = new Set<string | null>(dismissedSourceKeys);
+  const deletedIds: string[] = [];
+  for (const followUp of current) {
+    if (isUserOwned(followUp) || generatedTexts.get(followUp.sourceKey) === followUp.text) {
+      excludedKeys.add(followUp.sourceKey);
+    } else {
+      deletedIds.push(followUp.id);
+    }
+  }
+  return {
+    additions: generated.filter(({ sourceKey }) => !excludedKeys.has(sourceKey)),
+    deletedIds,
+  };
+}
