@@ -1,0 +1,2 @@
+export { PermissionBanner } from './PermissionBanner';
+export { usePermission } from './usePermission';

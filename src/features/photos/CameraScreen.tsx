@@ -1,0 +1,123 @@
+import { StatusBar } from 'expo-status-bar';
+import Images from 'lucide-react-native/icons/images';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { PhotoKind } from '../../domain/photo/photo';
+import { useAction, useExclusiveAction, useServices } from '../../hooks';
+import type { CameraHandle } from '../../platform/views';
+import type { ScreenProps } from '../../routes';
+import {
+  createThemedStyles,
+  IconButton,
+  Pressable,
+  radii,
+  SCREEN_MARGIN,
+  spacing,
+  Text,
+} from '../../ui';
+import { PermissionBanner, usePermission } from '../permissions';
+import { LatestPhoto } from './LatestPhoto';
+import { PhotoKindSelector } from './PhotoKindSelector';
+import { useSavePhotos } from './useSavePhotos';
+
+/** Prompts on mount. `isRefused` also covers a refusal after which Android may prompt again. */
+function useCameraAccess() {
+  const { status, requestPermission } = usePermission('camera');
+  const [hasPrompted, setHasPrompted] = useState(false);
+  const promptUser = useAction(() => requestPermission().finally(() => setHasPrompted(true)));
+  useEffect(promptUser, [promptUser]);
+  return { isGranted: status === 'granted', isRefused: hasPrompted && status !== 'granted' };
+}
+
+/** Stays open after each picture, so that a further photo takes one tap. */
+export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
+  const { visitId } = route.params;
+  const { t } = useTranslation();
+  const { haptics, views } = useServices().platform;
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  const cameraRef = useRef<CameraHandle>(null);
+  const [isCameraReady, setIsCameraReady] = useState(false);
+  const [kind, setKind] = useState<PhotoKind>('booth');
+  const { isGranted, isRefused } = useCameraAccess();
+  const { savePhotos, importPhotos, isImporting } = useSavePhotos(visitId, kind);
+
+  const [takePhoto, isCapturing] = useExclusiveAction(async () => {
+    if (!cameraRef.current) return;
+    haptics.playEffect('selection');
+    const sourceUri = await cameraRef.current.takePicture();
+    // The shutter is available again while the picture is downscaled and saved.
+    void savePhotos([sourceUri]);
+  });
+
+  return (
+    <View
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.lg }]}
+    >
+      <StatusBar style="light" />
+      <View style={styles.preview}>
+        {isGranted && (
+          <views.CameraPreview ref={cameraRef} onReady={() => setIsCameraReady(true)} />
+        )}
+        {isRefused && (
+          <View style={styles.refusal}>
+            <PermissionBanner kind="camera" />
+          </View>
+        )}
+        <LatestPhoto visitId={visitId} />
+      </View>
+      <PhotoKindSelector value={kind} onChange={setKind} />
+      <View style={styles.controls}>
+        <IconButton
+          icon={Images}
+          label={t('photos.addFromGallery')}
+          color="textOnInverse"
+          disabled={isImporting}
+          onPress={importPhotos}
+          style={styles.sideControl}
+        />
+        <Pressable
+          aria-label={t('photos.takePhoto')}
+          disabled={!isGranted || !isCameraReady || isCapturing}
+          onPress={takePhoto}
+          style={styles.shutter}
+        >
+          <View style={styles.shutterFill} />
+        </Pressable>
+        <Pressable onPress={() => navigation.goBack()} style={styles.sideControl}>
+          <Text variant="headline" color="textOnInverse">
+            {t('common.done')}
+          </Text>
+        </Pressable>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, gap: spacing.md, backgroundColor: colors.mediaBackground },
+  preview: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceInverse,
+  },
+  refusal: { flex: 1, justifyContent: 'center', padding: SCREEN_MARGIN },
+  controls: { flexDirection: 'row', gap: spacing.xl, paddingHorizontal: SCREEN_MARGIN },
+  sideControl: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  shutter: {
+    padding: spacing.xs,
+    borderWidth: 4,
+    borderRadius: radii.full,
+    borderColor: colors.textOnInverse,
+  },
+  shutterFill: {
+    width: 60,
+    height: 60,
+    borderRadius: radii.full,
+    backgroundColor: colors.textOnInverse,
+  },
+}));

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { observeVisitPhotos } from '../../database/photos';
+import { useQuery } from '../../hooks';
+import { createThemedStyles, radii, spacing, Text } from '../../ui';
+import { PhotoThumbnail } from './PhotoThumbnail';
+
+/** Overlays the camera preview with the last saved photo and the visit's photo count. */
+export function LatestPhoto({ visitId }: { visitId: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const photos = useQuery(observeVisitPhotos, visitId) ?? [];
+  const latestPhoto = photos.at(-1);
+  if (!latestPhoto) return null;
+  return (
+    <View accessible role="status" aria-live="polite" style={styles.overlay}>
+      <PhotoThumbnail photo={latestPhoto} size={44} />
+      <Text variant="footnote" weight="semibold" color="textOnInverse" isTabular>
+        {t('photos.photoCount', { count: photos.length })}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  overlay: {
+    position: 'absolute',
+    left: spacing.md,
+    bottom: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.xs,
+    paddingRight: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.scrim,
+  },
+}));

@@ -1,0 +1,3 @@
+export { CameraScreen } from './CameraScreen';
+export { PhotoStrip } from './PhotoStrip';
+export { PhotoThumbnail } from './PhotoThumbnail';
