@@ -1,0 +1,1 @@
+export { VisitReviewScreen } from './VisitReviewScreen';

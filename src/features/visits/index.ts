@@ -1,0 +1,2 @@
+export { formatVisitDuration } from './formatVisitDuration';
+export { VisitsScreen } from './VisitsScreen';
