@@ -22,7 +22,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: 'app.tradeshowvisitlog',
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT_COLOR },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#11151C' },
     allowBackup: false,
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -49,7 +49,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       {
         image: './assets/splash-icon.png',
-        imageWidth: 160,
+        imageWidth: 144,
         backgroundColor: '#F4F5F7',
         dark: { image: './assets/splash-icon.png', backgroundColor: '#0B0D12' },
       },

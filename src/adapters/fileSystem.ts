@@ -1,8 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import type { FileEntry, FileHandle, FileSystem } from '../platform/FileSystem';
 import { listDatabaseFiles } from './database';
 import { getDocumentUri, prepareOutputFile } from './documentFiles';
+import type { FileEntry, FileHandle, FileSystem } from '../platform/FileSystem';
 
 function openFile(path: string): FileHandle {
   const file = prepareOutputFile(path);
@@ -27,6 +27,15 @@ function openFile(path: string): FileHandle {
   };
 }
 
+async function writeFile(path: string, content: Uint8Array | string): Promise<void> {
+  const file = prepareOutputFile(path);
+  file.write(content);
+  // Android writes a typed array with one FileChannel.write call, which is partial on a full disk.
+  if (typeof content !== 'string' && file.size !== content.byteLength) {
+    throw new Error(`Wrote ${file.size} of ${content.byteLength} bytes`);
+  }
+}
+
 function listEntries(directory: Directory, pathSegments: readonly string[]): FileEntry[] {
   return directory.list().flatMap((entry) => {
     const entrySegments = [...pathSegments, entry.name];
@@ -43,7 +52,7 @@ export function createFileSystem(): FileSystem {
     fileExists: async (path) => new File(getDocumentUri(path)).exists,
     readFile: async (path) => new File(getDocumentUri(path)).bytes(),
     readExternalFile: async (uri) => new File(uri).bytes(),
-    writeFile: async (path, content) => prepareOutputFile(path).write(content),
+    writeFile,
     getFreeByteCount: async () => Paths.availableDiskSpace,
 
     async deletePath(path) {

@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import type { ImageProcessor } from '../platform/ImageProcessor';
 import { moveToDocuments } from './documentFiles';
+import type { ImageProcessor } from '../platform/ImageProcessor';
 
 /** Bitmaps are released explicitly: a 12-megapixel photo holds 48 MB of native memory. */
 export function createImageProcessor(): ImageProcessor {

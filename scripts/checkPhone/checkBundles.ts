@@ -1,0 +1,51 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { PHONE_PLATFORMS, runExpoTool } from './runExpoTool';
+
+const PHONE_PLATFORM_SOURCE = '/src/adapters/createPhonePlatform.ts';
+const DEVELOPMENT_SOURCE_PATTERN = /^\/(bench|dev|e2e|examples|scripts|test)\//;
+
+const platformMetadataSchema = z.object({ bundle: z.string() });
+const metadataSchema = z.object({
+  fileMetadata: z.object({ ios: platformMetadataSchema, android: platformMetadataSchema }),
+});
+const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+
+function readJson(filePath: string): unknown {
+  return JSON.parse(readFileSync(filePath, 'utf8'));
+}
+
+/** `sourcePaths` are source map entries: relative to the project, with a leading slash. */
+export function checkBundleSources(sourcePaths: readonly string[]): string[] {
+  // Also fails when Metro changes its path format, which would disable the pattern silently.
+  if (!sourcePaths.includes(PHONE_PLATFORM_SOURCE))
+    return [`bundle lacks ${PHONE_PLATFORM_SOURCE}`];
+  return sourcePaths
+    .filter((sourcePath) => DEVELOPMENT_SOURCE_PATTERN.test(sourcePath))
+    .map((sourcePath) => `bundle contains development code ${sourcePath}`);
+}
+
+/** Exports both release bundles to `outputDirectory` and returns their failures. */
+export function checkBundles(projectDirectory: string, outputDirectory: string): string[] {
+  const platformArguments = PHONE_PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  runExpoTool(
+    'expo',
+    ['export', ...platformArguments, '--source-maps', '--output-dir', outputDirectory],
+    projectDirectory,
+  );
+  const { fileMetadata } = metadataSchema.parse(
+    readJson(path.join(outputDirectory, 'metadata.json')),
+  );
+
+  return PHONE_PLATFORMS.flatMap((platform) => {
+    const { bundle } = fileMetadata[platform];
+    if (!bundle.endsWith('.hbc')) return `${platform}: ${bundle} is not Hermes bytecode`;
+    const { sources } = sourceMapSchema.parse(
+      readJson(path.join(outputDirectory, `${bundle}.map`)),
+    );
+    return checkBundleSources(sources).map((failure) => `${platform}: ${failure}`);
+  });
+}
