@@ -1,16 +1,10 @@
 import { BehaviorSubject, type Subscription } from 'rxjs';
 
-import {
-  createClip,
-  getClipsByStatus,
-  type NewClip,
-  observeClip,
-  updateClip,
-} from '../database/clips';
+import { createClip, type NewClip, observeClip } from '../database/clips';
 import { advanceMeter, INITIAL_METER, type RecordingMeter } from '../domain/audio/recordingMeter';
 import { type AudioCapture, type InterruptionReason, startAudioCapture } from './audioCapture';
+import { finalizeClips } from './finalizeClips';
 import type { Services } from './Services';
-import { finalizeWavFile } from './wavFile';
 
 export type RecordingRequest = Omit<NewClip, 'recordedAt'>;
 
@@ -32,8 +26,16 @@ export interface Recorder {
   startRecording(request: RecordingRequest): Promise<void>;
   /** Resolves once the clip, if any, is saved and queued. It also clears an interruption. */
   stopRecording(): Promise<void>;
-  /** Repairs the clips that were being recorded when the process ended. Never rejects. */
+  /** Repairs the clips that were being recorded when the process ended. Call it at launch. */
   recoverClips(): Promise<void>;
+}
+
+interface RecordingSession {
+  readonly clipId: string;
+  readonly request: RecordingRequest;
+  readonly capture: AudioCapture;
+  /** Closes the session when the clip is deleted with its visit or show. */
+  readonly deletion: Subscription;
 }
 
 type RecorderDependencies = Pick<
@@ -41,23 +43,11 @@ type RecorderDependencies = Pick<
   'database' | 'platform' | 'mediaStore' | 'playback' | 'transcriptionQueue'
 >;
 
-/** Moves every `recording` row to `recorded`, or deletes it when its file holds no audio. */
-async function finalizeClips({ database, platform, mediaStore }: RecorderDependencies) {
-  const clips = await getClipsByStatus(database, 'recording');
-  await Promise.all(
-    clips.map(async (clip) => {
-      const audio = finalizeWavFile(platform.fileSystem, clip.audioPath);
-      if (audio) await updateClip(database, clip.id, { ...audio, status: 'recorded' });
-      else await mediaStore.deleteClip(clip.id);
-    }),
-  );
-}
-
 export function createRecorder(dependencies: RecorderDependencies): Recorder {
-  const { database, platform, playback, transcriptionQueue } = dependencies;
+  const { database, platform, playback } = dependencies;
   const state = new BehaviorSubject<RecorderState>({ status: 'idle' });
   const meter = new BehaviorSubject(INITIAL_METER);
-  let session: { clipId: string; capture: AudioCapture; deletion: Subscription } | null = null;
+  let session: RecordingSession | null = null;
   let lastCommand: Promise<unknown> = Promise.resolve();
 
   /** Serializes starts and stops, so that a double tap cannot open two streams. */
@@ -67,27 +57,27 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     return command;
   }
 
-  function logSaveError(error: unknown) {
-    platform.logger.logError('Failed to finalize a clip', error);
-  }
-
   async function closeSession(nextState: RecorderState) {
     const closingSession = session;
     session = null;
     state.next(nextState);
-    if (!closingSession) return;
+    if (closingSession) {
+      closingSession.deletion.unsubscribe();
+      closingSession.capture.stopCapture();
+      platform.haptics.playEffect(nextState.status === 'interrupted' ? 'warning' : 'recordingStop');
+    }
 
-    closingSession.deletion.unsubscribe();
-    closingSession.capture.stopCapture();
-    platform.haptics.playEffect(nextState.status === 'interrupted' ? 'warning' : 'recordingStop');
-    await finalizeClips(dependencies);
-    void transcriptionQueue.processPendingClips();
+    // It also runs without a session, to retry a clip that a full disk left unfinalized.
+    const failedClipIds = await finalizeClips(dependencies);
+    if (closingSession && failedClipIds.includes(closingSession.clipId)) {
+      state.next({ status: 'interrupted', request: closingSession.request, reason: 'writeFailed' });
+    }
   }
 
   function scheduleClose(clipId: string, nextState: RecorderState) {
     enqueueCommand(async () => {
       if (session?.clipId === clipId) await closeSession(nextState);
-    }).catch(logSaveError);
+    }).catch((error: unknown) => platform.logger.logError(`Failed to stop clip ${clipId}`, error));
   }
 
   async function openSession(request: RecordingRequest) {
@@ -110,7 +100,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     const deletion = observeClip(database, clip.id).subscribe((currentClip) => {
       if (!currentClip) scheduleClose(clip.id, { status: 'idle' });
     });
-    session = { clipId: clip.id, capture, deletion };
+    session = { clipId: clip.id, request, capture, deletion };
     state.next({ status: 'recording', request });
   }
 
@@ -119,6 +109,8 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     meter,
     startRecording: (request) => enqueueCommand(() => openSession(request)),
     stopRecording: () => enqueueCommand(() => closeSession({ status: 'idle' })),
-    recoverClips: () => finalizeClips(dependencies).catch(logSaveError),
+    async recoverClips() {
+      await finalizeClips(dependencies);
+    },
   };
 }

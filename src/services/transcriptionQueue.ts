@@ -1,6 +1,7 @@
 import { getClipsByStatus, updateClip } from '../database/clips';
 import type { Clip } from '../domain/clip/clip';
 import type { Unsubscribe } from '../platform/device';
+import { refreshSummary } from './refreshSummary';
 import type { Services } from './Services';
 import { transcribeClip } from './transcribeClip';
 
@@ -21,7 +22,7 @@ export interface TranscriptionQueue {
 }
 
 export function createTranscriptionQueue(
-  dependencies: Pick<Services, 'database' | 'platform'>,
+  dependencies: Pick<Services, 'database' | 'platform' | 'i18n'>,
 ): TranscriptionQueue {
   const { database, platform } = dependencies;
   let lastRun = Promise.resolve();
@@ -30,7 +31,7 @@ export function createTranscriptionQueue(
   let removeLifecycleListener: Unsubscribe | undefined;
 
   function logQueueError(error: unknown) {
-    platform.logger.logError('The transcription queue failed to access the clips table', error);
+    platform.logger.logError('The transcription queue failed to access the database', error);
   }
 
   async function getNextClip(): Promise<Clip | undefined> {
@@ -42,6 +43,7 @@ export function createTranscriptionQueue(
     for (let clip = await getNextClip(); clip && !isStopped; clip = await getNextClip()) {
       controller = new AbortController();
       await transcribeClip(dependencies, clip, controller);
+      await refreshSummary(dependencies, clip.visitId);
     }
   }
 

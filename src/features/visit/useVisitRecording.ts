@@ -27,8 +27,6 @@ export function useVisitRecording(visit: Visit): VisitRecording {
 
   const [startRecording] = useExclusiveAction(async ({ kind, question }: RecordingSubject) => {
     if (!(await microphone.requestPermission())) return;
-    // A refusal only withholds the transcript.
-    await platform.permissions.requestPermission('speech');
     await recorder.stopRecording();
     try {
       await recorder.startRecording({
