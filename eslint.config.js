@@ -43,7 +43,7 @@ const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const hermesRules = {
   'no-restricted-globals': [
     'error',
-    ...['Buffer', 'crypto', 'TextDecoder', 'WebAssembly', 'Worker'].map((name) => ({
+    ...['Buffer', 'crypto', 'WebAssembly', 'Worker'].map((name) => ({
       name,
       message: HERMES_MESSAGE,
     })),

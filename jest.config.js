@@ -11,6 +11,7 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   'jsonc-parser',
   'lucide-react-native',
   'marked',
+  'pretendard',
   'react-native',
   'standard-navigation',
 ];

@@ -17,6 +17,10 @@ export type RouteParameters = {
   ShowForm: { showId?: string };
 };
 
+export type AppRoute = {
+  [Name in keyof RouteParameters]: { name: Name; params?: RouteParameters[Name] };
+}[keyof RouteParameters];
+
 export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenProps<
   RouteParameters,
   Name

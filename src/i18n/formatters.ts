@@ -10,6 +10,7 @@ const DATE_LOCALES = { en: enUS, ko };
 
 const DATE_PATTERNS = {
   full: { en: 'MMM d, yyyy', ko: 'yyyy년 M월 d일' },
+  compact: { en: 'MMM d, yyyy', ko: 'yyyy. M. d.' },
   monthDay: { en: 'MMM d', ko: 'M월 d일' },
   monthDayWeekday: { en: 'EEE, MMM d', ko: 'M월 d일 (EEE)' },
   month: { en: 'MMM', ko: 'M월' },

@@ -1,6 +1,12 @@
 /** A calendar date with no time zone, formatted `yyyy-MM-dd`. Lexical order is chronological. */
 export type IsoDate = string;
 
+/** Both dates are inclusive. */
+export interface DateRange {
+  readonly startDate: IsoDate;
+  readonly endDate: IsoDate;
+}
+
 /** Milliseconds since the Unix epoch. */
 export type Timestamp = number;
 

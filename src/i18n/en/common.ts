@@ -11,6 +11,8 @@ export const common = {
   ok: 'OK',
   retry: 'Retry',
   save: 'Save',
+  startDate: 'First day',
+  endDate: 'Last day',
   actionFailed: {
     title: 'That didn’t go through',
     message: 'Your earlier records are safe. Check that the phone has free space, then try again.',

@@ -14,6 +14,8 @@ export const common: KoreanCatalogue<typeof english> = {
   ok: '확인',
   retry: '다시 시도',
   save: '저장',
+  startDate: '시작일',
+  endDate: '종료일',
   actionFailed: {
     title: '처리하지 못했어요',
     message: '기존 기록은 그대로 있어요. 저장 공간을 확인하고 다시 시도해 주세요.',

@@ -1,0 +1,76 @@
+import { NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+
+import { ExhibitorDetailScreen, ExhibitorsScreen } from './features/exhibitors';
+import { OptionPickerProvider, OptionPickerSheet } from './features/optionPicker';
+import { CameraScreen } from './features/photos';
+import { ReportScreen } from './features/report';
+import { ShowHomeScreen } from './features/showHome';
+import { ShowFormSheet, ShowsScreen } from './features/shows';
+import { VisitScreen } from './features/visit';
+import { VisitReviewScreen } from './features/visitReview';
+import { VisitsScreen } from './features/visits';
+import { useServices } from './hooks';
+import type { AppRoute, RouteParameters } from './routes';
+import { fontFamilies, radii, textVariants, useTheme } from './ui';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<RouteParameters>();
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  // Each screen sets its own title; this prevents the route name from showing while data loads.
+  title: '',
+  headerBackButtonDisplayMode: 'minimal',
+  headerShadowVisible: false,
+  headerTitleAlign: 'center',
+  headerTitleStyle: { fontFamily: fontFamilies.semibold, fontSize: textVariants.headline.fontSize },
+};
+
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  sheetAllowedDetents: 'fitToContents',
+  sheetCornerRadius: radii.card,
+  sheetGrabberVisible: true,
+};
+
+export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly AppRoute[] }) {
+  const navigationTheme = useNavigationTheme();
+  const { colors } = useTheme();
+  const { presentation, Frame } = useServices().platform.views.sheetPresenter;
+  const sheetStyle = presentation === 'formSheet' && { backgroundColor: colors.surface };
+
+  return (
+    <OptionPickerProvider>
+      <NavigationContainer
+        theme={navigationTheme}
+        initialState={{ routes: [{ name: 'Shows' }, ...initialRoutes] }}
+      >
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="Shows" component={ShowsScreen} />
+          <Stack.Screen name="ShowHome" component={ShowHomeScreen} />
+          <Stack.Screen name="Exhibitors" component={ExhibitorsScreen} />
+          <Stack.Screen name="ExhibitorDetail" component={ExhibitorDetailScreen} />
+          <Stack.Screen name="Visit" component={VisitScreen} />
+          <Stack.Screen name="Visits" component={VisitsScreen} />
+          <Stack.Screen name="VisitReview" component={VisitReviewScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
+
+          <Stack.Group screenOptions={{ animation: 'slide_from_bottom', headerShown: false }}>
+            <Stack.Screen name="Camera" component={CameraScreen} />
+          </Stack.Group>
+
+          <Stack.Group
+            screenOptions={{ ...SHEET_OPTIONS, presentation, contentStyle: sheetStyle }}
+            screenLayout={({ children }) => <Frame>{children}</Frame>}
+          >
+            <Stack.Screen name="OptionPicker" component={OptionPickerSheet} />
+            <Stack.Screen name="ShowForm" component={ShowFormSheet} />
+          </Stack.Group>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </OptionPickerProvider>
+  );
+}

@@ -1,0 +1,3 @@
+export { OptionPickerProvider } from './OptionPickerProvider';
+export { OptionPickerSheet } from './OptionPickerSheet';
+export { type Option, useOptionPicker } from './useOptionPicker';

@@ -1,0 +1,19 @@
+import type { Database } from '@nozbe/watermelondb';
+
+import type { I18n } from '../i18n';
+import type { Platform } from '../platform/Platform';
+import type { MediaStore } from './mediaStore';
+import type { Playback } from './playback';
+import type { Recorder } from './recorder';
+import type { TranscriptionQueue } from './transcriptionQueue';
+
+/** The stateful dependencies that live as long as the app. */
+export interface Services {
+  readonly database: Database;
+  readonly platform: Platform;
+  readonly i18n: I18n;
+  readonly mediaStore: MediaStore;
+  readonly playback: Playback;
+  readonly recorder: Recorder;
+  readonly transcriptionQueue: TranscriptionQueue;
+}

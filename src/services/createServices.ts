@@ -1,0 +1,39 @@
+import { getSettings } from '../database/settings';
+import { selectInterfaceLanguage } from '../domain/language/language';
+import { createI18n } from '../i18n';
+import type { Platform } from '../platform/Platform';
+import { createMediaStore } from './mediaStore';
+import { type CreateDatabaseAdapter, openDatabase } from './openDatabase';
+import { createPlayback } from './playback';
+import { createRecorder } from './recorder';
+import type { Services } from './Services';
+import { createTranscriptionQueue } from './transcriptionQueue';
+
+interface ServiceDependencies {
+  readonly platform: Platform;
+  readonly createDatabaseAdapter: CreateDatabaseAdapter;
+}
+
+/** Opens the database, builds the services and resumes work that the last run left unfinished. */
+export async function createServices({
+  platform,
+  createDatabaseAdapter,
+}: ServiceDependencies): Promise<Services> {
+  const database = await openDatabase(platform, createDatabaseAdapter);
+  const { interfaceLanguage } = await getSettings(database);
+  const i18n = createI18n(
+    interfaceLanguage ?? selectInterfaceLanguage(platform.device.getLanguageTags()),
+  );
+
+  const mediaStore = createMediaStore({ database, platform });
+  const playback = createPlayback({ platform });
+  const transcriptionQueue = createTranscriptionQueue({ database, platform, i18n });
+  const recorder = createRecorder({ database, platform, mediaStore, playback, transcriptionQueue });
+
+  await mediaStore.clearTemporaryFiles();
+  await mediaStore.processPendingDeletions();
+  await recorder.recoverClips();
+  await transcriptionQueue.startQueue();
+
+  return { database, platform, i18n, mediaStore, playback, recorder, transcriptionQueue };
+}

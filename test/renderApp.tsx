@@ -1,0 +1,24 @@
+import { configure, render, waitFor } from '@testing-library/react-native';
+
+import { FakeSystemUi } from '../dev/fakes/FakeSystemUi';
+import { App } from '../src/App';
+import { createTestContext } from './createTestContext';
+
+// Screens wait for real SQLite and real files, which can be slow on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
+
+/** Mounts the production App with `initialRoutes` above Shows, and waits for it to start. */
+export async function renderApp(existingContext?, ...initialRoutes) {
+  const context = existingContext ?? (await createTestContext());
+  const { platform, services } = context;
+  const hideSplashScreen = jest.spyOn(platform.device, 'hideSplashScreen');
+
+  render(
+    <>
+      <App platform={platform} loadServices={async () => services} initialRoutes={initialRoutes} />
+      <FakeSystemUi platform={platform} />
+    </>,
+  );
+  await waitFor(() => expect(hideSplashScreen).toHaveBeenCalled());
+  return context;
+}
