@@ -1,1 +1,52 @@
-export const shows = {};
+export const shows = {
+  title: 'Shows',
+  addShow: 'Add a show',
+  importPack: 'Import pack',
+  importDescription: 'A show pack (JSON) or an exhibitor list (CSV)',
+  newShow: 'New empty show',
+  newShowDescription: 'Start with only a name and dates',
+  empty: {
+    title: 'Bring every booth talk home',
+    message:
+      'Import the exhibitor list, record what each company tells you, and leave with the trip report written.',
+    privacy: 'Works offline. Stays on this phone.',
+  },
+  phases: { upcoming: 'Upcoming', past: 'Past' },
+  dayOfShow: 'Day {{dayNumber}} of {{dayCount}}',
+  targetProgress: 'Targets visited',
+  counts: {
+    visited: '{{count, number}} visited',
+    targets_one: '{{count, number}} target',
+    targets_other: '{{count, number}} targets',
+    exhibitors_one: '{{count, number}} exhibitor',
+    exhibitors_other: '{{count, number}} exhibitors',
+    visits_one: '{{count, number}} visit',
+    visits_other: '{{count, number}} visits',
+    clips_one: '{{count, number}} clip',
+    clips_other: '{{count, number}} clips',
+    photos_one: '{{count, number}} photo',
+    photos_other: '{{count, number}} photos',
+  },
+  menu: {
+    edit: 'Edit show',
+    import: 'Import exhibitors',
+    importDescription: 'Targets and visits are kept',
+    delete: 'Delete show',
+  },
+  deletion: {
+    title: 'Delete “{{name}}”?',
+    message: 'This also deletes {{contents}} from this phone. You can’t undo it.',
+    emptyMessage: 'This show has no exhibitors or visits.',
+    listEnd: '{{items}} and {{lastItem}}',
+    done: 'Show deleted',
+  },
+  form: {
+    createTitle: 'New show',
+    create: 'Create show',
+    name: 'Show name',
+    nameRequired: 'Enter the show’s name.',
+    city: 'City (optional)',
+    language: 'Language at the booths',
+    discard: { title: 'Discard what you entered?', confirm: 'Discard', cancel: 'Keep editing' },
+  },
+};

@@ -1,0 +1,2 @@
+export { ShowDetailsForm } from './ShowDetailsForm';
+export { ShowFormSheet } from './ShowFormSheet';

@@ -1,0 +1,100 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Search from 'lucide-react-native/icons/search';
+import { useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { observeRemainingTargets } from '../../database/showContents';
+import { observeShowSummary } from '../../database/showSummaries';
+import { observeActiveVisit } from '../../database/visits';
+import { useQuery } from '../../hooks';
+import type { ScreenProps } from '../../routes';
+import { Banner, IconButton, ListGroup, radii, ScrollScreen, Skeleton } from '../../ui';
+import { ActiveVisitBar } from '../activeVisit';
+import { ImportProgress } from '../packImport';
+import { useShowMenu } from '../shows';
+import { LanguageRow } from './LanguageRow';
+import { LaterTargets } from './LaterTargets';
+import { SetupCard } from './SetupCard';
+import { ShowHeading } from './ShowHeading';
+import { ShowLinks } from './ShowLinks';
+import { TargetProgressCard } from './TargetProgressCard';
+
+export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
+  const { t } = useTranslation();
+  const { showId, skippedRowCount = 0 } = route.params;
+  const summary = useQuery(observeShowSummary, showId);
+  const remainingTargets = useQuery(observeRemainingTargets, showId);
+  const activeVisit = useQuery(observeActiveVisit);
+  const openShowMenu = useShowMenu();
+  const show = summary?.show;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: show?.name ?? '',
+      headerTitle: '',
+      headerRight: () =>
+        show && (
+          <View style={styles.headerButtons}>
+            <IconButton
+              icon={Search}
+              label={t('showHome.search')}
+              onPress={() =>
+                navigation.navigate('Exhibitors', { showId: show.id, isSearchFocused: true })
+              }
+            />
+            <IconButton
+              icon={Ellipsis}
+              label={t('showHome.menu')}
+              onPress={() => openShowMenu(show)}
+            />
+          </View>
+        ),
+    });
+  }, [navigation, t, show, openShowMenu]);
+
+  if (!summary || !remainingTargets) {
+    return (
+      <ScrollScreen aria-busy>
+        <Skeleton width="80%" height={36} />
+        <Skeleton width="55%" />
+        <Skeleton height={148} radius={radii.card} />
+        <Skeleton height={110} radius={radii.card} />
+      </ScrollScreen>
+    );
+  }
+
+  const [nextTarget, ...laterTargets] = remainingTargets.filter(
+    (target) => target.id !== activeVisit?.exhibitorId,
+  );
+
+  return (
+    <ScrollScreen footer={<ActiveVisitBar />}>
+      <ShowHeading show={summary.show} />
+      <ImportProgress />
+      {skippedRowCount > 0 && (
+        <Banner
+          tone="warning"
+          title={t('packImport.result.skipped', { count: skippedRowCount })}
+          message={t('packImport.result.skippedReason')}
+          action={{
+            label: t('common.ok'),
+            onPress: () => navigation.setParams({ skippedRowCount: 0 }),
+          }}
+        />
+      )}
+      {summary.targetCount > 0 ? (
+        <TargetProgressCard summary={summary} nextTarget={nextTarget} />
+      ) : (
+        <SetupCard summary={summary} />
+      )}
+      <ShowLinks summary={summary} />
+      <ListGroup>
+        <LanguageRow show={summary.show} />
+      </ListGroup>
+      <LaterTargets targets={laterTargets} />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ headerButtons: { flexDirection: 'row' } });

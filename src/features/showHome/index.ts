@@ -1,0 +1,1 @@
+export { ShowHomeScreen } from './ShowHomeScreen';

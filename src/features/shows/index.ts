@@ -1,0 +1,2 @@
+export { ShowsScreen } from './ShowsScreen';
+export { useShowMenu } from './useShowMenu';
