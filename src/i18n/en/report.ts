@@ -1,1 +1,57 @@
-export const report = {};
+export const report = {
+  title: 'Report',
+  chooseShow: 'Show',
+  chooseFormat: 'File format',
+  exportReport: 'Export report',
+  exporting: 'Exporting… {{percentage}}%',
+  exportFailed: {
+    title: 'The report wasn’t exported',
+    message: 'Your records are safe. Check that the phone has free space, then try again.',
+  },
+  missingPhotos: {
+    title_one: '{{count}} photo couldn’t be opened',
+    title_other: '{{count}} photos couldn’t be opened',
+    message: 'Everything else is in the report.',
+  },
+  formats: {
+    pdf: { label: 'PDF', description: 'Ready to read, with photos' },
+    markdown: { label: 'Markdown', description: 'For a wiki or a notes app' },
+    csv: { label: 'CSV', description: 'One row a visit, for a spreadsheet' },
+  },
+  empty: {
+    title: 'Your report writes itself',
+    message: 'Finish a visit, and its summary, photos and follow-ups appear here.',
+    action: 'Find an exhibitor',
+  },
+  emptyRange: {
+    title: 'No visits on these days',
+    message: 'Your finished visits are on other dates.',
+    action: 'Show all days',
+  },
+  totals: {
+    companyCount: 'Companies',
+    topRatedCount: 'Rated 4 or 5',
+    openFollowUpCount: 'Open follow-ups',
+  },
+  ratingLabel: 'Rated {{rating}} of 5',
+  unnamedCompany: 'Unnamed company',
+  documentTitle: '{{showName}} trip report',
+  sections: { overview: 'Overview', visits: 'Visits', companies: 'Companies' },
+  fields: {
+    date: 'Date',
+    time: 'Time',
+    durationMinutes: 'Minutes',
+    company: 'Company',
+    hall: 'Hall',
+    booth: 'Booth',
+    country: 'Country',
+    categories: 'Categories',
+    website: 'Website',
+    rating: 'Rating',
+    summary: 'Summary',
+    keyPoints: 'Key points',
+    notes: 'Notes',
+    photos: 'Photos',
+    followUps: 'Follow-ups',
+  },
+};

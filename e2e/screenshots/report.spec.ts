@@ -1,0 +1,26 @@
+import { registerScreenshots } from '../registerScreenshots';
+
+const tripReport = { scenario: 'trip', screen: 'Report' };
+
+registerScreenshots('report-default', tripReport);
+
+registerScreenshots('report-empty', { scenario: 'imported', screen: 'Report' });
+
+registerScreenshots('report-format', {
+  ...tripReport,
+  runSteps: (page, t) => page.getByRole('button', { name: t('report.chooseFormat') }).click(),
+});
+
+registerScreenshots('report-dates', {
+  ...tripReport,
+  runSteps: async (page, t) => {
+    await page.getByRole('button', { expanded: false }).filter({ hasText: '16' }).first().click();
+    await page.getByRole('button', { name: t('common.startDate') }).click();
+  },
+});
+
+registerScreenshots('report-exporting', {
+  ...tripReport,
+  configureFakes: ({ platform }) => platform.pdfPrinter.pauseCalls(),
+  runSteps: (page, t) => page.getByRole('button', { name: t('report.exportReport') }).click(),
+});
