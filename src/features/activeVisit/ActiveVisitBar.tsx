@@ -33,7 +33,7 @@ export function ActiveVisitBar({ isEmbedded = false }: ActiveVisitBarProps) {
   const name = activeVisit.exhibitorName ?? t('activeVisit.unnamed');
   const button = (
     <Pressable
-      aria-label={t('activeVisit.resumeNamed', { name })}
+      aria-label={t('activeVisit.resume', { name })}
       onPress={() => navigation.navigate('Visit', { visitId: activeVisit.id })}
       style={styles.button}
     >

@@ -7,12 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { SearchResult } from '../../domain/search/search';
 import { EmptyState } from '../../ui';
 
-const FILTER_ILLUSTRATIONS = {
-  all: { icon: Store, tone: 'accent' },
-  targets: { icon: Star, tone: 'target' },
-  visited: { icon: Store, tone: 'accent' },
-  notVisited: { icon: Check, tone: 'success' },
-} as const;
+const FILTER_ICONS = { all: Store, targets: Star, visited: Store, notVisited: Check };
 
 interface EmptyResultProps {
   result: SearchResult;
@@ -44,7 +39,7 @@ export function EmptyResult({ result, onClearFilter }: EmptyResultProps) {
   const emptyFilter = unfilteredCount > 0 ? filter : 'all';
   return (
     <EmptyState
-      {...FILTER_ILLUSTRATIONS[emptyFilter]}
+      icon={FILTER_ICONS[emptyFilter]}
       title={t(`exhibitors.empty.${emptyFilter}.title`)}
       message={t(`exhibitors.empty.${emptyFilter}.message`)}
       action={buildAction(t('exhibitors.showAll'))}

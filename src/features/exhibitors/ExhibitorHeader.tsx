@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
+import { detectScriptLanguage } from '../../domain/language/detectScriptLanguage';
 import { Badge, spacing, Text } from '../../ui';
 
 const MAX_LARGE_TITLE_LENGTH = 32;
@@ -15,13 +16,14 @@ export function ExhibitorHeader({ exhibitor }: { exhibitor: Exhibitor }) {
     <View style={styles.header}>
       <Text
         role="heading"
+        language={detectScriptLanguage(name)}
         variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
         selectable
       >
         {name}
       </Text>
       {localName ? (
-        <Text color="textSecondary" selectable>
+        <Text color="textSecondary" language={detectScriptLanguage(localName)} selectable>
           {localName}
         </Text>
       ) : null}

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
+import { detectScriptLanguage } from '../../domain/language/detectScriptLanguage';
+import { selectListedCategories } from '../../domain/search/selectListedCategories';
 import { joinDetails } from '../../i18n';
 import { Icon, Pressable } from '../../ui';
 import { ExhibitorBoothBadge } from './ExhibitorBoothBadge';
@@ -23,7 +25,8 @@ export const ExhibitorRow = memo(function ExhibitorRow({ exhibitor, terms }: Exh
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, localName, hallName, boothCode, country, categories, isVisited } = exhibitor;
-  const details = joinDetails([localName, country, categories.join(', ')]);
+  const listedCategories = selectListedCategories(categories, terms);
+  const details = joinDetails([localName, country, listedCategories.join(', ')]);
 
   function openDetail() {
     Keyboard.dismiss();
@@ -45,7 +48,13 @@ export const ExhibitorRow = memo(function ExhibitorRow({ exhibitor, terms }: Exh
       >
         <ExhibitorBoothBadge exhibitor={exhibitor} />
         <View style={rowStyles.text}>
-          <HighlightedText text={name} terms={terms} weight="semibold" numberOfLines={2} />
+          <HighlightedText
+            text={name}
+            language={detectScriptLanguage(name)}
+            terms={terms}
+            weight="semibold"
+            numberOfLines={2}
+          />
           {(isVisited || details !== '') && (
             <View style={rowStyles.details}>
               {isVisited && <Icon icon={CircleCheck} size={16} color="success" />}

@@ -2,8 +2,7 @@ export const activeVisit = {
   inProgress: 'Visit in progress',
   unnamed: 'Unnamed company',
   start: 'Start visit',
-  resume: 'Resume visit',
-  resumeNamed: 'Resume visit: {{name}}',
+  resume: 'Resume visit: {{name}}',
   finishPrompt: {
     title: 'Finish your current visit?',
     message:

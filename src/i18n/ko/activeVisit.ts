@@ -5,8 +5,7 @@ export const activeVisit: KoreanCatalogue<typeof english> = {
   inProgress: '방문 중',
   unnamed: '이름 없는 업체',
   start: '방문 시작',
-  resume: '방문 이어 하기',
-  resumeNamed: '방문 이어 하기: {{name}}',
+  resume: '방문 이어 하기: {{name}}',
   finishPrompt: {
     title: '진행 중인 방문을 마칠까요?',
     message:
