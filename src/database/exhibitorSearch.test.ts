@@ -17,7 +17,8 @@ async function searchTestShow(request) {
   for (const fields of EXHIBITORS)
     await createTestExhibitor(database, { showId: show.id, ...fields });
   await createTestExhibitor(database, { name: 'Servo at another show' });
-  const result = await searchExhibitors(database, show.id, {
+  const result = await searchExhibitors(database, {
+    showId: show.id,
     query: '',
     filter: 'all',
     limit: 50,

@@ -15,12 +15,11 @@ const FILTER_CLAUSES: Readonly<Record<ExhibitorFilter, readonly Q.Clause[]>> = {
 
 export async function searchExhibitors(
   database: Database,
-  showId: string,
   request: SearchRequest,
 ): Promise<SearchResult> {
   const terms = parseSearchTerms(request.query);
   const buildClauses = (filter: ExhibitorFilter) => [
-    Q.where('show_id', showId),
+    Q.where('show_id', request.showId),
     ...FILTER_CLAUSES[filter],
     // Q.like is unusable here: Q.sanitizeLikeString turns CJK characters into wildcards.
     ...terms.map((term) => Q.where('search_text', Q.includes(term))),
@@ -51,10 +50,7 @@ export async function searchExhibitors(
 
 export function observeExhibitorSearch(
   database: Database,
-  showId: string,
   request: SearchRequest,
 ): Observable<SearchResult> {
-  return observeQuery(database, [exhibitorsTable], () =>
-    searchExhibitors(database, showId, request),
-  );
+  return observeQuery(database, [exhibitorsTable], () => searchExhibitors(database, request));
 }

@@ -7,6 +7,7 @@ export type ExhibitorFilter = (typeof EXHIBITOR_FILTERS)[number];
 export const MAX_QUERY_LENGTH = 100;
 
 export interface SearchRequest {
+  readonly showId: string;
   readonly query: string;
   readonly filter: ExhibitorFilter;
   /** Maximum number of exhibitors to load. */

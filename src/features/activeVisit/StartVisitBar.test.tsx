@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestContext } from '../../../test/createTestContext';
 import { createTestExhibitor, createTestVisit } from '../../../test/factories/records';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { getActiveVisit, getShowVisits, getVisit } from '../../database/visits';
 import { MS_PER_MINUTE } from '../../domain/time/time';
@@ -34,8 +35,8 @@ test('keeps the active visit when the user declines to finish it', async () => {
   const firstVisit = await createTestVisit(context.database);
   await renderNewExhibitor(context);
 
-  fireEvent.press(await findButton('Start visit'));
-  fireEvent.press(await findButton('Keep current visit'));
+  await pressButton('Start visit');
+  await pressButton('Keep current visit');
 
   await screen.findByRole('button', { name: 'Start visit', busy: false });
   expect(await getActiveVisit(context.database)).toEqual(firstVisit);
@@ -46,8 +47,8 @@ test('finishes the active visit and starts the next when the user confirms', asy
   const firstVisit = await createTestVisit(context.database);
   const exhibitor = await renderNewExhibitor(context);
 
-  fireEvent.press(await findButton('Start visit'));
-  fireEvent.press(await findButton('Finish and start'));
+  await pressButton('Start visit');
+  await pressButton('Finish and start');
 
   await findButton('Finish visit');
   expect(await getVisit(context.database, firstVisit.id)).toMatchObject({ status: 'finished' });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SearchResult } from '../../domain/search/search';
 import { EmptyState } from '../../ui';
+import { EmptyShow } from './EmptyShow';
 
 const FILTER_ICONS = { all: Store, targets: Star, visited: Store, notVisited: Check };
 
@@ -16,10 +17,8 @@ interface EmptyResultProps {
 
 export function EmptyResult({ result, onClearFilter }: EmptyResultProps) {
   const { t } = useTranslation();
-  const { query, filter } = result.request;
+  const { showId, query, filter } = result.request;
   const unfilteredCount = result.counts.all;
-  const buildAction = (label: string) =>
-    unfilteredCount > 0 ? { label, onPress: onClearFilter } : undefined;
 
   if (result.terms.length > 0) {
     return (
@@ -31,18 +30,23 @@ export function EmptyResult({ result, onClearFilter }: EmptyResultProps) {
             ? t('exhibitors.noResults.otherMatches', { count: unfilteredCount })
             : t('exhibitors.noResults.message')
         }
-        action={buildAction(t('exhibitors.noResults.showAllMatches'))}
+        action={
+          unfilteredCount > 0
+            ? { label: t('exhibitors.noResults.showAllMatches'), onPress: onClearFilter }
+            : undefined
+        }
       />
     );
   }
 
-  const emptyFilter = unfilteredCount > 0 ? filter : 'all';
+  if (unfilteredCount === 0) return <EmptyShow showId={showId} />;
+
   return (
     <EmptyState
-      icon={FILTER_ICONS[emptyFilter]}
-      title={t(`exhibitors.empty.${emptyFilter}.title`)}
-      message={t(`exhibitors.empty.${emptyFilter}.message`)}
-      action={buildAction(t('exhibitors.showAll'))}
+      icon={FILTER_ICONS[filter]}
+      title={t(`exhibitors.empty.${filter}.title`)}
+      message={t(`exhibitors.empty.${filter}.message`)}
+      action={{ label: t('exhibitors.showAll'), onPress: onClearFilter }}
     />
   );
 }

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestContext } from '../../../test/createTestContext';
 import { createTestExhibitor, createTestVisit } from '../../../test/factories/records';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 function renderDetail(context, exhibitorId) {
@@ -39,7 +40,7 @@ test('opens a past visit, listed in the time zone of the venue', async () => {
   });
   await renderDetail(context, visit.exhibitorId);
 
-  fireEvent.press(await screen.findByRole('button', { name: /Tue, Mar 16 · 08:30/ }));
+  await pressButton(/Tue, Mar 16 · 08:30/);
 
   expect(await screen.findByDisplayValue('Quiet motor')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestContext } from '../../../test/createTestContext';
 import { createTestExhibitor, createTestShow } from '../../../test/factories/records';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 async function renderExhibitors(names = ['Brückner Antriebe', 'Hengli Servo']) {
@@ -31,7 +32,7 @@ test('lists only the starred exhibitor under Targets', async () => {
   await renderExhibitors();
 
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Target: Hengli Servo' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Targets 1' }));
+  await pressButton('Targets 1');
 
   expect(await screen.findByRole('checkbox')).toHaveAccessibleName('Target: Hengli Servo');
 });
@@ -43,7 +44,7 @@ test('reports a failed save and leaves the star cleared', async () => {
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Target: Hengli Servo' }));
 
   expect(await screen.findByText('That didn’t go through')).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('button', { name: 'OK' }));
+  await pressButton('OK');
   expect(await screen.findByRole('checkbox', { name: 'Target: Hengli Servo' })).not.toBeChecked();
 });
 
@@ -57,10 +58,10 @@ test('names a query that has no results', async () => {
 
 test('offers the matches that the filter hides', async () => {
   await renderExhibitors();
-  fireEvent.press(screen.getByRole('button', { name: 'Targets 0' }));
+  await pressButton('Targets 0');
   enterQuery('servo');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show all matches' }));
+  await pressButton('Show all matches');
 
   expect(await screen.findByRole('button', { name: /Hengli Servo/ })).toBeOnTheScreen();
 });

@@ -21,11 +21,12 @@ export function ExhibitorsScreen({ navigation, route }: ScreenProps<'Exhibitors'
   const { t } = useTranslation();
   const styles = useStyles();
   const [request, setRequest] = useState<SearchRequest>({
+    showId,
     query: '',
     filter: 'all',
     limit: INITIAL_LIMIT,
   });
-  const result = useQuery(observeExhibitorSearch, showId, request);
+  const result = useQuery(observeExhibitorSearch, request);
 
   useLayoutEffect(() => {
     navigation.setOptions({ title: t('exhibitors.title') });
