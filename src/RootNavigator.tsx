@@ -6,10 +6,12 @@ import {
 
 import { ExhibitorDetailScreen, ExhibitorsScreen } from './features/exhibitors';
 import { OptionPickerProvider, OptionPickerSheet } from './features/optionPicker';
+import { ImportDetailsSheet, PackImportProvider } from './features/packImport';
 import { CameraScreen } from './features/photos';
 import { ReportScreen } from './features/report';
+import { ShowFormSheet } from './features/showForm';
 import { ShowHomeScreen } from './features/showHome';
-import { ShowFormSheet, ShowsScreen } from './features/shows';
+import { ShowsScreen } from './features/shows';
 import { VisitScreen } from './features/visit';
 import { VisitReviewScreen } from './features/visitReview';
 import { VisitsScreen } from './features/visits';
@@ -44,33 +46,36 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
 
   return (
     <OptionPickerProvider>
-      <NavigationContainer
-        theme={navigationTheme}
-        initialState={{ routes: [{ name: 'Shows' }, ...initialRoutes] }}
-      >
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-          <Stack.Screen name="Shows" component={ShowsScreen} />
-          <Stack.Screen name="ShowHome" component={ShowHomeScreen} />
-          <Stack.Screen name="Exhibitors" component={ExhibitorsScreen} />
-          <Stack.Screen name="ExhibitorDetail" component={ExhibitorDetailScreen} />
-          <Stack.Screen name="Visit" component={VisitScreen} />
-          <Stack.Screen name="Visits" component={VisitsScreen} />
-          <Stack.Screen name="VisitReview" component={VisitReviewScreen} />
-          <Stack.Screen name="Report" component={ReportScreen} />
+      <PackImportProvider>
+        <NavigationContainer
+          theme={navigationTheme}
+          initialState={{ routes: [{ name: 'Shows' }, ...initialRoutes] }}
+        >
+          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+            <Stack.Screen name="Shows" component={ShowsScreen} />
+            <Stack.Screen name="ShowHome" component={ShowHomeScreen} />
+            <Stack.Screen name="Exhibitors" component={ExhibitorsScreen} />
+            <Stack.Screen name="ExhibitorDetail" component={ExhibitorDetailScreen} />
+            <Stack.Screen name="Visit" component={VisitScreen} />
+            <Stack.Screen name="Visits" component={VisitsScreen} />
+            <Stack.Screen name="VisitReview" component={VisitReviewScreen} />
+            <Stack.Screen name="Report" component={ReportScreen} />
 
-          <Stack.Group screenOptions={{ animation: 'slide_from_bottom', headerShown: false }}>
-            <Stack.Screen name="Camera" component={CameraScreen} />
-          </Stack.Group>
+            <Stack.Group screenOptions={{ animation: 'slide_from_bottom', headerShown: false }}>
+              <Stack.Screen name="Camera" component={CameraScreen} />
+            </Stack.Group>
 
-          <Stack.Group
-            screenOptions={{ ...SHEET_OPTIONS, presentation, contentStyle: sheetStyle }}
-            screenLayout={({ children }) => <Frame>{children}</Frame>}
-          >
-            <Stack.Screen name="OptionPicker" component={OptionPickerSheet} />
-            <Stack.Screen name="ShowForm" component={ShowFormSheet} />
-          </Stack.Group>
-        </Stack.Navigator>
-      </NavigationContainer>
+            <Stack.Group
+              screenOptions={{ ...SHEET_OPTIONS, presentation, contentStyle: sheetStyle }}
+              screenLayout={({ children }) => <Frame>{children}</Frame>}
+            >
+              <Stack.Screen name="OptionPicker" component={OptionPickerSheet} />
+              <Stack.Screen name="ShowForm" component={ShowFormSheet} />
+              <Stack.Screen name="ImportDetails" component={ImportDetailsSheet} />
+            </Stack.Group>
+          </Stack.Navigator>
+        </NavigationContainer>
+      </PackImportProvider>
     </OptionPickerProvider>
   );
 }

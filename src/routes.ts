@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type RouteParameters = {
   Shows: undefined;
-  ShowHome: { showId: string };
+  ShowHome: { showId: string; skippedRowCount?: number };
   Exhibitors: { showId: string; isSearchFocused?: boolean };
   ExhibitorDetail: { exhibitorId: string };
   Visit: { visitId: string };
@@ -13,6 +13,7 @@ export type RouteParameters = {
 
   // Sheets
   OptionPicker: undefined;
+  ImportDetails: undefined;
   /** Without `showId` the form creates a show. */
   ShowForm: { showId?: string };
 };
