@@ -1,11 +1,9 @@
-import { configure, render, waitFor } from '@testing-library/react-native';
+import { render, waitFor } from '@testing-library/react-native';
 
 import { FakeSystemUi } from '../dev/fakes/FakeSystemUi';
 import { App } from '../src/App';
+import './configureQueries';
 import { createTestContext } from './createTestContext';
-
-// Screens wait for real SQLite and real files, which can be slow on a busy machine.
-configure({ asyncUtilTimeout: 15_000 });
 
 /** Mounts the production App with `initialRoutes` above Shows, and waits for it to start. */
 export async function renderApp(existingContext?, ...initialRoutes) {

@@ -1,3 +1,5 @@
+import { TextDecoder } from 'node:util';
+
 import fc from 'fast-check';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
@@ -10,3 +12,6 @@ jest.mock(
 );
 
 fc.configureGlobal({ seed: 20270316 });
+
+// @exodus/bytes detects Node.js and expects its decoder, which jest-expo replaces with a UTF-8 one.
+globalThis.TextDecoder = TextDecoder;
