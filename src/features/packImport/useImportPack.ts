@@ -47,7 +47,8 @@ export function useImportPack(): (show?: Show) => void {
       const pack = await readPackFile(services, file);
       if (show && !(await confirmDestination(pack, show))) return;
       const destination = show ? { showId: show.id } : pack.show;
-      if (destination) navigation.navigate('ShowHome', await commitPack(pack, destination));
+      if (destination)
+        navigation.navigate('ShowHome', await commitPack(pack, destination), { pop: true });
       else finalState = { status: 'awaitingDetails', fileName: file.name, pack };
     } finally {
       setImportState(finalState);
