@@ -1,5 +1,6 @@
 import type { FollowUp } from '../followUp/followUp';
-import { type ExtractedItem, MAX_KEY_POINT_COUNT } from './extractSummary';
+import type { ExtractedItem } from './extractSummary';
+import { MAX_KEY_POINT_COUNT } from './selectKeyPoints';
 import type { KeyPoint, Summary } from './summary';
 
 /** A generated summary, before the user's edits and deletions are applied to it. */

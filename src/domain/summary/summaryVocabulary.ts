@@ -119,7 +119,7 @@ export const NEGATION_VOCABULARY: Vocabulary = {
 export const SMALL_TALK_VOCABULARY: Vocabulary = {
   en: [
     'hello|hi|welcome|goodbye|bye',
-    'thanks?',
+    'thanks?(?! to)',
     'nice to meet',
     'good (?:morning|afternoon|question)',
     '(?:one|a) (?:moment|second)',
