@@ -11,6 +11,12 @@ const INDIRECT_MODULE_NAMES: Record<PhonePlatform, string[]> = {
   android: [],
 };
 
+/** The project template links react-native. On Android, burnt calls React Native's ToastAndroid. */
+const EXEMPT_MODULE_NAMES: Record<PhonePlatform, string[]> = {
+  ios: ['react-native'],
+  android: ['react-native', 'burnt'],
+};
+
 const BUILD_FILE_PATTERNS: Record<PhonePlatform, RegExp> = {
   ios: /\.podspec$/,
   android: /^build\.gradle(\.kts)?$/,
@@ -53,6 +59,7 @@ export function checkAutolinking(projectDirectory: string): string[] {
   return PHONE_PLATFORMS.flatMap((platform) => {
     const linkedNames = listLinkedModules(projectDirectory, platform);
     return dependencyNames
+      .filter((name) => !EXEMPT_MODULE_NAMES[platform].includes(name))
       .filter((name) => hasNativeCode(path.join(projectDirectory, 'node_modules', name), platform))
       .concat(INDIRECT_MODULE_NAMES[platform])
       .filter((name) => !linkedNames.includes(name))
