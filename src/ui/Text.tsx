@@ -1,14 +1,20 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from './tokens';
-import { getTextStyle, type FontWeight, type TextLanguage, type TextVariant } from './typography';
+import {
+  detectFontLanguage,
+  getTextStyle,
+  type FontWeight,
+  type TextLanguage,
+  type TextVariant,
+} from './typography';
 import { useTheme } from './useTheme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;
-  /** The content's language. Selects the font and the screen reader's voice. */
+  /** Selects the screen reader's voice, and the font, which otherwise follows the text's script. */
   language?: TextLanguage;
   align?: 'left' | 'center' | 'right';
   /** Gives every digit the same width, for timers and prices. */
@@ -26,12 +32,15 @@ export function Text({
   ...textProps
 }: TextProps) {
   const { colors } = useTheme();
+  const fontLanguage =
+    language ??
+    (typeof textProps.children === 'string' ? detectFontLanguage(textProps.children) : undefined);
   return (
     <NativeText
       accessibilityLanguage={language}
       lineBreakStrategyIOS="hangul-word"
       style={[
-        getTextStyle(variant, weight, language),
+        getTextStyle(variant, weight, fontLanguage),
         { color: colors[color], textAlign: align },
         isTabular && styles.tabular,
         style,

@@ -24,6 +24,17 @@ const SYSTEM_FONT_WEIGHTS = { regular: '400', semibold: '600', bold: '700' } as 
 /** Han characters have regional glyphs, and iOS otherwise selects them by device language. */
 const IOS_HAN_FONT_FAMILIES = { zh: 'PingFang SC', ja: 'Hiragino Sans' } as const;
 
+const HANGUL_PATTERN = /[\uAC00-\uD7A3]/;
+const KANA_PATTERN = /[\u3041-\u30FA]/;
+const HAN_PATTERN = /[\u3400-\u9FFF]/;
+
+/** Returns the language whose system font `text` needs, since Pretendard has no Han glyphs. */
+export function detectFontLanguage(text: string): TextLanguage | undefined {
+  if (HANGUL_PATTERN.test(text)) return undefined;
+  if (KANA_PATTERN.test(text)) return 'ja';
+  return HAN_PATTERN.test(text) ? 'zh' : undefined;
+}
+
 export function getTextStyle(
   variant: TextVariant,
   weight: FontWeight = textVariants[variant].weight,
