@@ -19,6 +19,12 @@ import {
   Waveform,
 } from '../../ui';
 
+/**
+ * Stop has the same position as Record and Finish visit. So that a double tap triggers only one of
+ * them, Stop is disabled for this long after a start, and the panel stays this long after a stop.
+ */
+export const DOUBLE_TAP_INTERVAL_MS = 350;
+
 // RecordingTimer and LevelMeter subscribe separately, so that a buffer re-renders nothing else.
 function RecordingTimer() {
   const { meter } = useServices().recorder;
@@ -49,7 +55,12 @@ interface RecordingPanelProps {
 export function RecordingPanel({ isStopping, onStop, onOpenCamera }: RecordingPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isSilent = useObservableSelector(useServices().recorder.meter, isInputSilent);
+  const { meter } = useServices().recorder;
+  const isSilent = useObservableSelector(meter, isInputSilent);
+  const isStarting = useObservableSelector(
+    meter,
+    ({ durationMs }) => durationMs < DOUBLE_TAP_INTERVAL_MS,
+  );
   return (
     <BottomBar style={styles.panel}>
       {isSilent && <Banner tone="warning" message={t('visit.recording.silent')} />}
@@ -71,6 +82,7 @@ export function RecordingPanel({ isStopping, onStop, onOpenCamera }: RecordingPa
           icon={Square}
           isIconFilled
           isLoading={isStopping}
+          disabled={isStarting}
           onPress={onStop}
           style={styles.fill}
         />

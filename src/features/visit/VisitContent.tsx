@@ -32,12 +32,13 @@ export function VisitContent({ record, isFinishing, onFinish }: VisitContentProp
 
   const clips = record.clips.filter((clip) => clip.status !== 'recording');
   const questions = listVisitQuestions(visit.template, clips);
+  const progress = calculateVisitProgress(visit, questions, clips);
   const freeAnswers = clips.filter((clip) => clip.kind === 'answer' && !clip.question);
   const memos = clips.filter((clip) => clip.kind === 'memo');
 
   return (
     <ScrollScreen
-      header={<ProgressHeader progress={calculateVisitProgress(visit, questions, clips)} />}
+      header={<ProgressHeader startedAt={visit.startedAt} progress={progress} />}
       footer={
         <VisitFooter
           visitId={visit.id}

@@ -9,11 +9,8 @@ import { firstValueFrom, timer } from 'rxjs';
 import { useExclusiveAction, useServices } from '../../hooks';
 import { BottomBar, Button, IconButton, spacing } from '../../ui';
 import { InterruptionBanner } from './InterruptionBanner';
-import { RecordingPanel } from './RecordingPanel';
+import { DOUBLE_TAP_INTERVAL_MS, RecordingPanel } from './RecordingPanel';
 import type { VisitRecording } from './useVisitRecording';
-
-/** Finish visit appears where Stop was, so the panel must outlast a double tap. */
-const PANEL_CLOSE_DELAY_MS = 350;
 
 interface VisitFooterProps {
   visitId: string;
@@ -39,10 +36,10 @@ export function VisitFooter({
   const [stopRecording, isStopping] = useExclusiveAction(async () => {
     await recorder.stopRecording();
     // A clip without a question is listed below the questions, usually out of view.
-    if (!state?.request.question && recorder.meter.value.durationMs > 0) {
+    if (!state?.request.question && recorder.state.value.status === 'idle') {
       platform.toaster.showToast(t('visit.recording.saved'), 'success');
     }
-    await firstValueFrom(timer(PANEL_CLOSE_DELAY_MS));
+    await firstValueFrom(timer(DOUBLE_TAP_INTERVAL_MS));
   });
 
   if (state?.status === 'recording' || isStopping) {

@@ -6,7 +6,6 @@ import { useExclusiveAction, useQuery, useServices } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { finishVisit } from '../../services/finishVisit';
 import { radii, ScrollScreen, Skeleton, useTheme } from '../../ui';
-import { ElapsedTime } from '../activeVisit';
 import { VisitContent } from './VisitContent';
 
 const SKELETON_CARD_KEYS = [1, 2, 3];
@@ -30,18 +29,10 @@ export function VisitScreen({ navigation, route }: ScreenProps<'Visit'>) {
   const services = useServices();
   const record = useQuery(observeVisitRecord, visitId);
   const title = record ? (record.exhibitor?.name ?? t('visit.title')) : '';
-  const startedAt = record?.visit.startedAt;
 
   useLayoutEffect(() => {
-    navigation.setOptions({
-      title,
-      headerStyle: { backgroundColor: colors.surface },
-      headerRight: () =>
-        startedAt !== undefined && (
-          <ElapsedTime startedAt={startedAt} weight="semibold" color="textSecondary" />
-        ),
-    });
-  }, [navigation, title, startedAt, colors]);
+    navigation.setOptions({ title, headerStyle: { backgroundColor: colors.surface } });
+  }, [navigation, title, colors]);
 
   const [finishAndReview, isFinishing] = useExclusiveAction(async () => {
     await finishVisit(services, visitId);

@@ -1,0 +1,116 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { SUPPLIER_ANSWERS } from '../../../dev/fakes/supplierAnswers';
+import { pressButton } from '../../../test/pressButton';
+import { recordClip, renderVisitScreen, startRecording } from '../../../test/renderVisitScreen';
+import { getVisitClips } from '../../database/clips';
+import { getVisit } from '../../database/visits';
+
+test('two of four checkpoints show 50%', async () => {
+  const { visit } = await renderVisitScreen();
+
+  for (const { label } of visit.template.checkpoints.slice(0, 2)) {
+    fireEvent.press(screen.getByRole('checkbox', { name: label.en }));
+  }
+
+  expect(await screen.findByText('2 of 4 · 50%')).toBeOnTheScreen();
+});
+
+test('shows the questions in the chosen counterpart language', async () => {
+  const { visit } = await renderVisitScreen();
+
+  await pressButton('Language they speak: Chinese');
+  fireEvent.press(await screen.findByText('Japanese'));
+
+  expect(await screen.findByText(visit.template.questions[0].text.ja)).toBeOnTheScreen();
+});
+
+test('changing the template keeps an answer to a question that it lacks', async () => {
+  const { platform, visit } = await renderVisitScreen();
+  await recordClip(platform);
+  await recordClip(platform);
+
+  await pressButton('Question template: Motors');
+  fireEvent.press(await screen.findByText('Sensors'));
+  await screen.findByLabelText('Question template: Sensors');
+
+  expect(screen.getByText(visit.template.questions[1].text.en)).toBeOnTheScreen();
+  expect(screen.getByText(SUPPLIER_ANSWERS.price.en)).toBeOnTheScreen();
+});
+
+test('recording the next question saves the current answer', async () => {
+  const { platform } = await renderVisitScreen();
+  await startRecording(platform);
+
+  fireEvent.press(screen.getAllByLabelText('Record answer')[0]);
+
+  expect(await screen.findByText(SUPPLIER_ANSWERS.productRange.en)).toBeOnTheScreen();
+  expect(await screen.findByText('Recording this answer…')).toBeOnTheScreen();
+});
+
+test('the second tap of a double tap on Record cannot stop the clip', async () => {
+  const { platform } = await renderVisitScreen();
+
+  await startRecording(platform, 'Record', 100);
+
+  expect(screen.getByLabelText('Stop recording')).toBeDisabled();
+});
+
+test('a voice memo is transcribed in the interface language', async () => {
+  const { platform, database, visit } = await renderVisitScreen();
+
+  await recordClip(platform, 'Voice memo');
+
+  expect(await getVisitClips(database, visit.id)).toMatchObject([
+    { kind: 'memo', sourceLanguage: 'en' },
+  ]);
+});
+
+test('an interruption gives its reason and continues the same question in a new clip', async () => {
+  const { platform, database, visit } = await renderVisitScreen();
+  const [question] = visit.template.questions;
+  await startRecording(platform);
+
+  act(() => platform.appLifecycle.emitState('background'));
+  await screen.findByText('Stopped when you left the app');
+  await recordClip(platform, 'Continue recording');
+
+  expect(await getVisitClips(database, visit.id)).toMatchObject([{ question }, { question }]);
+});
+
+test('disables recording when the microphone is refused', async () => {
+  await renderVisitScreen(({ permissions }) => permissions.setStatus('microphone', 'denied'));
+
+  await waitFor(() => expect(screen.getAllByLabelText('Record answer')[0]).toBeDisabled());
+  expect(screen.getByLabelText('Record')).toBeDisabled();
+  expect(screen.getByLabelText('Photo')).toBeEnabled();
+});
+
+test('shows an alert when the microphone fails to start', async () => {
+  await renderVisitScreen(({ microphone }) => microphone.rejectNextCall());
+
+  await pressButton('Record');
+
+  expect(await screen.findByText('Couldn’t start recording')).toBeOnTheScreen();
+});
+
+test('warns below 500 MB of free space', async () => {
+  await renderVisitScreen(({ fileSystem }) => {
+    fileSystem.freeByteCount = 499_000_000;
+  });
+
+  expect(await screen.findByText('Less than 500 MB of storage left')).toBeOnTheScreen();
+});
+
+test('Finish visit keeps notes typed just before it and opens the review', async () => {
+  const { database, visit } = await renderVisitScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Notes'), '계산기에 820');
+  await pressButton('Finish visit');
+
+  await screen.findByText('Key points');
+  expect(await getVisit(database, visit.id)).toMatchObject({
+    status: 'finished',
+    notes: '계산기에 820',
+  });
+});
