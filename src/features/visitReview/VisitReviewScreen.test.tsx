@@ -1,0 +1,119 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestContext } from '../../../test/createTestContext';
+import { createTestClip } from '../../../test/factories/records';
+import { pressButton } from '../../../test/pressButton';
+import { renderApp } from '../../../test/renderApp';
+import { getVisitRecord } from '../../database/visitRecords';
+import { finishVisit } from '../../services/finishVisit';
+
+async function renderReview(clipFields = { translation: 'The MOQ is 50. I will send a catalog.' }) {
+  const context = await createTestContext();
+  const clip = await createTestClip(context.database, clipFields);
+  const { visitId } = clip;
+  await finishVisit(context.services, visitId);
+  await renderApp(context, { name: 'VisitReview', params: { visitId } });
+  await screen.findByLabelText('Summary');
+  const expectRecord = (expectedRecord) =>
+    waitFor(async () =>
+      expect(await getVisitRecord(context.database, visitId)).toMatchObject(expectedRecord),
+    );
+  return { ...context, clip, expectRecord };
+}
+
+test('saves the summary as it is typed without remounting the input', async () => {
+  const { expectRecord } = await renderReview();
+  const input = screen.getByLabelText('Summary');
+
+  fireEvent.changeText(input, 'Strong candidate');
+
+  await expectRecord({ visit: { summary: { text: 'Strong candidate' } } });
+  expect(input).toBeOnTheScreen();
+});
+
+test('saves the rating', async () => {
+  const { expectRecord } = await renderReview();
+
+  fireEvent.press(screen.getByRole('radio', { name: '4 stars' }));
+
+  await expectRecord({ visit: { rating: 4 } });
+});
+
+test('stores one follow-up for successive keystrokes in a new row', async () => {
+  const { expectRecord } = await renderReview({ translation: '' });
+
+  await pressButton('Add a follow-up');
+  const input = screen.getByLabelText('Follow-up 1');
+  fireEvent.changeText(input, 'Call');
+  fireEvent.changeText(input, 'Call Mr Li');
+
+  await expectRecord({ followUps: [{ text: 'Call Mr Li' }] });
+  expect(input).toBeOnTheScreen();
+});
+
+test('removes a new row that is left blank', async () => {
+  await renderReview();
+
+  await pressButton('Add a key point');
+  fireEvent(screen.getByLabelText('Key point 2'), 'blur');
+
+  await waitFor(() => expect(screen.queryByLabelText('Key point 2')).not.toBeOnTheScreen());
+});
+
+test('deletes the selected key point', async () => {
+  const { expectRecord } = await renderReview();
+
+  fireEvent(screen.getByLabelText('Key point 1'), 'focus');
+  await pressButton('Delete key point 1');
+
+  await expectRecord({ visit: { summary: { keyPoints: [] } } });
+});
+
+test('completes a follow-up', async () => {
+  const { expectRecord } = await renderReview();
+
+  fireEvent.press(screen.getByRole('checkbox', { name: /send a catalog/ }));
+
+  await expectRecord({ followUps: [{ isDone: true }] });
+});
+
+test('adds a reminder in the notes to the follow-ups on blur', async () => {
+  await renderReview();
+
+  fireEvent.changeText(screen.getByLabelText('Notes'), 'Ask for CAD files');
+  fireEvent(screen.getByLabelText('Notes'), 'blur');
+
+  expect(
+    await screen.findByRole('checkbox', { name: 'Done: Ask for CAD files' }),
+  ).toBeOnTheScreen();
+});
+
+test('shows a translation that arrives after the visit finished', async () => {
+  const { services, platform, clip } = await renderReview({
+    transcript: '起订量50台。',
+    status: 'failed',
+    errorCode: 'failed',
+  });
+  expect(screen.getByText(/1 clip isn’t in the summary yet/)).toBeOnTheScreen();
+  platform.translator.enqueueTranslation('The MOQ is 50.');
+
+  await act(() => services.transcriptionQueue.retryClip(clip.id));
+
+  expect(await screen.findByLabelText('Key point 1')).toHaveDisplayValue('The MOQ is 50.');
+  expect(screen.getByLabelText('Summary')).toHaveDisplayValue('Discussed minimum order.');
+  expect(screen.queryByText(/in the summary yet/)).not.toBeOnTheScreen();
+});
+
+test("removes a deleted clip's sentences from the summary", async () => {
+  const { services, clip, expectRecord } = await renderReview();
+
+  await act(() => services.mediaStore.deleteClip(clip.id));
+
+  await expectRecord({ visit: { summary: { keyPoints: [] } }, followUps: [] });
+});
+
+test('explains that a visit no longer exists', async () => {
+  await renderApp(undefined, { name: 'VisitReview', params: { visitId: 'unknown' } });
+
+  expect(await screen.findByText('This visit was deleted')).toBeOnTheScreen();
+});

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestContext } from '../../../test/createTestContext';
+import { createTestShow, createTestVisit } from '../../../test/factories/records';
+import { pressButton } from '../../../test/pressButton';
+import { renderApp } from '../../../test/renderApp';
+
+async function renderVisits(...visits) {
+  const context = await createTestContext();
+  const { id: showId } = await createTestShow(context.database);
+  for (const visit of visits)
+    await createTestVisit(context.database, { showId, status: 'finished', ...visit });
+  await renderApp(context, { name: 'Visits', params: { showId } });
+}
+
+test('offers to find an exhibitor when the show has no visits', async () => {
+  await renderVisits();
+
+  expect(await screen.findByRole('button', { name: 'Find an exhibitor' })).toBeOnTheScreen();
+});
+
+test("groups visits by the venue's date, newest first", async () => {
+  await renderVisits(
+    { startedAt: Date.UTC(2027, 2, 16, 2) },
+    { startedAt: Date.UTC(2027, 2, 16, 23) },
+  );
+
+  const [firstHeading, secondHeading] = await screen.findAllByRole('heading', { name: /, Mar/ });
+  expect(firstHeading).toHaveTextContent('Wed, Mar 17');
+  expect(secondHeading).toHaveTextContent('Tue, Mar 16');
+});
+
+test('opens the review of a finished visit', async () => {
+  await renderVisits({ rating: 4 });
+
+  await pressButton(/Hengli Servo/);
+
+  expect(await screen.findByRole('radio', { name: '4 stars' })).toBeChecked();
+});
+
+test('resumes an active visit', async () => {
+  await renderVisits({ status: 'active' });
+
+  await pressButton(/In progress/);
+
+  expect(await screen.findByRole('button', { name: 'Finish visit' })).toBeOnTheScreen();
+});
