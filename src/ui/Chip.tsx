@@ -64,9 +64,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
+    borderWidth: 1,
     borderRadius: radii.full,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  selected: { backgroundColor: colors.textPrimary },
+  selected: { borderColor: colors.textPrimary, backgroundColor: colors.textPrimary },
   shrinkable: { flexShrink: 1 },
 }));

@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
-import type { Platform } from '../../platform/Platform';
 import { RecoveryScreen } from './RecoveryScreen';
+import type { Platform } from '../../platform/Platform';
 
 interface ErrorBoundaryProps {
   platform: Platform;

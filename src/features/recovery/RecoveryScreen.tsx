@@ -2,10 +2,11 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { selectInterfaceLanguage } from '../../domain/language/language';
+import { createI18n } from '../../i18n';
 import type { Platform } from '../../platform/Platform';
 import { exportRawData } from '../../services/exportRawData';
 import { Banner, BottomBar, Button, EmptyState, Screen, Text } from '../../ui';
@@ -19,10 +20,12 @@ interface RecoveryScreenProps {
   onRetry: () => void;
 }
 
-/** Renders without services or navigation, because either may be what failed. */
+/** Renders without services or navigation, so it uses the device's language. */
 export function RecoveryScreen({ platform, reason, onRetry }: RecoveryScreenProps) {
   const insets = useSafeAreaInsets();
-  const { t } = useTranslation();
+  const [{ t }] = useState(() =>
+    createI18n(selectInterfaceLanguage(platform.device.getLanguageTags())),
+  );
   const [exportStatus, setExportStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
   const isExporting = exportStatus === 'pending';
 
