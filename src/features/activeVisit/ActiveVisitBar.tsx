@@ -49,10 +49,18 @@ export function ActiveVisitBar({ isEmbedded = false }: ActiveVisitBarProps) {
       <Icon icon={ChevronRight} color="textOnFill" />
     </Pressable>
   );
-  return isEmbedded ? button : <BottomBar variant="plain">{button}</BottomBar>;
+  return isEmbedded ? (
+    button
+  ) : (
+    <BottomBar variant="plain" style={styles.bar}>
+      {button}
+    </BottomBar>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // Without top padding, scrolling content is clipped at the button's edge.
+  bar: { paddingTop: 0, paddingHorizontal: spacing.sm },
   button: {
     minHeight: 56,
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestContext } from '../../../test/createTestContext';
 import { createTestExhibitor, createTestVisit } from '../../../test/factories/records';
@@ -22,8 +22,11 @@ test('starts one visit on a double tap', async () => {
   const exhibitor = await renderNewExhibitor(context);
   const startButton = await findButton('Start visit');
 
-  fireEvent.press(startButton);
-  fireEvent.press(startButton);
+  // One act scope delivers both presses before the button re-renders as disabled.
+  act(() => {
+    fireEvent.press(startButton);
+    fireEvent.press(startButton);
+  });
 
   await findButton('Finish visit');
   expect(await getShowVisits(context.database, exhibitor.showId)).toHaveLength(1);

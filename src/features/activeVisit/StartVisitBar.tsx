@@ -13,7 +13,7 @@ export function StartVisitBar({ exhibitor }: { exhibitor: Exhibitor }) {
   const activeVisit = useQuery(observeActiveVisitSummary);
   const [startVisit, isPending] = useStartVisit();
   return (
-    <BottomBar variant="plain">
+    <BottomBar>
       {activeVisit?.exhibitorId !== exhibitor.id && (
         <Button
           label={t('activeVisit.start')}

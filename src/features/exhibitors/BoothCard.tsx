@@ -10,15 +10,16 @@ interface LocationFieldProps {
   label: string;
   value: string;
   color: ColorName;
+  isCompact: boolean;
 }
 
-function LocationField({ label, value, color }: LocationFieldProps) {
+function LocationField({ label, value, color, isCompact }: LocationFieldProps) {
   return (
     <View accessible style={styles.field}>
       <Text variant="caption" color="textSecondaryOnInverse">
         {label}
       </Text>
-      <Text variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'title' : 'largeTitle'} color={color}>
+      <Text variant={isCompact ? 'title' : 'largeTitle'} color={color}>
         {value}
       </Text>
     </View>
@@ -28,14 +29,22 @@ function LocationField({ label, value, color }: LocationFieldProps) {
 export function BoothCard({ exhibitor }: { exhibitor: Exhibitor }) {
   const { t } = useTranslation();
   const { hallName, boothCode } = exhibitor;
+  const booth = boothCode || t('exhibitors.detail.notListed');
+  const isCompact = Math.max(hallName?.length ?? 0, booth.length) > MAX_LARGE_VALUE_LENGTH;
   return (
     <Card variant="inverse" style={styles.card}>
       {hallName ? (
-        <LocationField label={t('exhibitors.detail.hall')} value={hallName} color="textOnInverse" />
+        <LocationField
+          isCompact={isCompact}
+          label={t('exhibitors.detail.hall')}
+          value={hallName}
+          color="textOnInverse"
+        />
       ) : null}
       <LocationField
+        isCompact={isCompact}
         label={t('exhibitors.detail.booth')}
-        value={boothCode || t('exhibitors.detail.notListed')}
+        value={booth}
         color={boothCode ? 'target' : 'textSecondaryOnInverse'}
       />
     </Card>

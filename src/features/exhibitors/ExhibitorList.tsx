@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
 import type { SearchResult } from '../../domain/search/search';
-import { Divider } from '../../ui';
+import { Divider, spacing } from '../../ui';
 import { EmptyResult } from './EmptyResult';
 import { ExhibitorRow } from './ExhibitorRow';
 
@@ -41,7 +41,10 @@ export function ExhibitorList({ result, onLoadMore, onClearFilter }: ExhibitorLi
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: insets.bottom }}
+      contentContainerStyle={{
+        paddingTop: exhibitors.length === 0 ? spacing.xl : 0,
+        paddingBottom: insets.bottom,
+      }}
     />
   );
 }

@@ -45,8 +45,7 @@ export const exhibitors = {
     pastVisits: 'Past visits',
     rating: 'Rated {{rating}} of 5',
     noVisits: 'No visits yet',
-    templateHint:
-      'Your visit starts with the “{{template}}” questions. You can change them at the booth.',
+    templateHint: 'Your visit starts with the “{{template}}” questions.',
     missing: { title: 'This exhibitor is gone', message: 'It was deleted from this phone.' },
   },
 };

@@ -27,7 +27,7 @@ export const exhibitors: KoreanCatalogue<typeof english> = {
     },
   },
   noResults: {
-    title: '‘{{query}}’ 검색 결과가 없어요',
+    title: '‘{{query}}’\n검색 결과가 없어요',
     message: '업체명 일부나 부스 번호, 품목으로 찾아보세요.',
     otherMatches_other: '필터를 풀면 {{count}}곳을 볼 수 있어요.',
     showAllMatches: '전체에서 찾기',
@@ -44,7 +44,7 @@ export const exhibitors: KoreanCatalogue<typeof english> = {
     pastVisits: '지난 방문',
     rating: '5점 만점에 {{rating}}점',
     noVisits: '아직 방문 기록이 없어요',
-    templateHint: '‘{{template}}’ 질문으로 방문을 시작해요. 질문은 부스에서 바꿀 수 있어요.',
+    templateHint: '‘{{template}}’ 질문으로 방문을 시작해요.',
     missing: { title: '업체를 찾을 수 없어요', message: '이 휴대폰에서 삭제된 업체예요.' },
   },
 };
