@@ -34,12 +34,10 @@ export {
   SCREEN_MARGIN,
   shadows,
   spacing,
-  TRANSITION_DURATION_MS,
   type ColorName,
   type Theme,
-  type Tone,
 } from './tokens';
-export { fontFamilies, getTextStyle, textVariants } from './typography';
+export { fontFamilies, textVariants } from './typography';
 export { useAppFonts } from './useAppFonts';
 export { useTheme } from './useTheme';
 export { Waveform } from './Waveform';

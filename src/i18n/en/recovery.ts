@@ -19,5 +19,5 @@ export const recovery = {
   uninstallWarning: 'Don’t delete the app. That would erase your data.',
   tryAgain: 'Try again',
   exportData: 'Export my data',
-  exportFailed: 'The export didn’t finish. Free up some space, then try again.',
+  exportFailed: 'The export didn’t finish. Free up some space, then export again.',
 };

@@ -21,5 +21,5 @@ export const recovery: KoreanCatalogue<typeof english> = {
   uninstallWarning: '앱을 삭제하지 마세요. 데이터도 함께 지워져요.',
   tryAgain: '다시 시도',
   exportData: '내 데이터 내보내기',
-  exportFailed: '내보내지 못했어요. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
+  exportFailed: '내보내지 못했어요. 저장 공간을 확보한 뒤 다시 내보내 주세요.',
 };
