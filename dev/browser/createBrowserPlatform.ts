@@ -1,13 +1,13 @@
 import { debounceTime, filter } from 'rxjs';
 
-import type { PlatformViews } from '../../src/platform/views';
-import { createFakePlatform } from '../fakes/createFakePlatform';
-import { BUFFER_DURATION_MS } from '../fakes/FakeMicrophone';
 import { BrowserAudioPlayer } from './BrowserAudioPlayer';
 import { BrowserFilePicker } from './BrowserFilePicker';
 import { BrowserFileSystem } from './BrowserFileSystem';
 import { BrowserImageProcessor } from './BrowserImageProcessor';
 import { SheetFrame } from './SheetFrame';
+import type { PlatformViews } from '../../src/platform/views';
+import { createFakePlatform } from '../fakes/createFakePlatform';
+import { BUFFER_DURATION_MS } from '../fakes/FakeMicrophone';
 
 const TOAST_DURATION_MS = 3000;
 

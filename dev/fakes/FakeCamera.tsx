@@ -1,10 +1,10 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
-import type { CameraHandle, CameraPreviewProps } from '../../src/platform/views';
 import { PICTURE_URIS } from './cameraPictures';
 import { ControllableFake } from './ControllableFake';
 import { cycleItems } from './cycleItems';
+import type { CameraHandle, CameraPreviewProps } from '../../src/platform/views';
 
 /** Yields the booth, card and product pictures in rotation. */
 export class FakeCamera extends ControllableFake<Error> implements CameraHandle {

@@ -1,7 +1,5 @@
 import { Fragment } from 'react';
 
-import type { Platform } from '../../src/platform/Platform';
-import type { PlatformViews } from '../../src/platform/views';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
 import { createCameraPreview, FakeCamera } from './FakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
@@ -16,6 +14,8 @@ import { FakeShareSheet } from './FakeShareSheet';
 import { FakeToaster } from './FakeToaster';
 import { FakeTranscriber } from './FakeTranscriber';
 import { FakeTranslator } from './FakeTranslator';
+import type { Platform } from '../../src/platform/Platform';
+import type { PlatformViews } from '../../src/platform/views';
 
 type PlatformOverrides = Pick<Platform, 'fileSystem' | 'imageProcessor'> & Partial<Platform>;
 

@@ -1,7 +1,9 @@
+import { unzipSync } from 'fflate';
+
+import { downloadFile } from './downloadFile';
 import { useObservableValue } from '../../src/hooks/useObservableValue';
 import type { FakeShareSheet, SharedFile } from '../fakes/FakeShareSheet';
 import { type DialogAction, SystemDialog } from '../fakes/SystemDialog';
-import { downloadFile } from './downloadFile';
 
 const PDF_MIME_TYPE = 'application/pdf';
 const PDF_NOTE = 'The phone shares a PDF. The preview has the same pages as printable HTML.';
@@ -17,6 +19,15 @@ function createBrowserFile({ name, mimeType, bytes }: SharedFile): File {
   });
 }
 
+/** Markdown with photos is shared as a zip archive, which a browser cannot display. */
+function createReadableFile(file: SharedFile): File {
+  if (file.mimeType !== 'application/zip') return createBrowserFile(file);
+  const [bytes] = Object.values(
+    unzipSync(file.bytes, { filter: ({ name }) => name.endsWith('.md') }),
+  );
+  return createBrowserFile(bytes ? { ...file, mimeType: 'text/markdown', bytes } : file);
+}
+
 export function SharedFileDialog({ shareSheet }: { readonly shareSheet: FakeShareSheet }) {
   const sharedFile = useObservableValue(shareSheet.visibleFile);
   if (!sharedFile) return null;
@@ -24,7 +35,7 @@ export function SharedFileDialog({ shareSheet }: { readonly shareSheet: FakeShar
   const actions: DialogAction[] = [
     {
       label: 'Open',
-      onPress: () => window.open(URL.createObjectURL(createBrowserFile(sharedFile))),
+      onPress: () => window.open(URL.createObjectURL(createReadableFile(sharedFile))),
     },
     { label: 'Save file', onPress: () => downloadFile(createBrowserFile(sharedFile)) },
     { label: 'Close', onPress: () => shareSheet.closeSheet() },

@@ -8,12 +8,12 @@
     <style>
       :root {
         --inset-top: 0px;
-        --inset-bottom: 16px;
+        --inset-bottom: 24px;
         color-scheme: light dark;
       }
       @media (min-height: 700px) {
         :root {
-          --inset-top: 23px;
+          --inset-top: 8px;
           --inset-bottom: 34px;
         }
       }
@@ -57,6 +57,7 @@
         position: relative;
         display: flex;
         flex: 1;
+        flex-direction: column;
         min-height: 0;
         overflow: hidden;
       }
@@ -77,7 +78,7 @@
       #phone aside {
         display: flex;
         justify-content: space-between;
-        padding: 0 10px;
+        padding: 0 18px;
         background: #000;
         color: #c8cdd6;
         font-size: 10px;
