@@ -160,6 +160,11 @@ describe('CSV', () => {
     expect(getFailure(text)).toMatchObject(expectedFailure);
   });
 
+  test('reads mostly ASCII text as UTF-8 when it has a byte order mark', () => {
+    const asciiRows = 'The international trading and engineering of the nation\n'.repeat(200);
+    expect(parseContent(`\ufeffname\n${asciiRows}Müller`).exhibitors[1].name).toBe('Müller');
+  });
+
   test('rejects one row over the limit', () => {
     expect(getFailure(`name\n${'A\n'.repeat(MAX_ROW_COUNT + 1)}`).code).toBe('tooManyRows');
   });

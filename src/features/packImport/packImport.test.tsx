@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestContext } from '../../../test/createTestContext';
 import { buildPackJson, enqueuePackFile } from '../../../test/factories/packs';
@@ -38,6 +38,7 @@ test('a CSV file chosen from Show home is added to that show', async () => {
 test('declining the pack of another show adds nothing', async () => {
   const { database, showId } = await importIntoEmptyShow('pack.json', buildPackJson());
   await pressButton('Cancel');
+  await waitFor(() => expect(screen.queryByText('Importing…')).not.toBeOnTheScreen());
   expect(await getShowExhibitors(database, showId)).toEqual([]);
 });
 

@@ -23,7 +23,7 @@ export function useImportPack(): (show?: Show) => void {
   const navigation = useNavigation();
   const services = useServices();
   const { dialogs, filePicker } = services.platform;
-  const [, setImportState] = useImportState();
+  const [importState, setImportState] = useImportState();
   const commitPack = useCommitPack();
 
   async function confirmDestination(pack: Pack, show: Show): Promise<boolean> {
@@ -57,6 +57,7 @@ export function useImportPack(): (show?: Show) => void {
   }
 
   async function pickAndImportFile(show?: Show): Promise<void> {
+    if (importState.status === 'importing') return;
     const file = await filePicker.pickDocument();
     if (!file) return;
     try {

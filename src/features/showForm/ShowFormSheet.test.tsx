@@ -32,5 +32,5 @@ test('asks before discarding typed text', async () => {
   await enterShowName('Tokyo Week');
   await pressButton('Close');
   await pressButton('Keep editing');
-  expect(screen.getByLabelText('Show name')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Show name')).toBeOnTheScreen();
 });

@@ -36,4 +36,4 @@ export function ShowHeading({ show }: { show: Show }) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: spacing.xs } });
+const styles = StyleSheet.create({ heading: { gap: spacing.xs, marginBottom: spacing.xs } });

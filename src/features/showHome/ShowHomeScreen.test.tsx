@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestContext } from '../../../test/createTestContext';
 import {
@@ -52,8 +52,8 @@ test('changes the language of the show', async () => {
   await openShowHome();
   await pressButton(/Language at the booths/);
   fireEvent.press(await screen.findByText('Japanese'));
-  await screen.findByRole('button', { name: /Language at the booths/ });
-  expect(await screen.findByText('Japanese')).toBeOnTheScreen();
+  const languageRow = await screen.findByRole('button', { name: /Language at the booths/ });
+  await waitFor(() => expect(languageRow).toHaveTextContent(/Japanese/));
 });
 
 test('displays an edited name', async () => {

@@ -1,7 +1,7 @@
 export const showHome = {
   search: 'Find an exhibitor',
   menu: 'Show options',
-  day: 'Day {{dayNumber}}',
+  day: 'Day\u00a0{{dayNumber}}',
   startsIn_one: 'Starts tomorrow',
   startsIn_other: 'In {{count, number}} days',
   progress: {
@@ -31,5 +31,5 @@ export const showHome = {
     companyCount_one: '{{count, number}} company',
     companyCount_other: '{{count, number}} companies',
   },
-  laterTargets: 'After that',
+  laterTargets: 'Later targets',
 };
