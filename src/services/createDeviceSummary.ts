@@ -22,8 +22,8 @@ function describeCompany(i18n: I18n, { exhibitor }: VisitRecord): string {
 
 function describeVisit(
   i18n: I18n,
-  { clips, photos, visit }: VisitRecord,
-  { topics, introduction }: ExtractedSummary,
+  { clips, photos }: VisitRecord,
+  { topics, introduction, remark }: ExtractedSummary,
 ): string {
   if (topics.length > 0) {
     const topicNames = topics
@@ -32,10 +32,10 @@ function describeVisit(
     return i18n.t('visitReview.generated.topics', { topics: formatList(i18n, topicNames) });
   }
   if (introduction) return '';
+  if (remark) return remark;
   const contents = [
     clips.length > 0 && i18n.t('visits.clipCount', { count: clips.length }),
     photos.length > 0 && i18n.t('photos.photoCount', { count: photos.length }),
-    visit.notes.trim() !== '' && i18n.t('visitReview.generated.notes'),
   ].filter((content) => content !== false);
   return contents.length > 0
     ? i18n.t('visitReview.generated.contents', { contents: formatList(i18n, contents) })

@@ -30,7 +30,7 @@ function summarizeSupplierAnswers(language) {
 
 test('selects the commercial terms of an English translation', () => {
   expect(summarizeSupplierAnswers('en')).toMatchObject({
-    introduction: 'We mainly make servo motors from 400 W to 2 kW.',
+    introduction: '“We mainly make servo motors from 400 W to 2 kW.”',
     keyPoints: [
       'The unit price of the 750 W model is 850 yuan including tax.',
       'The minimum order is 50 units.',
@@ -44,7 +44,7 @@ test('selects the commercial terms of an English translation', () => {
 
 test('selects the commercial terms of a Korean translation', () => {
   expect(summarizeSupplierAnswers('ko')).toMatchObject({
-    introduction: '400W부터 2kW까지의 서보 모터를 주로 생산합니다.',
+    introduction: '“400W부터 2kW까지의 서보 모터를 주로 생산합니다.”',
     keyPoints: ['850위안', '50대', '7일', '4주', '인증'].map((term) =>
       expect.stringContaining(term),
     ),
@@ -91,9 +91,12 @@ test('omits a Chinese transcript that has no translation', () => {
   expect(summarizeClips([{ transcript: '起订量是50台。' }]).keyPoints).toEqual([]);
 });
 
-test('takes key points and follow-ups from notes', () => {
-  expect(summarizeClips([], { notes: 'Solid demo\nAsk for the CAD files' })).toMatchObject({
-    keyPoints: ['Solid demo'],
+test('takes a remark, key points and follow-ups from notes', () => {
+  expect(
+    summarizeClips([], { notes: 'Solid demo\nSmall team\nAsk for the CAD files' }),
+  ).toMatchObject({
+    remark: 'Solid demo.',
+    keyPoints: ['Small team'],
     followUps: ['Ask for the CAD files'],
   });
 });

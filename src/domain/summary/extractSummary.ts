@@ -13,6 +13,8 @@ export interface ExtractedItem {
 export interface ExtractedSummary {
   /** The first sentence that says what the company makes. */
   readonly introduction: string | null;
+  /** The user's first remark. It represents a visit that has no introduction and no topic. */
+  readonly remark: string | null;
   /** Topics that a statement mentions. An unanswered question contributes none. */
   readonly topics: readonly SummaryTopic[];
   readonly keyPoints: readonly ExtractedItem[];
@@ -26,17 +28,25 @@ function truncateText(text: string): string {
   return `${text.slice(0, boundaryIndex > 0 ? boundaryIndex : MAX_ITEM_LENGTH)}…`;
 }
 
-function terminateSentence(text: string): string {
-  return /[.!。！…]$/.test(text) ? text : `${text}.`;
+/** Quotes speech, so that the counterpart's "we make" or "I will send" does not read as the user's. */
+function quoteSpeech(text: string, { isUserAuthored }: Sentence): string {
+  return isUserAuthored ? text : `“${text}”`;
+}
+
+function formatProse(sentence: Sentence): string {
+  const text = truncateText(sentence.text);
+  return quoteSpeech(/[.!。！…]$/.test(text) ? text : `${text}.`, sentence);
 }
 
 function formatKeyPoint({ sourceKey, text }: Sentence): ExtractedItem {
   return { sourceKey, text: truncateText(text) };
 }
 
-/** Quotes speech, so that the counterpart's "I will send" does not read as the user's own task. */
-function formatFollowUp({ sourceKey, text, isUserAuthored }: Sentence): ExtractedItem {
-  return { sourceKey, text: isUserAuthored ? truncateText(text) : `“${truncateText(text)}”` };
+function formatFollowUp(sentence: Sentence): ExtractedItem {
+  return {
+    sourceKey: sentence.sourceKey,
+    text: quoteSpeech(truncateText(sentence.text), sentence),
+  };
 }
 
 /** Selects sentences from the clips and notes. A sentence is used at most once. */
@@ -46,14 +56,19 @@ export function extractSummary(input: SummaryInput): ExtractedSummary {
     ({ kind }) => kind === 'statement' || kind === 'introduction',
   );
   const introduction = statements.find(({ kind }) => kind === 'introduction');
+  const topics = SUMMARY_TOPICS.filter((topic) =>
+    statements.some((statement) => statement.topics.includes(topic)),
+  );
+  const needsRemark = !introduction && topics.length === 0;
+  const remark = needsRemark ? statements.find(({ isUserAuthored }) => isUserAuthored) : undefined;
+  const details = statements.filter(
+    (statement) => statement !== introduction && statement !== remark,
+  );
   return {
-    introduction: introduction ? terminateSentence(truncateText(introduction.text)) : null,
-    topics: SUMMARY_TOPICS.filter((topic) =>
-      statements.some(({ topics }) => topics.includes(topic)),
-    ),
-    keyPoints: selectKeyPoints(statements.filter((sentence) => sentence !== introduction)).map(
-      formatKeyPoint,
-    ),
+    introduction: introduction ? formatProse(introduction) : null,
+    remark: remark ? formatProse(remark) : null,
+    topics,
+    keyPoints: selectKeyPoints(details).map(formatKeyPoint),
     followUps: sentences.filter(({ kind }) => kind === 'followUp').map(formatFollowUp),
   };
 }

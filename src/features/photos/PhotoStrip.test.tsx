@@ -19,13 +19,19 @@ async function importImages(platform, imageUris = [PICTURE_URIS.booth]) {
 }
 
 async function takePhoto() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Take photo', disabled: false }));
+  const shutter = await screen.findByRole('button', { name: 'Take photo', disabled: false });
+  await act(async () => fireEvent.press(shutter));
+}
+
+async function openCamera() {
+  const button = await screen.findByRole('button', { name: 'Open camera' });
+  await act(async () => fireEvent.press(button));
 }
 
 test('saves each camera photo with the kind selected when it was taken', async () => {
   await renderPhotoStrip('undetermined');
 
-  await pressButton('Open camera');
+  await openCamera();
   await takePhoto();
   await screen.findByText('1 photo');
   fireEvent.press(screen.getByRole('radio', { name: 'Card' }));
@@ -40,7 +46,7 @@ test('explains a refusal of the camera prompt', async () => {
   const { platform } = await renderPhotoStrip('undetermined');
   platform.permissions.promptResponse = 'denied';
 
-  await pressButton('Open camera');
+  await openCamera();
 
   expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();

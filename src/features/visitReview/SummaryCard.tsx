@@ -6,7 +6,7 @@ import { saveSummaryText } from '../../database/summaryEdits';
 import { updateVisit } from '../../database/visits';
 import type { Visit } from '../../domain/visit/visit';
 import { useAction, useServices } from '../../hooks';
-import { Badge, Card, RatingInput, spacing } from '../../ui';
+import { Card, Icon, RatingInput, spacing, Text } from '../../ui';
 import { GeneratedTextInput } from './GeneratedTextInput';
 
 export function SummaryCard({ visit }: { visit: Visit }) {
@@ -20,33 +20,32 @@ export function SummaryCard({ visit }: { visit: Visit }) {
 
   return (
     <Card style={styles.card}>
+      {visit.summary?.source === 'device' && (
+        <View style={styles.source}>
+          <Icon icon={ShieldCheck} size={14} color="textSecondary" />
+          <Text variant="caption" color="textSecondary" style={styles.sourceLabel}>
+            {t('visitReview.madeOnDevice')}
+          </Text>
+        </View>
+      )}
       <GeneratedTextInput
         label={t('visitReview.summary')}
         placeholder={t('visitReview.summaryPlaceholder')}
         text={visit.summary?.text ?? ''}
         onChangeText={saveText}
       />
-      <View style={styles.footer}>
-        <RatingInput
-          label={t('visitReview.rating')}
-          value={visit.rating}
-          getStarLabel={(count) => t('visitReview.starCount', { count })}
-          onChange={saveRating}
-        />
-        {visit.summary?.source === 'device' && (
-          <Badge icon={ShieldCheck} label={t('visitReview.madeOnDevice')} />
-        )}
-      </View>
+      <RatingInput
+        label={t('visitReview.rating')}
+        value={visit.rating}
+        getStarLabel={(count) => t('visitReview.starCount', { count })}
+        onChange={saveRating}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  card: { paddingVertical: spacing.sm },
+  source: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.sm },
+  sourceLabel: { flex: 1 },
 });

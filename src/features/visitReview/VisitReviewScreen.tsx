@@ -46,7 +46,9 @@ function ReviewContent({ record }: { record: VisitRecord }) {
   const navigation = useNavigation();
   const services = useServices();
   const updateSummary = useAction(() => refreshSummary(services, visit.id));
-  const pendingClipCount = clips.filter(({ status }) => status !== 'done').length;
+  const pendingClipCount = clips.filter(
+    ({ status, errorCode }) => status !== 'done' && errorCode !== 'unsupported',
+  ).length;
 
   useEffect(updateSummary, [updateSummary, clips.length, photos.length]);
   // Notes apply on blur and on exit; applying each keystroke would move the input while typing.

@@ -3,7 +3,7 @@ export const visitReview = {
   startedAt: '{{date}}, {{time}}',
   summary: 'Summary',
   summaryPlaceholder: 'Sum up this visit in a sentence or two',
-  madeOnDevice: 'On this phone',
+  madeOnDevice: 'Summary made on this phone',
   rating: 'Rating',
   starCount_one: '{{count}} star',
   starCount_other: '{{count}} stars',
@@ -39,7 +39,6 @@ export const visitReview = {
     topics: 'Discussed {{topics}}.',
     contents: 'Visited the booth and saved {{contents}}.',
     noContents: 'Visited the booth.',
-    notes: 'notes',
     list: '{{items}} and {{lastItem}}',
     topicNames: {
       price: 'price',

@@ -6,7 +6,7 @@ export const visitReview: KoreanCatalogue<typeof english> = {
   startedAt: '{{date}} {{time}}',
   summary: '요약',
   summaryPlaceholder: '이번 방문을 한두 문장으로 정리해 보세요',
-  madeOnDevice: '기기에서 요약',
+  madeOnDevice: '이 휴대폰에서 만든 요약',
   rating: '평가',
   starCount_other: '별 {{count}}개',
   pendingClips_other: '녹음 {{count}}개는 아직 요약에 없어요. 글로 바뀌면 자동으로 반영돼요.',
@@ -40,7 +40,6 @@ export const visitReview: KoreanCatalogue<typeof english> = {
     topics: '{{topics}}에 대해 상담했습니다.',
     contents: '부스를 방문했습니다({{contents}}).',
     noContents: '부스를 방문했습니다.',
-    notes: '메모',
     list: '{{items}}, {{lastItem}}',
     topicNames: {
       price: '단가',
