@@ -1,3 +1,4 @@
+import { navigateBack } from '../flows/userActions';
 import { expect } from '../preview';
 import { registerScreenshots } from '../registerScreenshots';
 
@@ -42,5 +43,18 @@ registerScreenshots('exhibitor-finish-prompt', {
     await page.getByRole('button', { name: '2B01' }).click();
     await page.getByRole('button', { name: t('activeVisit.start') }).click();
     await expect(page.getByText(t('activeVisit.finishPrompt.title'))).toBeVisible();
+  },
+});
+
+registerScreenshots('active-visit-recording', {
+  scenario: 'newVisit',
+  screen: 'Visit',
+  runSteps: async (page, t) => {
+    await page
+      .getByRole('button', { name: t('visit.recordAnswer') })
+      .first()
+      .click();
+    await expect(page.getByRole('button', { name: t('visit.recording.stop') })).toBeVisible();
+    await navigateBack(page, 1);
   },
 });

@@ -3,8 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ElapsedTime } from './ElapsedTime';
 import { observeActiveVisitSummary } from '../../database/activeVisitSummary';
-import { useQuery } from '../../hooks';
+import { useObservableSelector, useQuery, useServices } from '../../hooks';
 import {
   BottomBar,
   createThemedStyles,
@@ -15,7 +16,6 @@ import {
   spacing,
   Text,
 } from '../../ui';
-import { ElapsedTime } from './ElapsedTime';
 
 interface ActiveVisitBarProps {
   /** Omits the margins and the safe-area inset, for use inside a screen's own BottomBar. */
@@ -28,18 +28,22 @@ export function ActiveVisitBar({ isEmbedded = false }: ActiveVisitBarProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const activeVisit = useQuery(observeActiveVisitSummary);
+  const { recorder } = useServices();
+  const isRecording = useObservableSelector(recorder.state, ({ status }) => status === 'recording');
   if (!activeVisit) return null;
 
   const name = activeVisit.exhibitorName ?? t('activeVisit.unnamed');
   const button = (
     <Pressable
-      aria-label={t('activeVisit.resume', { name })}
+      aria-label={t(isRecording ? 'activeVisit.resumeWhileRecording' : 'activeVisit.resume', {
+        name,
+      })}
       onPress={() => navigation.navigate('Visit', { visitId: activeVisit.id })}
-      style={styles.button}
+      style={[styles.button, isRecording && styles.recording]}
     >
       <View style={styles.text}>
         <Text variant="caption" color="textOnFill">
-          {t('activeVisit.inProgress')}
+          {t(isRecording ? 'visit.recording.title' : 'activeVisit.inProgress')}
         </Text>
         <Text variant="headline" color="textOnFill" numberOfLines={1}>
           {name}
@@ -74,5 +78,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.accentFill,
     boxShadow: shadows.floating,
   },
+  recording: { backgroundColor: colors.dangerFill },
   text: { flex: 1 },
 }));

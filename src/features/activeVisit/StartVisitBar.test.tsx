@@ -81,3 +81,16 @@ test('includes time spent suspended in the elapsed time', async () => {
 
   await waitFor(() => expect(screen.getByRole('timer')).toHaveTextContent(/^12:\d\d$/));
 });
+
+test('indicates a recording on the screens below the visit', async () => {
+  await renderNewExhibitor(await createTestContext());
+  await pressButton('Start visit');
+
+  await pressButton('Record');
+
+  expect(
+    await screen.findAllByLabelText('Recording. Resume visit: Ruida Connectors', {
+      includeHiddenElements: true,
+    }),
+  ).not.toHaveLength(0);
+});

@@ -27,7 +27,6 @@ export function useStartVisit() {
         title: t('activeVisit.finishPrompt.title'),
         message: t('activeVisit.finishPrompt.message', {
           currentName: activeVisit.exhibitorName ?? t('activeVisit.unnamed'),
-          nextName: exhibitor.name,
         }),
         confirmLabel: t('activeVisit.finishPrompt.confirm'),
         cancelLabel: t('activeVisit.finishPrompt.cancel'),

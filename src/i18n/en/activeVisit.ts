@@ -3,10 +3,11 @@ export const activeVisit = {
   unnamed: 'Unnamed company',
   start: 'Start visit',
   resume: 'Resume visit: {{name}}',
+  resumeWhileRecording: 'Recording. Resume visit: {{name}}',
   finishPrompt: {
     title: 'Finish your current visit?',
     message:
-      'Your visit to {{currentName}} is still in progress. Finish and save it to start at {{nextName}}.',
+      'Your visit to {{currentName}} is still in progress. Finish and save it to start this one.',
     confirm: 'Finish and start',
     cancel: 'Keep current visit',
   },

@@ -1,15 +1,15 @@
-import type { activeVisit as english } from '../en/activeVisit';
 import type { KoreanCatalogue } from './KoreanCatalogue';
+import type { activeVisit as english } from '../en/activeVisit';
 
 export const activeVisit: KoreanCatalogue<typeof english> = {
   inProgress: '방문 중',
   unnamed: '이름 없는 업체',
   start: '방문 시작',
   resume: '방문 이어 하기: {{name}}',
+  resumeWhileRecording: '녹음 중. 방문 이어 하기: {{name}}',
   finishPrompt: {
     title: '진행 중인 방문을 마칠까요?',
-    message:
-      '{{currentName}} 방문이 아직 진행 중이에요. 기록을 저장하고 {{nextName}} 방문을 시작해요.',
+    message: '{{currentName}} 방문이 아직 진행 중이에요. 기록을 저장하고 새 방문을 시작해요.',
     confirm: '마치고 새로 시작',
     cancel: '현재 방문 유지',
   },
