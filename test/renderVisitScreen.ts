@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { getBuiltInTemplate } from '../src/domain/template/builtInTemplates';
 import { createTestContext } from './createTestContext';
 import { createTestVisit } from './factories/records';
 import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
+import { getBuiltInTemplate } from '../src/domain/template/builtInTemplates';
 
 /** Opens an active Chinese visit that uses the motors template. */
 export async function renderVisitScreen(configurePlatform?) {

@@ -1,5 +1,5 @@
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/time';
 import { SILENCE_LEVEL } from './levels';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/time';
 
 export const MAX_CLIP_DURATION_MS = 10 * MS_PER_MINUTE;
 

@@ -1,5 +1,5 @@
-import { getBuiltInTemplate } from '../template/builtInTemplates';
 import { calculateVisitProgress } from './visitProgress';
+import { getBuiltInTemplate } from '../template/builtInTemplates';
 
 const template = getBuiltInTemplate('motors');
 
