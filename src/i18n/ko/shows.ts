@@ -1,5 +1,5 @@
-import type { shows as english } from '../en/shows';
 import type { KoreanCatalogue } from './KoreanCatalogue';
+import type { shows as english } from '../en/shows';
 
 export const shows: KoreanCatalogue<typeof english> = {
   title: '전시회',
