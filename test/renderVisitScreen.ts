@@ -2,7 +2,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestContext } from './createTestContext';
 import { createTestVisit } from './factories/records';
-import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
 import { getBuiltInTemplate } from '../src/domain/template/builtInTemplates';
 
@@ -25,6 +24,6 @@ export async function startRecording(platform, label = 'Record answer', duration
 
 export async function recordClip(platform, label?, durationMs?) {
   await startRecording(platform, label, durationMs);
-  await pressButton('Stop recording');
+  await act(async () => fireEvent.press(screen.getByLabelText('Stop recording')));
   await screen.findByLabelText('Finish visit');
 }
