@@ -28,14 +28,14 @@ export async function navigateBack(page: Page, screenCount: number) {
   }
 }
 
-/** Records at least one second in answer to `question`. */
+/** Records at least 3 s, so that playback lasts long enough to be observed. */
 export async function recordAnswer(page: Page, question: string) {
   const questionCard = page
     .locator('div', { hasText: question, has: getButton(page, /^Record answer/) })
     .last();
   await getButton(questionCard, /^Record answer/).click();
   await expect(page.getByLabel('Microphone level')).toBeVisible();
-  await page.waitForFunction(() => window.preview.services.recorder.meter.value.durationMs >= 1000);
+  await page.waitForFunction(() => window.preview.services.recorder.meter.value.durationMs >= 3000);
   await getButton(page, 'Stop recording').click();
 }
 
