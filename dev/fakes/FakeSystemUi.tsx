@@ -54,7 +54,7 @@ function VisibleToast({ toaster }: { readonly toaster: FakeToaster }) {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    top: 48,
+    top: 16,
     alignSelf: 'center',
     maxWidth: '90%',
     paddingHorizontal: 20,
