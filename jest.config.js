@@ -16,18 +16,36 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   'standard-navigation',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
-  testMatch: ['**/*.test.ts?(x)'],
-  modulePathIgnorePatterns: ['<rootDir>/(ios|android|e2e/output)/'],
-  resolver: '<rootDir>/test/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  transform: { '\\.mjs$': 'babel-jest' },
+const sharedOptions = {
+  modulePathIgnorePatterns: ['<rootDir>/(ios|android|e2e/output|bench/output)/'],
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { configFile: './test/babel.config.js' }],
+    '\\.mjs$': ['babel-jest', { configFile: './test/babel.config.js' }],
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
   ],
+};
+
+module.exports = {
   // The first test that renders a screen also transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts', '!**/src/(adapters|ui)/**'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'react-native',
+      preset: 'jest-expo',
+      testMatch: ['**/*.test.tsx', '**/src/(adapters|ui)/**/*.test.ts'],
+      resolver: '<rootDir>/test/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/setupReactNative.ts'],
+    },
+  ],
 };

@@ -2,8 +2,8 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { openPreview, type PreviewRequest, test } from './preview';
 import { createI18n, type I18n } from '../src/i18n/createI18n';
+import { openPreview, type PreviewRequest, test } from './preview';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, 'output', 'screenshots');
 const TRANSITION_DURATION_MS = 400;

@@ -28,7 +28,6 @@ export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenP
 >;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this global to type useNavigation.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging requires an interface.
     interface RootParamList extends RouteParameters {}

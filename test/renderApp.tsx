@@ -1,14 +1,15 @@
 import { render, waitFor } from '@testing-library/react-native';
 
+import { createFakeViews } from '../dev/fakes/createFakeViews';
 import { FakeSystemUi } from '../dev/fakes/FakeSystemUi';
 import { App } from '../src/App';
-import './configureQueries';
 import { createTestContext } from './createTestContext';
 
 /** Mounts the production App with `initialRoutes` above Shows, and waits for it to start. */
 export async function renderApp(existingContext?, ...initialRoutes) {
   const context = existingContext ?? (await createTestContext());
   const { platform, services } = context;
+  platform.views = createFakeViews(platform.camera);
   const hideSplashScreen = jest.spyOn(platform.device, 'hideSplashScreen');
 
   render(

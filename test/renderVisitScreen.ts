@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { getBuiltInTemplate } from '../src/domain/template/builtInTemplates';
 import { createTestContext } from './createTestContext';
 import { createTestVisit } from './factories/records';
 import { renderApp } from './renderApp';
-import { getBuiltInTemplate } from '../src/domain/template/builtInTemplates';
 
 /** Opens an active Chinese visit that uses the motors template. */
 export async function renderVisitScreen(configurePlatform?) {

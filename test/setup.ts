@@ -1,17 +1,3 @@
-import { TextDecoder } from 'node:util';
-
 import fc from 'fast-check';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
-);
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-
 fc.configureGlobal({ seed: 20270316 });
-
-// @exodus/bytes detects Node.js and expects its decoder, which jest-expo replaces with a UTF-8 one.
-globalThis.TextDecoder = TextDecoder;

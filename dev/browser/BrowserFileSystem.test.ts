@@ -4,8 +4,8 @@ import path from 'node:path';
 
 import fc from 'fast-check';
 
-import { BrowserFileSystem } from './BrowserFileSystem';
 import { NodeFileSystem } from '../../test/NodeFileSystem';
+import { BrowserFileSystem } from './BrowserFileSystem';
 
 const rootDirectory = mkdtempSync(path.join(tmpdir(), 'file-system-'));
 afterAll(() => rmSync(rootDirectory, { recursive: true }));

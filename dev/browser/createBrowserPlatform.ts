@@ -1,13 +1,14 @@
 import { debounceTime, filter } from 'rxjs';
 
+import type { PlatformViews } from '../../src/platform/views';
+import { createFakePlatform } from '../fakes/createFakePlatform';
+import { createFakeViews } from '../fakes/createFakeViews';
+import { BUFFER_DURATION_MS } from '../fakes/FakeMicrophone';
 import { BrowserAudioPlayer } from './BrowserAudioPlayer';
 import { BrowserFilePicker } from './BrowserFilePicker';
 import { BrowserFileSystem } from './BrowserFileSystem';
 import { BrowserImageProcessor } from './BrowserImageProcessor';
 import { SheetFrame } from './SheetFrame';
-import type { PlatformViews } from '../../src/platform/views';
-import { createFakePlatform } from '../fakes/createFakePlatform';
-import { BUFFER_DURATION_MS } from '../fakes/FakeMicrophone';
 
 const TOAST_DURATION_MS = 3000;
 
@@ -38,7 +39,7 @@ export function createBrowserPlatform() {
     .subscribe(() => toaster.hideToast());
 
   const views: PlatformViews = {
-    ...platform.views,
+    ...createFakeViews(platform.camera),
     sheetPresenter: { presentation: 'transparentModal', Frame: SheetFrame, dismissalDurationMs: 0 },
   };
   return { ...platform, views };

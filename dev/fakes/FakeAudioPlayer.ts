@@ -1,5 +1,5 @@
-import { ControllableFake } from './ControllableFake';
 import type { AudioPlayer, PlaybackRequest } from '../../src/platform/AudioPlayer';
+import { ControllableFake } from './ControllableFake';
 
 export class FakeAudioPlayer extends ControllableFake<Error> implements AudioPlayer {
   currentRequest: PlaybackRequest | null = null;

@@ -13,8 +13,8 @@ import { ko } from 'date-fns/locale/ko';
 import { useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
-import { useSystemColors } from './useSystemColors';
 import type { DatePickerProps } from '../../src/platform/views';
+import { useSystemColors } from './useSystemColors';
 
 const DAYS_PER_WEEK = 7;
 const CALENDAR_FORMATS = {

@@ -1,6 +1,6 @@
-import { ControllableFake } from './ControllableFake';
 import type { ExternalFile } from '../../src/platform/FileSystem';
 import type { FilePicker } from '../../src/platform/systemUi';
+import { ControllableFake } from './ControllableFake';
 
 /** With nothing queued, a picker behaves as if the user cancelled. */
 export class FakeFilePicker extends ControllableFake<Error> implements FilePicker {

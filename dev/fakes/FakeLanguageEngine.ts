@@ -1,8 +1,8 @@
-import { ControllableFake } from './ControllableFake';
 import type { Language } from '../../src/domain/language/language';
 import { LanguageError, type LanguageErrorCode } from '../../src/domain/language/LanguageError';
 import type { ModelStatus } from '../../src/domain/language/modelStatus';
 import type { Network } from '../../src/platform/device';
+import { ControllableFake } from './ControllableFake';
 
 const UNAVAILABLE_STATUSES = ['unsupported', 'missing', 'downloading'] as const;
 

@@ -1,8 +1,8 @@
-import { ControllableFake } from './ControllableFake';
-import { synthesizeSpeech } from './synthesizeSpeech';
 import { MS_PER_SECOND } from '../../src/domain/time/time';
 import type { Microphone, MicrophoneBuffer, MicrophoneStream } from '../../src/platform/Microphone';
 import type { Permissions } from '../../src/platform/Permissions';
+import { ControllableFake } from './ControllableFake';
+import { synthesizeSpeech } from './synthesizeSpeech';
 
 export const BUFFER_DURATION_MS = 100;
 

@@ -1,6 +1,6 @@
-import { ControllableFake } from './ControllableFake';
 import type { FileSystem } from '../../src/platform/FileSystem';
 import type { PdfPrinter } from '../../src/platform/PdfPrinter';
+import { ControllableFake } from './ControllableFake';
 
 /** Writes the printable HTML itself to `outputPath`. */
 export class FakePdfPrinter extends ControllableFake<Error> implements PdfPrinter {

@@ -1,8 +1,8 @@
 import { BehaviorSubject } from 'rxjs';
 
-import { ControllableFake } from './ControllableFake';
 import type { FileSystem } from '../../src/platform/FileSystem';
 import type { ShareSheet } from '../../src/platform/systemUi';
+import { ControllableFake } from './ControllableFake';
 
 export interface SharedFile {
   readonly path: string;

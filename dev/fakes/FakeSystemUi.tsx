@@ -1,10 +1,10 @@
 import { StyleSheet, Text, View } from 'react-native';
 
+import { useObservableValue } from '../../src/hooks/useObservableValue';
 import type { FakeDialogs } from './FakeDialogs';
 import type { FakeToaster } from './FakeToaster';
 import { type DialogAction, SystemDialog } from './SystemDialog';
 import { useSystemColors } from './useSystemColors';
-import { useObservableValue } from '../../src/hooks/useObservableValue';
 
 interface FakeSystemUiProps {
   readonly platform: { readonly dialogs: FakeDialogs; readonly toaster: FakeToaster };

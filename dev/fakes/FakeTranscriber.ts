@@ -1,11 +1,11 @@
-import { cycleItems } from './cycleItems';
-import { FakeLanguageEngine } from './FakeLanguageEngine';
-import { ANSWER_TOPICS, type AnswerTopic, SUPPLIER_ANSWERS } from './supplierAnswers';
 import type { Transcription } from '../../src/domain/clip/clip';
 import type { Language } from '../../src/domain/language/language';
 import type { Network } from '../../src/platform/device';
 import type { Permissions } from '../../src/platform/Permissions';
 import type { Transcriber } from '../../src/platform/Transcriber';
+import { cycleItems } from './cycleItems';
+import { FakeLanguageEngine } from './FakeLanguageEngine';
+import { ANSWER_TOPICS, type AnswerTopic, SUPPLIER_ANSWERS } from './supplierAnswers';
 
 const SEGMENT_DURATION_MS = 3000;
 const SENTENCE_BOUNDARY = /(?<=。)|(?<=\.)\s+/;

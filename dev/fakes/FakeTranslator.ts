@@ -1,7 +1,7 @@
-import { FakeLanguageEngine } from './FakeLanguageEngine';
-import { SUPPLIER_ANSWERS } from './supplierAnswers';
 import type { Language } from '../../src/domain/language/language';
 import type { Translator } from '../../src/platform/Translator';
+import { FakeLanguageEngine } from './FakeLanguageEngine';
+import { SUPPLIER_ANSWERS } from './supplierAnswers';
 
 /** Translates SUPPLIER_ANSWERS by lookup. Any other text is returned as `[to] text`. */
 export class FakeTranslator extends FakeLanguageEngine implements Translator {

@@ -1,8 +1,7 @@
-import { Fragment } from 'react';
-
+import type { Platform } from '../../src/platform/Platform';
+import type { PlatformViews } from '../../src/platform/views';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
-import { createCameraPreview, FakeCamera } from './FakeCamera';
-import { FakeDatePicker } from './FakeDatePicker';
+import { FakeCamera } from './FakeCamera';
 import { FakeAppLifecycle, FakeClock, FakeDevice, FakeLogger, FakeNetwork } from './fakeDevice';
 import { FakeDialogs } from './FakeDialogs';
 import { FakeFilePicker } from './FakeFilePicker';
@@ -14,8 +13,6 @@ import { FakeShareSheet } from './FakeShareSheet';
 import { FakeToaster } from './FakeToaster';
 import { FakeTranscriber } from './FakeTranscriber';
 import { FakeTranslator } from './FakeTranslator';
-import type { Platform } from '../../src/platform/Platform';
-import type { PlatformViews } from '../../src/platform/views';
 
 type PlatformOverrides = Pick<Platform, 'fileSystem' | 'imageProcessor'> & Partial<Platform>;
 
@@ -26,21 +23,22 @@ export type FakePlatform<Overrides = Pick<Platform, 'fileSystem' | 'imageProcess
 > &
   Overrides;
 
+/** Lets services run without loading React Native. To render the app, use createFakeViews. */
+const EMPTY_VIEWS: PlatformViews = {
+  CameraPreview: () => null,
+  DatePicker: () => null,
+  sheetPresenter: { presentation: 'formSheet', Frame: () => null, dismissalDurationMs: 0 },
+};
+
 function createFakes(overrides: PlatformOverrides) {
-  const camera = new FakeCamera();
   const fakeNetwork = new FakeNetwork();
   const fakePermissions = new FakePermissions();
   const { fileSystem, network = fakeNetwork, permissions = fakePermissions } = overrides;
-  const views: PlatformViews = {
-    CameraPreview: createCameraPreview(camera),
-    DatePicker: FakeDatePicker,
-    sheetPresenter: { presentation: 'formSheet', Frame: Fragment, dismissalDurationMs: 0 },
-  };
 
   return {
     appLifecycle: new FakeAppLifecycle(),
     audioPlayer: new FakeAudioPlayer(),
-    camera,
+    camera: new FakeCamera(),
     clock: new FakeClock(),
     device: new FakeDevice(),
     dialogs: new FakeDialogs(),
@@ -55,7 +53,7 @@ function createFakes(overrides: PlatformOverrides) {
     toaster: new FakeToaster(),
     transcriber: new FakeTranscriber(network, permissions),
     translator: new FakeTranslator(network),
-    views,
+    views: EMPTY_VIEWS,
   };
 }
 

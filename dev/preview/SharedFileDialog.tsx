@@ -1,9 +1,9 @@
 import { unzipSync } from 'fflate';
 
-import { downloadFile } from './downloadFile';
 import { useObservableValue } from '../../src/hooks/useObservableValue';
 import type { FakeShareSheet, SharedFile } from '../fakes/FakeShareSheet';
 import { type DialogAction, SystemDialog } from '../fakes/SystemDialog';
+import { downloadFile } from './downloadFile';
 
 const PDF_MIME_TYPE = 'application/pdf';
 const PDF_NOTE = 'The phone shares a PDF. The preview has the same pages as printable HTML.';

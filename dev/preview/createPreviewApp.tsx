@@ -1,8 +1,5 @@
 import { BehaviorSubject } from 'rxjs';
 
-import { parsePreviewOptions } from './parsePreviewOptions';
-import type { PreviewContext } from './PreviewContext';
-import { SharedFileDialog } from './SharedFileDialog';
 import { App } from '../../src/App';
 import { useObservableValue } from '../../src/hooks/useObservableValue';
 import type { AppRoute } from '../../src/routes';
@@ -13,6 +10,9 @@ import { createLokiAdapterFactory } from '../browser/createLokiAdapterFactory';
 import { FakeSystemUi } from '../fakes/FakeSystemUi';
 import { findAnswerTopic } from '../scenarios/answerQuestions';
 import { seedScenario } from '../scenarios/seedScenario';
+import { parsePreviewOptions } from './parsePreviewOptions';
+import type { PreviewContext } from './PreviewContext';
+import { SharedFileDialog } from './SharedFileDialog';
 
 const TRANSCRIPTION_LATENCY_MS = 700;
 

@@ -1,5 +1,5 @@
-import { downloadFile } from './downloadFile';
 import { createExamplePackFile } from '../scenarios/examplePack';
+import { downloadFile } from './downloadFile';
 
 const MIN_DESKTOP_WIDTH_PX = 760;
 

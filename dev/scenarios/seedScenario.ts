@@ -1,3 +1,9 @@
+import { updateExhibitor } from '../../src/database/exhibitors';
+import { updateShow } from '../../src/database/shows';
+import { MS_PER_MINUTE } from '../../src/domain/time/time';
+import { finishVisit } from '../../src/services/finishVisit';
+import { SHANGHAI_UTC_OFFSET_MINUTES } from '../fakes/fakeDevice';
+import type { PreviewContext } from '../preview/PreviewContext';
 import { seedEmptyShow, seedExampleShow } from './seedShows';
 import { seedVisit } from './seedVisit';
 import {
@@ -10,12 +16,6 @@ import {
   SCENARIO_TIME,
   UPCOMING_SHOW,
 } from './tripData';
-import { updateExhibitor } from '../../src/database/exhibitors';
-import { updateShow } from '../../src/database/shows';
-import { MS_PER_MINUTE } from '../../src/domain/time/time';
-import { finishVisit } from '../../src/services/finishVisit';
-import { SHANGHAI_UTC_OFFSET_MINUTES } from '../fakes/fakeDevice';
-import type { PreviewContext } from '../preview/PreviewContext';
 
 const FINISHED_VISIT_BOOTH_CODE = '2B01';
 const ACTIVE_VISIT_BOOTH_CODE = '2A09';

@@ -1,5 +1,3 @@
-import { createExamplePackFile } from './examplePack';
-import { TARGET_BOOTH_CODES } from './tripData';
 import { getShowExhibitors, updateExhibitor } from '../../src/database/exhibitors';
 import { createShow } from '../../src/database/shows';
 import type { Exhibitor } from '../../src/domain/exhibitor/exhibitor';
@@ -7,6 +5,8 @@ import { parsePack } from '../../src/domain/pack/parsePack';
 import type { Show } from '../../src/domain/show/show';
 import { importPack } from '../../src/services/importPack';
 import type { PreviewContext } from '../preview/PreviewContext';
+import { createExamplePackFile } from './examplePack';
+import { TARGET_BOOTH_CODES } from './tripData';
 
 export async function seedEmptyShow(
   { platform, services }: PreviewContext,

@@ -1,4 +1,3 @@
-import { ANSWER_QUESTIONS } from './answerQuestions';
 import { updateVisit } from '../../src/database/visits';
 import type { Exhibitor } from '../../src/domain/exhibitor/exhibitor';
 import type { InterfaceLanguage } from '../../src/domain/language/language';
@@ -9,6 +8,7 @@ import { startExhibitorVisit } from '../../src/services/startVisit';
 import { PICTURE_URIS } from '../fakes/cameraPictures';
 import { type AnswerTopic, SUPPLIER_ANSWERS } from '../fakes/supplierAnswers';
 import type { PreviewContext } from '../preview/PreviewContext';
+import { ANSWER_QUESTIONS } from './answerQuestions';
 
 const CHARACTER_DURATION_MS = 300;
 const QUESTION_INTERVAL_MS = 3 * MS_PER_MINUTE;

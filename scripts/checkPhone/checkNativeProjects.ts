@@ -1,9 +1,9 @@
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
-import { runExpoTool } from './runExpoTool';
 import englishStrings from '../../locales/en.json';
 import koreanStrings from '../../locales/ko.json';
+import { runExpoTool } from './runExpoTool';
 
 const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets', 'locales', 'modules'];
 

@@ -1,5 +1,7 @@
 import { Fragment } from 'react';
 
+import { getOnDeviceLanguageModule } from '../../modules/on-device-language';
+import type { Platform } from '../platform/Platform';
 import { createAudioPlayer } from './audioPlayer';
 import {
   createAppLifecycle,
@@ -18,8 +20,6 @@ import { createMicrophone } from './microphone';
 import { createPdfPrinter } from './pdfPrinter';
 import { createPermissions } from './permissions';
 import { createFilePicker, createShareSheet, createToaster } from './systemUi';
-import { getOnDeviceLanguageModule } from '../../modules/on-device-language';
-import type { Platform } from '../platform/Platform';
 import { CameraPreview } from './views/CameraPreview';
 import { DatePicker } from './views/DatePicker';
 

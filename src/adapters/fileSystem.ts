@@ -1,8 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+import type { FileEntry, FileHandle, FileSystem } from '../platform/FileSystem';
 import { listDatabaseFiles } from './database';
 import { getDocumentUri, prepareOutputFile } from './documentFiles';
-import type { FileEntry, FileHandle, FileSystem } from '../platform/FileSystem';
 
 function openFile(path: string): FileHandle {
   const file = prepareOutputFile(path);

@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { moveToDocuments } from './documentFiles';
 import type { ImageProcessor } from '../platform/ImageProcessor';
+import { moveToDocuments } from './documentFiles';
 
 /** Bitmaps are released explicitly: a 12-megapixel photo holds 48 MB of native memory. */
 export function createImageProcessor(): ImageProcessor {

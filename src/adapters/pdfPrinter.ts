@@ -1,9 +1,9 @@
 import { printToFileAsync } from 'expo-print';
 import { firstValueFrom, from, timeout } from 'rxjs';
 
-import { moveToDocuments } from './documentFiles';
 import { MS_PER_MINUTE } from '../domain/time/time';
 import type { PdfPrinter } from '../platform/PdfPrinter';
+import { moveToDocuments } from './documentFiles';
 
 const POINTS_PER_MM = 72 / 25.4;
 const MARGIN_PT = 15 * POINTS_PER_MM;

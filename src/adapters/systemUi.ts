@@ -4,8 +4,8 @@ import { File } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 
-import { getDocumentUri } from './documentFiles';
 import type { FilePicker, ShareSheet, Toaster } from '../platform/systemUi';
+import { getDocumentUri } from './documentFiles';
 
 const TOAST_PRESETS = { success: 'done', error: 'error', neutral: 'none' } as const;
 const TOAST_DURATION_SECONDS = 3;

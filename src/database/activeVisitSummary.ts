@@ -1,11 +1,11 @@
 import type { Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
+import type { Visit } from '../domain/visit/visit';
 import { getExhibitor } from './exhibitors';
 import { observeQuery } from './queries';
 import { exhibitorsTable, visitsTable } from './tables';
 import { getActiveVisit } from './visits';
-import type { Visit } from '../domain/visit/visit';
 
 /** Omits the fields edited during a visit, so that typing a note does not notify observers. */
 interface ActiveVisitSummary extends Pick<Visit, 'id' | 'exhibitorId' | 'startedAt'> {

@@ -1,5 +1,6 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 
+import { getVisitDirectory } from '../domain/media/mediaPaths';
 import type { Entity, Table } from './defineTable';
 import { getShowHalls } from './halls';
 import { prepareDelete, prepareDeleteWhere, type Operation } from './operations';
@@ -16,7 +17,6 @@ import {
 } from './tables';
 import { getShowVisits, prepareVisitedFlagUpdates } from './visits';
 import { writeForEntity } from './writers';
-import { getVisitDirectory } from '../domain/media/mediaPaths';
 
 // Each function deletes rows and schedules their files in one batch. MediaStore deletes the files.
 

@@ -1,13 +1,13 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
+import type { Clip, ClipStatus } from '../domain/clip/clip';
+import { getClipAudioPath } from '../domain/media/mediaPaths';
 import { generateId } from './generateId';
 import { getEntities, getEntity, observeEntity, observeQuery } from './queries';
 import { clipsTable } from './tables';
 import { insertVisitChild } from './visits';
 import { updateEntity, type Changes } from './writers';
-import type { Clip, ClipStatus } from '../domain/clip/clip';
-import { getClipAudioPath } from '../domain/media/mediaPaths';
 
 export type NewClip = Pick<
   Clip,

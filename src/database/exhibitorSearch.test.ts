@@ -1,6 +1,6 @@
-import { searchExhibitors } from './exhibitorSearch';
 import { createTestContext } from '../../test/createTestContext';
 import { createTestExhibitor, createTestShow } from '../../test/factories/records';
+import { searchExhibitors } from './exhibitorSearch';
 
 const EXHIBITORS = [
   { name: 'Hengli Servo', localName: '恒力伺服', boothCode: 'B-042', isTarget: true },

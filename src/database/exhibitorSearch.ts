@@ -1,10 +1,10 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
-import { countEntities, getEntities, observeQuery } from './queries';
-import { exhibitorsTable } from './tables';
 import type { ExhibitorFilter, SearchRequest, SearchResult } from '../domain/search/search';
 import { parseSearchTerms } from '../domain/search/searchKeys';
+import { countEntities, getEntities, observeQuery } from './queries';
+import { exhibitorsTable } from './tables';
 
 const FILTER_CLAUSES: Readonly<Record<ExhibitorFilter, readonly Q.Clause[]>> = {
   all: [],

@@ -1,10 +1,10 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
+import type { Exhibitor } from '../domain/exhibitor/exhibitor';
 import { getEntities, getEntity, observeEntity } from './queries';
 import { exhibitorsTable } from './tables';
 import { createEntity, updateEntity, type Changes } from './writers';
-import type { Exhibitor } from '../domain/exhibitor/exhibitor';
 
 /** Loads every exhibitor of the show, ordered by sort key. */
 export function getShowExhibitors(database: Database, showId: string): Promise<Exhibitor[]> {

@@ -1,12 +1,12 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
+import type { FollowUp } from '../domain/followUp/followUp';
 import { generateId } from './generateId';
 import { getEntities, observeQuery } from './queries';
 import { followUpsTable } from './tables';
 import { insertVisitChild } from './visits';
 import { updateEntity, type Changes } from './writers';
-import type { FollowUp } from '../domain/followUp/followUp';
 
 /** Oldest first. */
 export function getVisitFollowUps(database: Database, visitId: string): Promise<FollowUp[]> {

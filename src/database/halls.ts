@@ -1,10 +1,10 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
+import type { Hall } from '../domain/show/hall';
 import { getEntities, observeQuery } from './queries';
 import { hallsTable } from './tables';
 import { createEntity } from './writers';
-import type { Hall } from '../domain/show/hall';
 
 /** Sorted by name, with "Hall 2" before "Hall 10". */
 export async function getShowHalls(database: Database, showId: string): Promise<Hall[]> {

@@ -1,10 +1,10 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
+import type { InterpreterTurn } from '../domain/interpreter/interpreterTurn';
 import { getEntities, observeQuery } from './queries';
 import { interpreterTurnsTable } from './tables';
 import { createEntity } from './writers';
-import type { InterpreterTurn } from '../domain/interpreter/interpreterTurn';
 
 /** Oldest first. */
 export function getVisitInterpreterTurns(

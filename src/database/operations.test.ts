@@ -1,15 +1,15 @@
 import { Q } from '@nozbe/watermelondb';
 import fc from 'fast-check';
 
+import { createTestDatabase, rejectWrites } from '../../test/createTestDatabase';
+import { buildExhibitor, buildHall, buildShow } from '../../test/factories/entities';
+import { createTestExhibitor, createTestShow } from '../../test/factories/records';
 import { getExhibitor, updateExhibitor } from './exhibitors';
 import { prepareCreate, prepareDelete, prepareUpdate } from './operations';
 import { countEntities } from './queries';
 import { getShow, getShows, updateShow } from './shows';
 import { exhibitorsTable, hallsTable, showsTable } from './tables';
 import { writeOperations } from './writers';
-import { createTestDatabase, rejectWrites } from '../../test/createTestDatabase';
-import { buildExhibitor, buildHall, buildShow } from '../../test/factories/entities';
-import { createTestExhibitor, createTestShow } from '../../test/factories/records';
 
 let database;
 beforeEach(async () => {

@@ -1,5 +1,9 @@
 import type { Database } from '@nozbe/watermelondb';
 
+import { planMerge, type StagedContent } from '../domain/pack/planMerge';
+import type { Show } from '../domain/show/show';
+import { buildNewShow, isSameShow, type ShowDetails } from '../domain/show/showDetails';
+import type { Timestamp } from '../domain/time/time';
 import { getShowExhibitors } from './exhibitors';
 import { generateId } from './generateId';
 import { getShowHalls } from './halls';
@@ -7,10 +11,6 @@ import { commitOperations, type Operation, prepareCreate, prepareUpdate } from '
 import { preparePendingDeletion } from './pendingDeletions';
 import { getShow, getShows } from './shows';
 import { exhibitorsTable, hallsTable, showsTable } from './tables';
-import { planMerge, type StagedContent } from '../domain/pack/planMerge';
-import type { Show } from '../domain/show/show';
-import { buildNewShow, isSameShow, type ShowDetails } from '../domain/show/showDetails';
-import type { Timestamp } from '../domain/time/time';
 
 /** A stored show, or the details of a show that is created unless its name and dates exist. */
 export type ImportDestination = { readonly showId: string } | ShowDetails;

@@ -1,12 +1,12 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
+import type { Photo } from '../domain/photo/photo';
 import type { Operation } from './operations';
 import { getEntities, observeQuery } from './queries';
 import { photosTable } from './tables';
 import { insertVisitChild } from './visits';
 import { updateEntity, type Changes } from './writers';
-import type { Photo } from '../domain/photo/photo';
 
 /** Oldest first. */
 export function getVisitPhotos(database: Database, visitId: string): Promise<Photo[]> {

@@ -1,10 +1,10 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
+import type { Phrase } from '../domain/phrase/phrase';
 import { observeEntities } from './queries';
 import { phrasesTable } from './tables';
 import { createEntity, updateEntity, type Changes } from './writers';
-import type { Phrase } from '../domain/phrase/phrase';
 
 /** Most used first, then newest first. */
 export function observePhrases(database: Database): Observable<Phrase[]> {

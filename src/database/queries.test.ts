@@ -1,11 +1,5 @@
 import { firstValueFrom, take, toArray } from 'rxjs';
 
-import { deleteShowRows } from './cascadingDeletes';
-import { getClipsByStatus } from './clips';
-import { getShowHalls } from './halls';
-import { getSettings, updateSettings } from './settings';
-import { observeShow, updateShow } from './shows';
-import { observeShowSummary } from './showSummaries';
 import { createTestDatabase } from '../../test/createTestDatabase';
 import {
   createTestClip,
@@ -15,6 +9,12 @@ import {
   createTestVisit,
 } from '../../test/factories/records';
 import { DEFAULT_SETTINGS } from '../domain/settings/settings';
+import { deleteShowRows } from './cascadingDeletes';
+import { getClipsByStatus } from './clips';
+import { getShowHalls } from './halls';
+import { getSettings, updateSettings } from './settings';
+import { observeShow, updateShow } from './shows';
+import { observeShowSummary } from './showSummaries';
 
 let database;
 let show;

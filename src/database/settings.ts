@@ -1,11 +1,11 @@
 import type { Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
+import { DEFAULT_SETTINGS, type Settings } from '../domain/settings/settings';
 import { commitOperations, prepareCreate, prepareUpdate } from './operations';
 import { getEntity, observeQuery } from './queries';
 import { settingsTable } from './tables';
 import { applyChanges } from './writers';
-import { DEFAULT_SETTINGS, type Settings } from '../domain/settings/settings';
 
 const SETTINGS_ROW_ID = 'settings';
 const DEFAULT_ROW = { ...DEFAULT_SETTINGS, id: SETTINGS_ROW_ID };

@@ -1,10 +1,10 @@
 import { type Database, Q } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
+import type { Exhibitor } from '../domain/exhibitor/exhibitor';
 import { countEntities, getEntities, observeQuery } from './queries';
 import { clipsTable, exhibitorsTable, photosTable } from './tables';
 import { getShowVisits } from './visits';
-import type { Exhibitor } from '../domain/exhibitor/exhibitor';
 
 export interface ShowContentCounts {
   readonly exhibitorCount: number;

@@ -1,10 +1,10 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
+import type { Show } from '../domain/show/show';
 import { countEntities, observeQuery } from './queries';
 import { getShow, getShows } from './shows';
 import { exhibitorsTable, showsTable, visitsTable } from './tables';
-import type { Show } from '../domain/show/show';
 
 export interface ShowSummary {
   readonly show: Show;

@@ -1,10 +1,10 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
+import type { Show } from '../domain/show/show';
 import { getEntities, getEntity, observeEntity } from './queries';
 import { showsTable } from './tables';
 import { createEntity, updateEntity, type Changes } from './writers';
-import type { Show } from '../domain/show/show';
 
 /** Latest start date first. */
 export function getShows(database: Database): Promise<Show[]> {

@@ -1,4 +1,3 @@
-import { defineTable, type Entity } from './defineTable';
 import type { Clip } from '../domain/clip/clip';
 import type { Exhibitor } from '../domain/exhibitor/exhibitor';
 import type { FollowUp } from '../domain/followUp/followUp';
@@ -11,6 +10,7 @@ import type { Hall } from '../domain/show/hall';
 import type { Show } from '../domain/show/show';
 import type { Template } from '../domain/template/template';
 import type { Visit } from '../domain/visit/visit';
+import { defineTable, type Entity } from './defineTable';
 
 // Every value exported from this module is a table of the schema. A change needs a migration.
 

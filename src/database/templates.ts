@@ -1,10 +1,10 @@
 import type { Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
+import type { Template } from '../domain/template/template';
 import { getEntities, observeEntities } from './queries';
 import { templatesTable } from './tables';
 import { createEntity, updateEntity, type Changes } from './writers';
-import type { Template } from '../domain/template/template';
 
 /** Returns the user's templates; built-in templates are not rows. */
 export function getCustomTemplates(database: Database): Promise<Template[]> {

@@ -1,8 +1,8 @@
+import { createTestDatabase } from '../../test/createTestDatabase';
+import { createTestExhibitor, createTestVisit } from '../../test/factories/records';
 import { deleteVisitRows } from './cascadingDeletes';
 import { getExhibitor } from './exhibitors';
 import { ActiveVisitError, getActiveVisit, startVisit, updateVisit } from './visits';
-import { createTestDatabase } from '../../test/createTestDatabase';
-import { createTestExhibitor, createTestVisit } from '../../test/factories/records';
 
 let database;
 let exhibitor;

@@ -1,6 +1,7 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
+import type { Visit } from '../domain/visit/visit';
 import type { Entity, Table } from './defineTable';
 import { generateId } from './generateId';
 import { commitOperations, prepareCreate, prepareUpdate, type Operation } from './operations';
@@ -14,7 +15,6 @@ import {
 } from './queries';
 import { exhibitorsTable, showsTable, visitsTable } from './tables';
 import { applyChanges, writeForEntity, type Changes } from './writers';
-import type { Visit } from '../domain/visit/visit';
 
 export type NewVisit = Pick<
   Visit,

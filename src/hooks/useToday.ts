@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { useServices } from './useServices';
 import { getLocalDate, type IsoDate } from '../domain/time/time';
+import { useServices } from './useServices';
 
 /** Returns the device's calendar date, re-rendering when the app resumes on another day. */
 export function useToday(): IsoDate {

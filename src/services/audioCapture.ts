@@ -1,9 +1,9 @@
-import { openWavWriter } from './wavFile';
 import { calculateLevel } from '../domain/audio/levels';
 import { MAX_CLIP_DURATION_MS } from '../domain/audio/recordingMeter';
 import { MS_PER_SECOND } from '../domain/time/time';
 import type { MicrophoneBuffer, MicrophoneStream } from '../platform/Microphone';
 import type { Platform } from '../platform/Platform';
+import { openWavWriter } from './wavFile';
 
 export const STALL_TIMEOUT_MS = 3 * MS_PER_SECOND;
 

@@ -1,5 +1,5 @@
-import type { Services } from './Services';
 import { getActiveVisit } from '../database/visits';
+import type { Services } from './Services';
 
 /** Deletes the show's rows and files, after closing any audio file that it has open. */
 export async function deleteShow(

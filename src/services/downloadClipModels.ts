@@ -1,9 +1,9 @@
 import { defer, first, firstValueFrom, repeat } from 'rxjs';
 
-import type { Services } from './Services';
 import type { Clip } from '../domain/clip/clip';
 import type { ModelStatus } from '../domain/language/modelStatus';
 import { MS_PER_SECOND } from '../domain/time/time';
+import type { Services } from './Services';
 
 const POLL_INTERVAL_MS = MS_PER_SECOND;
 

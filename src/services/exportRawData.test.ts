@@ -2,9 +2,9 @@ import fs from 'node:fs';
 
 import { strFromU8, unzipSync } from 'fflate';
 
-import { exportRawData } from './exportRawData';
 import { createTestPlatform } from '../../test/createTestContext';
 import { TEMPORARY_DIRECTORY } from '../domain/media/mediaPaths';
+import { exportRawData } from './exportRawData';
 
 const DATABASE_ENTRY = { 'database/visits.db': 'corrupt' };
 

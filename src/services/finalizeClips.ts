@@ -1,6 +1,6 @@
+import { getClipsByStatus, updateClip } from '../database/clips';
 import type { Services } from './Services';
 import { finalizeWavFile } from './wavFile';
-import { getClipsByStatus, updateClip } from '../database/clips';
 
 /**
  * Queues every `recording` clip, or deletes it when its file holds no audio. No capture may be

@@ -1,4 +1,3 @@
-import { importPack, readPackFile } from './importPack';
 import { createTestContext } from '../../test/createTestContext';
 import { buildPackJson, buildPlanBase64, PACK_SHOW } from '../../test/factories/packs';
 import { createTestVisit } from '../../test/factories/records';
@@ -7,6 +6,7 @@ import { getShowHalls } from '../database/halls';
 import { getShows } from '../database/shows';
 import { MEDIA_DIRECTORY } from '../domain/media/mediaPaths';
 import { BYTES_PER_MEGABYTE, MAX_PACK_MEGABYTES } from '../domain/pack/pack';
+import { importPack, readPackFile } from './importPack';
 
 let services, platform, database;
 

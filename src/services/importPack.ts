@@ -1,4 +1,3 @@
-import type { Services } from './Services';
 import { generateId } from '../database/generateId';
 import { commitPackImport, type ImportDestination, type MergeResult } from '../database/packImport';
 import { getPlanImagePath } from '../domain/media/mediaPaths';
@@ -7,6 +6,7 @@ import { PackError } from '../domain/pack/PackError';
 import { parsePack } from '../domain/pack/parsePack';
 import type { StagedHall } from '../domain/pack/planMerge';
 import type { ExternalFile } from '../platform/FileSystem';
+import type { Services } from './Services';
 
 export interface ImportResult extends MergeResult {
   readonly skippedRowCount: number;

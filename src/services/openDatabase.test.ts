@@ -2,7 +2,6 @@ import fs from 'node:fs';
 
 import { addColumns, schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
-import { openDatabase } from './openDatabase';
 import { createTestPlatform } from '../../test/createTestContext';
 import { createSqliteAdapterFactory } from '../../test/createTestDatabase';
 import { createTestShow } from '../../test/factories/records';
@@ -10,6 +9,7 @@ import { migrations } from '../database/migrations';
 import { schema } from '../database/schema';
 import { getShows } from '../database/shows';
 import { getClipAudioPath } from '../domain/media/mediaPaths';
+import { openDatabase } from './openDatabase';
 
 let fileSystem;
 let show;

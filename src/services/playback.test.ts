@@ -1,6 +1,6 @@
-import { createPlayback } from './playback';
 import { createTestPlatform } from '../../test/createTestContext';
 import { buildClip } from '../../test/factories/entities';
+import { createPlayback } from './playback';
 
 async function startPlayback() {
   const platform = createTestPlatform();

@@ -2,12 +2,12 @@ import { waitFor } from '@testing-library/react-native';
 import { filter, firstValueFrom } from 'rxjs';
 import { WaveFile } from 'wavefile';
 
-import { STALL_TIMEOUT_MS } from './audioCapture';
 import { createTestContext, restartApp } from '../../test/createTestContext';
 import { createTestVisit } from '../../test/factories/records';
 import { getVisitClips } from '../database/clips';
 import { isInputSilent, MAX_CLIP_DURATION_MS } from '../domain/audio/recordingMeter';
 import { MEDIA_DIRECTORY } from '../domain/media/mediaPaths';
+import { STALL_TIMEOUT_MS } from './audioCapture';
 
 async function createRecorderContext() {
   const context = await createTestContext();

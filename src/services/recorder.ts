@@ -1,10 +1,10 @@
 import { BehaviorSubject, type Subscription } from 'rxjs';
 
+import { createClip, type NewClip, observeClip } from '../database/clips';
+import { advanceMeter, INITIAL_METER, type RecordingMeter } from '../domain/audio/recordingMeter';
 import { type AudioCapture, type InterruptionReason, startAudioCapture } from './audioCapture';
 import { finalizeClips } from './finalizeClips';
 import type { Services } from './Services';
-import { createClip, type NewClip, observeClip } from '../database/clips';
-import { advanceMeter, INITIAL_METER, type RecordingMeter } from '../domain/audio/recordingMeter';
 
 export type RecordingRequest = Omit<NewClip, 'recordedAt'>;
 

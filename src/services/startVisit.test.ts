@@ -1,8 +1,8 @@
-import { startExhibitorVisit } from './startVisit';
 import { createTestContext } from '../../test/createTestContext';
 import { createTestExhibitor, createTestShow, createTestVisit } from '../../test/factories/records';
 import { updateSettings } from '../database/settings';
 import { ActiveVisitError } from '../database/visits';
+import { startExhibitorVisit } from './startVisit';
 
 test('preselects the template from the categories', async () => {
   const { services, database } = await createTestContext();

@@ -1,10 +1,10 @@
-import type { Services } from './Services';
 import { getSettings } from '../database/settings';
 import { getShow } from '../database/shows';
 import { startVisit } from '../database/visits';
 import type { Exhibitor } from '../domain/exhibitor/exhibitor';
 import { selectTemplate } from '../domain/template/selectTemplate';
 import type { Visit } from '../domain/visit/visit';
+import type { Services } from './Services';
 
 /**
  * Starts a visit with the template of the exhibitor's industry and the show's language.

@@ -1,10 +1,10 @@
 import { defer, firstValueFrom, timeout } from 'rxjs';
 
-import type { Services } from './Services';
 import { updateClip } from '../database/clips';
 import type { Clip } from '../domain/clip/clip';
 import { LanguageError } from '../domain/language/LanguageError';
 import { MS_PER_SECOND } from '../domain/time/time';
+import type { Services } from './Services';
 
 const BASE_TIMEOUT_MS = 30 * MS_PER_SECOND;
 

@@ -1,10 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { calculateTimeoutMs } from './transcribeClip';
 import { SUPPLIER_ANSWERS } from '../../dev/fakes/supplierAnswers';
 import { createTestContext, restartApp } from '../../test/createTestContext';
 import { createTestClip } from '../../test/factories/records';
 import { getClip } from '../database/clips';
+import { calculateTimeoutMs } from './transcribeClip';
 
 const { zh: transcript, en: translation } = SUPPLIER_ANSWERS.productRange;
 

@@ -1,9 +1,9 @@
-import { refreshSummary } from './refreshSummary';
-import type { Services } from './Services';
-import { transcribeClip } from './transcribeClip';
 import { getClipsByStatus, updateClip } from '../database/clips';
 import type { Clip } from '../domain/clip/clip';
 import type { Unsubscribe } from '../platform/device';
+import { refreshSummary } from './refreshSummary';
+import type { Services } from './Services';
+import { transcribeClip } from './transcribeClip';
 
 /**
  * Processes one clip at a time, oldest first. The clips table is the queue: a `recorded` clip is

@@ -1,12 +1,3 @@
-import {
-  buildClip,
-  buildExhibitor,
-  buildFollowUp,
-  buildHall,
-  buildPhoto,
-  buildShow,
-  buildVisit,
-} from './entities';
 import type { Database } from '../../src/database/createDatabase';
 import type { Entity, Table } from '../../src/database/defineTable';
 import { getExhibitor, updateExhibitor } from '../../src/database/exhibitors';
@@ -20,6 +11,15 @@ import type { Photo } from '../../src/domain/photo/photo';
 import type { Hall } from '../../src/domain/show/hall';
 import type { Show } from '../../src/domain/show/show';
 import type { Visit } from '../../src/domain/visit/visit';
+import {
+  buildClip,
+  buildExhibitor,
+  buildFollowUp,
+  buildHall,
+  buildPhoto,
+  buildShow,
+  buildVisit,
+} from './entities';
 
 // Each factory inserts a row and any parent whose id `overrides` omits. None writes a file.
 

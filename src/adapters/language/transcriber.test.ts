@@ -1,5 +1,5 @@
-import { createTranscriber } from './transcriber';
 import { LANGUAGE_ERROR_CODES } from '../../domain/language/LanguageError';
+import { createTranscriber } from './transcriber';
 
 const AUDIO_URI = 'file:///clip.wav';
 const TRANSCRIPTION = { text: '你好', segments: [{ text: '你好', startMs: 0, endMs: 800 }] };

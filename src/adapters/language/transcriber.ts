@@ -1,9 +1,9 @@
-import { callLanguageModule } from './callLanguageModule';
 import type { OnDeviceLanguageModule } from '../../../modules/on-device-language';
 import type { Transcription } from '../../domain/clip/clip';
 import type { Language } from '../../domain/language/language';
 import { LanguageError } from '../../domain/language/LanguageError';
 import type { Transcriber } from '../../platform/Transcriber';
+import { callLanguageModule } from './callLanguageModule';
 
 const SPEECH_LANGUAGE_TAGS: Readonly<Record<Language, string>> = {
   zh: 'zh-CN',

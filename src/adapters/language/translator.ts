@@ -1,8 +1,8 @@
-import { callLanguageModule } from './callLanguageModule';
 import type { OnDeviceLanguageModule } from '../../../modules/on-device-language';
 import type { Language } from '../../domain/language/language';
 import type { ModelStatus } from '../../domain/language/modelStatus';
 import type { Translator } from '../../platform/Translator';
+import { callLanguageModule } from './callLanguageModule';
 
 const TRANSLATION_LANGUAGE_TAGS: Readonly<Record<Language, string>> = {
   zh: 'zh-Hans',

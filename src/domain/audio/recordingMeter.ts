@@ -1,5 +1,5 @@
-import { SILENCE_LEVEL } from './levels';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/time';
+import { SILENCE_LEVEL } from './levels';
 
 export const MAX_CLIP_DURATION_MS = 10 * MS_PER_MINUTE;
 

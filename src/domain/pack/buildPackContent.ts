@@ -1,9 +1,9 @@
+import type { BoothPosition } from '../exhibitor/exhibitor';
+import { buildIdentityKey } from '../show/identityKey';
 import { decodePlanImage } from './decodePlanImage';
 import { MAX_ROW_COUNT, type PackContent, type PackExhibitor, type PackHall } from './pack';
 import { PackError } from './PackError';
 import { type ExhibitorRow, exhibitorRowSchema, type HallRow, parsePackValue } from './packSchema';
-import type { BoothPosition } from '../exhibitor/exhibitor';
-import { buildIdentityKey } from '../show/identityKey';
 
 interface HallIndex {
   readonly hallsById: Map<string, PackHall>;

@@ -1,6 +1,7 @@
 // The package's default entry is a UMD module, whose dynamic requires fail on Hermes.
 import { findNodeAtLocation, parseTree, visit } from 'jsonc-parser/lib/esm/main.js';
 
+import { type ShowDetails, showDetailsSchema } from '../show/showDetails';
 import { buildPackContent } from './buildPackContent';
 import type { Pack } from './pack';
 import {
@@ -11,7 +12,6 @@ import {
   type SourcePosition,
 } from './PackError';
 import { type PackDocument, packDocumentSchema, parsePackValue } from './packSchema';
-import { type ShowDetails, showDetailsSchema } from '../show/showDetails';
 
 function parseJson(text: string): unknown {
   try {

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
+import { buildPackJson, buildPlanBase64, PACK_SHOW } from '../../../test/factories/packs';
 import { BYTES_PER_MEGABYTE, MAX_PLAN_MEGABYTES, MAX_ROW_COUNT } from './pack';
 import { PackError } from './PackError';
 import { parsePack } from './parsePack';
-import { buildPackJson, buildPlanBase64, PACK_SHOW } from '../../../test/factories/packs';
 
 function parseContent(content, fileName = 'pack') {
   return parsePack(fileName, new Uint8Array(Buffer.from(content)));

@@ -1,8 +1,8 @@
+import { normalizeSearchText } from '../search/searchKeys';
 import { buildPackContent } from './buildPackContent';
 import type { Pack } from './pack';
 import { PackError, runWithErrorPositions } from './PackError';
 import { exhibitorRowSchema } from './packSchema';
-import { normalizeSearchText } from '../search/searchKeys';
 
 export interface TableRow {
   /** The line of the file on which the row starts, from 1. */

@@ -1,9 +1,9 @@
 import isDeepEqual from 'fast-deep-equal';
 
-import type { PackExhibitor } from './pack';
 import type { Exhibitor } from '../exhibitor/exhibitor';
 import type { Hall } from '../show/hall';
 import { buildIdentityKey } from '../show/identityKey';
+import type { PackExhibitor } from './pack';
 
 /** A pack's hall whose plan image has been assigned a file. */
 export interface StagedHall {

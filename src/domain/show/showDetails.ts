@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { LANGUAGES } from '../language/language';
 import { buildIdentityKey } from './identityKey';
 import type { Show } from './show';
-import { LANGUAGES } from '../language/language';
 
 /** The fields of a show that a pack or the show form supplies. */
 export const showDetailsSchema = z

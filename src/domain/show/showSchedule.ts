@@ -1,8 +1,8 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { Show } from './show';
 import type { IsoDate } from '../time/time';
+import type { Show } from './show';
 
 type ShowDates = Pick<Show, 'startDate' | 'endDate'>;
 

@@ -1,5 +1,5 @@
-import { BUILT_IN_TEMPLATES } from './builtInTemplates';
 import { INTERFACE_LANGUAGES, LANGUAGES } from '../language/language';
+import { BUILT_IN_TEMPLATES } from './builtInTemplates';
 
 describe.each(BUILT_IN_TEMPLATES)('$industry template', ({ title, questions, checkpoints }) => {
   test('has six to nine questions', () => {

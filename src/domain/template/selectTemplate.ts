@@ -1,7 +1,7 @@
+import { normalizeSearchText } from '../search/searchKeys';
 import { getBuiltInTemplate } from './builtInTemplates';
 import { EXCLUDED_WORDS, INDUSTRY_KEYWORDS } from './industryKeywords';
 import { INDUSTRIES, type Industry, type Template } from './template';
-import { normalizeSearchText } from '../search/searchKeys';
 
 const WORD_SEPARATORS = /[\s\p{P}]+/u;
 const EXCLUDED_WORD_PATTERN = new RegExp(EXCLUDED_WORDS.join('|'), 'g');

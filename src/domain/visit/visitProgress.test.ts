@@ -1,5 +1,5 @@
-import { calculateVisitProgress } from './visitProgress';
 import { getBuiltInTemplate } from '../template/builtInTemplates';
+import { calculateVisitProgress } from './visitProgress';
 
 const template = getBuiltInTemplate('motors');
 

@@ -1,6 +1,6 @@
-import type { Visit } from './visit';
 import type { Clip } from '../clip/clip';
 import type { Question } from '../template/template';
+import type { Visit } from './visit';
 
 export interface VisitProgress {
   readonly doneCount: number;

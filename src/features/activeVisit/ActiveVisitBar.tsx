@@ -3,7 +3,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ElapsedTime } from './ElapsedTime';
 import { observeActiveVisitSummary } from '../../database/activeVisitSummary';
 import { useObservableSelector, useQuery, useServices } from '../../hooks';
 import {
@@ -16,6 +15,7 @@ import {
   spacing,
   Text,
 } from '../../ui';
+import { ElapsedTime } from './ElapsedTime';
 
 interface ActiveVisitBarProps {
   /** Omits the margins and the safe-area inset, for use inside a screen's own BottomBar. */

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActiveVisitBar } from './ActiveVisitBar';
-import { useStartVisit } from './useStartVisit';
 import { observeActiveVisitSummary } from '../../database/activeVisitSummary';
 import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
 import { useQuery } from '../../hooks';
 import { BottomBar, Button } from '../../ui';
+import { ActiveVisitBar } from './ActiveVisitBar';
+import { useStartVisit } from './useStartVisit';
 
 /** A screen footer with Start visit. While a visit is active, resuming it is the primary action. */
 export function StartVisitBar({ exhibitor }: { exhibitor: Exhibitor }) {

@@ -2,13 +2,13 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ClipNoticeView } from './ClipNoticeView';
-import { ClipPlayer } from './ClipPlayer';
 import type { Clip } from '../../domain/clip/clip';
 import { getClipNotice } from '../../domain/clip/clipNotice';
 import { useExclusiveAction, useServices } from '../../hooks';
 import { formatDuration } from '../../i18n';
 import { Card, Icon, Pressable, spacing, Text } from '../../ui';
+import { ClipNoticeView } from './ClipNoticeView';
+import { ClipPlayer } from './ClipPlayer';
 
 /** An inset panel for use inside a Card. */
 export function ClipCard({ clip }: { clip: Clip }) {

@@ -5,11 +5,11 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SeekBar } from './SeekBar';
 import type { Clip } from '../../domain/clip/clip';
 import { useObservableSelector, useServices } from '../../hooks';
 import { formatDuration } from '../../i18n';
 import { IconButton, spacing, Text } from '../../ui';
+import { SeekBar } from './SeekBar';
 
 export function ClipPlayer({ clip }: { clip: Clip }) {
   const { t } = useTranslation();

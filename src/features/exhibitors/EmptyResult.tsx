@@ -4,9 +4,9 @@ import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyShow } from './EmptyShow';
 import type { SearchResult } from '../../domain/search/search';
 import { EmptyState } from '../../ui';
+import { EmptyShow } from './EmptyShow';
 
 const FILTER_ICONS = { all: Store, targets: Star, visited: Store, notVisited: Check };
 

@@ -2,11 +2,11 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyResult } from './EmptyResult';
-import { ExhibitorRow } from './ExhibitorRow';
 import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
 import type { SearchResult } from '../../domain/search/search';
 import { Divider, spacing } from '../../ui';
+import { EmptyResult } from './EmptyResult';
+import { ExhibitorRow } from './ExhibitorRow';
 
 /** Distance from the end of the list, in viewport heights, at which the next page loads. */
 const PREFETCH_DISTANCE = 2;

@@ -5,15 +5,15 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { ExhibitorBoothBadge } from './ExhibitorBoothBadge';
-import { HighlightedText } from './HighlightedText';
-import { rowStyles } from './rowStyles';
-import { TargetToggle } from './TargetToggle';
 import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
 import { detectScriptLanguage } from '../../domain/language/detectScriptLanguage';
 import { selectListedCategories } from '../../domain/search/selectListedCategories';
 import { joinDetails } from '../../i18n';
 import { Icon, Pressable } from '../../ui';
+import { ExhibitorBoothBadge } from './ExhibitorBoothBadge';
+import { HighlightedText } from './HighlightedText';
+import { rowStyles } from './rowStyles';
+import { TargetToggle } from './TargetToggle';
 
 interface ExhibitorRowProps {
   exhibitor: Exhibitor;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { rowStyles } from './rowStyles';
 import { radii, Skeleton, spacing } from '../../ui';
+import { rowStyles } from './rowStyles';
 
 export function ExhibitorSkeleton({ rowCount }: { rowCount: number }) {
   const { t } = useTranslation();

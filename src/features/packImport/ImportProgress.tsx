@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useImportState } from './PackImportProvider';
 import { ListGroup, ListRow, useTheme } from '../../ui';
+import { useImportState } from './PackImportProvider';
 
 /** Renders nothing unless a file is being imported. */
 export function ImportProgress() {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatImportResult } from './importMessages';
 import type { ImportDestination } from '../../database/packImport';
 import type { Pack } from '../../domain/pack/pack';
 import { useServices } from '../../hooks';
 import type { RouteParameters } from '../../routes';
 import { importPack } from '../../services/importPack';
+import { formatImportResult } from './importMessages';
 
 /** Returns a function that imports a pack, announces the result and resolves with its route parameters. */
 export function useCommitPack() {

@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { formatPackError } from './importMessages';
-import { type ImportState, useImportState } from './PackImportProvider';
-import { useCommitPack } from './useCommitPack';
 import type { Pack } from '../../domain/pack/pack';
 import { PackError } from '../../domain/pack/PackError';
 import type { Show } from '../../domain/show/show';
@@ -12,6 +9,9 @@ import { useExclusiveAction, useServices } from '../../hooks';
 import { formatDateRange, useInterfaceLanguage } from '../../i18n';
 import type { ExternalFile } from '../../platform/FileSystem';
 import { readPackFile } from '../../services/importPack';
+import { formatPackError } from './importMessages';
+import { type ImportState, useImportState } from './PackImportProvider';
+import { useCommitPack } from './useCommitPack';
 
 /**
  * Returns a function that opens the file picker and imports the chosen file into `show`. Without

@@ -1,6 +1,6 @@
-import { RecoveryScreen, type RecoveryReason } from './RecoveryScreen';
 import type { Platform } from '../../platform/Platform';
 import { DatabaseOpenError, type DatabaseOpenErrorCode } from '../../services/openDatabase';
+import { RecoveryScreen, type RecoveryReason } from './RecoveryScreen';
 
 const REASONS_BY_ERROR_CODE: Readonly<Record<DatabaseOpenErrorCode, RecoveryReason>> = {
   newerVersion: 'updateRequired',

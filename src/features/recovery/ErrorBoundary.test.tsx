@@ -1,9 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { ErrorBoundary } from './ErrorBoundary';
 import { createTestPlatform } from '../../../test/createTestContext';
 import { pressButton } from '../../../test/pressButton';
 import { Text } from '../../ui';
+import { ErrorBoundary } from './ErrorBoundary';
 
 function renderFailingChild() {
   // React reports every caught render error to console.error.

@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
-import { RecoveryScreen } from './RecoveryScreen';
 import type { Platform } from '../../platform/Platform';
+import { RecoveryScreen } from './RecoveryScreen';
 
 interface ErrorBoundaryProps {
   platform: Platform;

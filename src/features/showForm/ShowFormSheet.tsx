@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { ShowDetailsForm } from './ShowDetailsForm';
 import { createShow, observeShow, updateShow } from '../../database/shows';
 import { buildNewShow, type ShowDetails } from '../../domain/show/showDetails';
 import { useQuery, useServices } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { radii, SheetLayout, Skeleton } from '../../ui';
+import { ShowDetailsForm } from './ShowDetailsForm';
 
 function EditShowForm({ showId, onClose }: { showId: string; onClose: () => void }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ShowItemProps } from './ShowItemProps';
 import { getShowSchedule } from '../../domain/show/showSchedule';
 import { formatDateRange, joinDetails, useInterfaceLanguage } from '../../i18n';
 import { Badge, Card, Pressable, ProgressBar, spacing, Text } from '../../ui';
+import type { ShowItemProps } from './ShowItemProps';
 
 /** Emphasizes the number in `label`, whose position depends on the language. */
 function CountLabel({ label }: { label: string }) {

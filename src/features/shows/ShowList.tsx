@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CurrentShowCard } from './CurrentShowCard';
-import type { ShowItemProps } from './ShowItemProps';
-import { ShowRow } from './ShowRow';
-import { useShowMenu } from './useShowMenu';
 import type { ShowSummary } from '../../database/showSummaries';
 import { groupShowsByPhase } from '../../domain/show/showSchedule';
 import { useToday } from '../../hooks';
 import { ListGroup, SectionHeader } from '../../ui';
+import { CurrentShowCard } from './CurrentShowCard';
+import type { ShowItemProps } from './ShowItemProps';
+import { ShowRow } from './ShowRow';
+import { useShowMenu } from './useShowMenu';
 
 const SECTION_PHASES = ['upcoming', 'past'] as const;
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ShowItemProps } from './ShowItemProps';
 import { formatDate, formatDateRange, joinDetails, useInterfaceLanguage } from '../../i18n';
 import { BoothBadge, ListRow, Text } from '../../ui';
+import type { ShowItemProps } from './ShowItemProps';
 
 export function ShowRow({ summary, today, ...pressHandlers }: ShowItemProps) {
   const { t } = useTranslation();

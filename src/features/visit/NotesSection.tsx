@@ -3,13 +3,13 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
-import { ClipList } from './ClipList';
-import type { VisitRecording } from './useVisitRecording';
 import { updateVisit } from '../../database/visits';
 import type { Clip } from '../../domain/clip/clip';
 import type { Visit } from '../../domain/visit/visit';
 import { useAction, useServices } from '../../hooks';
 import { Card, InlineTextInput, SectionHeader, spacing } from '../../ui';
+import { ClipList } from './ClipList';
+import type { VisitRecording } from './useVisitRecording';
 
 interface NotesSectionProps {
   visit: Visit;

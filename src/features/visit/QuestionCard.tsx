@@ -3,13 +3,13 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ClipList } from './ClipList';
-import type { VisitRecording } from './useVisitRecording';
 import type { Clip } from '../../domain/clip/clip';
 import { getLocalizedText, type Language } from '../../domain/language/language';
 import type { Question } from '../../domain/template/template';
 import { useInterfaceLanguage } from '../../i18n';
 import { Button, Card, createThemedStyles, Icon, MIN_TOUCH_SIZE, spacing, Text } from '../../ui';
+import { ClipList } from './ClipList';
+import type { VisitRecording } from './useVisitRecording';
 
 const BORDER_WIDTH = 2;
 

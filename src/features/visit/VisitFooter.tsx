@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { firstValueFrom, timer } from 'rxjs';
 
+import { useExclusiveAction, useServices } from '../../hooks';
+import { BottomBar, Button, IconButton, spacing } from '../../ui';
 import { InterruptionBanner } from './InterruptionBanner';
 import { DOUBLE_TAP_INTERVAL_MS, RecordingPanel } from './RecordingPanel';
 import type { VisitRecording } from './useVisitRecording';
-import { useExclusiveAction, useServices } from '../../hooks';
-import { BottomBar, Button, IconButton, spacing } from '../../ui';
 
 interface VisitFooterProps {
   visitId: string;

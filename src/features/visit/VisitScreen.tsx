@@ -1,12 +1,12 @@
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { VisitContent } from './VisitContent';
 import { observeVisitRecord } from '../../database/visitRecords';
 import { useExclusiveAction, useQuery, useServices } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { finishVisit } from '../../services/finishVisit';
 import { radii, ScrollScreen, Skeleton, useTheme } from '../../ui';
+import { VisitContent } from './VisitContent';
 
 const SKELETON_CARD_KEYS = [1, 2, 3];
 

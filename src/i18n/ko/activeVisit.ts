@@ -1,5 +1,5 @@
-import type { KoreanCatalogue } from './KoreanCatalogue';
 import type { activeVisit as english } from '../en/activeVisit';
+import type { KoreanCatalogue } from './KoreanCatalogue';
 
 export const activeVisit: KoreanCatalogue<typeof english> = {
   inProgress: '방문 중',

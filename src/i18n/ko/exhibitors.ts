@@ -1,5 +1,5 @@
-import type { KoreanCatalogue } from './KoreanCatalogue';
 import type { exhibitors as english } from '../en/exhibitors';
+import type { KoreanCatalogue } from './KoreanCatalogue';
 
 export const exhibitors: KoreanCatalogue<typeof english> = {
   title: '참가업체',

@@ -1,5 +1,5 @@
-import type { KoreanCatalogue } from './KoreanCatalogue';
 import type { packImport as english } from '../en/packImport';
+import type { KoreanCatalogue } from './KoreanCatalogue';
 
 export const packImport: KoreanCatalogue<typeof english> = {
   importing: '가져오는 중…',

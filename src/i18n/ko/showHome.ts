@@ -1,5 +1,5 @@
-import type { KoreanCatalogue } from './KoreanCatalogue';
 import type { showHome as english } from '../en/showHome';
+import type { KoreanCatalogue } from './KoreanCatalogue';
 
 export const showHome: KoreanCatalogue<typeof english> = {
   search: '업체 찾기',

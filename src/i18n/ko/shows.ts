@@ -1,5 +1,5 @@
-import type { KoreanCatalogue } from './KoreanCatalogue';
 import type { shows as english } from '../en/shows';
+import type { KoreanCatalogue } from './KoreanCatalogue';
 
 export const shows: KoreanCatalogue<typeof english> = {
   title: '전시회',
