@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import waitForExpect from 'wait-for-expect';
 import { filter, firstValueFrom } from 'rxjs';
 import { WaveFile } from 'wavefile';
 
@@ -132,7 +132,7 @@ test('keeps the audio written before the disk filled', async () => {
 
   fileSystem.writeError = new Error('ENOSPC');
   context.microphone.emitAudio(500);
-  await waitFor(() => expect(logger.entries).toHaveLength(2));
+  await waitForExpect(() => expect(logger.entries).toHaveLength(2));
   expect(context.recorder.state.value).toMatchObject({ reason: 'writeFailed' });
 
   fileSystem.writeError = null;
@@ -147,7 +147,7 @@ test('stops and leaves no file when the visit is deleted', async () => {
 
   await services.mediaStore.deleteVisit(visitId);
 
-  await waitFor(() => expect(services.recorder.state.value).toEqual({ status: 'idle' }));
+  await waitForExpect(() => expect(services.recorder.state.value).toEqual({ status: 'idle' }));
   expect(await platform.fileSystem.listFiles(MEDIA_DIRECTORY)).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import waitForExpect from 'wait-for-expect';
 
 import { SUPPLIER_ANSWERS } from '../../dev/fakes/supplierAnswers';
 import { createTestContext, restartApp } from '../../test/createTestContext';
@@ -22,7 +22,7 @@ async function createQueueContext(clipOverrides = {}) {
   async function startPausedTranscription() {
     const resumeCalls = context.platform.transcriber.pauseCalls();
     void queue.processPendingClips();
-    await waitFor(() => expect(context.platform.transcriber.calls).toHaveLength(1));
+    await waitForExpect(() => expect(context.platform.transcriber.calls).toHaveLength(1));
     return resumeCalls;
   }
 
@@ -65,7 +65,7 @@ test.each(['modelMissing', 'denied', 'unsupported'])(
 
     platform.appLifecycle.emitState('foreground');
 
-    await waitFor(async () => expect(await processClip()).toMatchObject({ status: 'done' }));
+    await waitForExpect(async () => expect(await processClip()).toMatchObject({ status: 'done' }));
   },
 );
 
