@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { INTERFACE_LANGUAGES } from '../../src/domain/language/language';
+import type { RouteParameters } from '../../src/routes';
 
 const previewOptionsSchema = z.object({
   language: z.enum(INTERFACE_LANGUAGES).optional(),
@@ -15,20 +16,8 @@ const previewOptionsSchema = z.object({
       'databaseError',
     ])
     .optional(),
-  /** The route to open, with the scenario's ids as its parameters. */
-  screen: z
-    .enum([
-      'ShowHome',
-      'ShowForm',
-      'Exhibitors',
-      'ExhibitorDetail',
-      'Visit',
-      'Camera',
-      'Visits',
-      'VisitReview',
-      'Report',
-    ])
-    .optional(),
+  /** The route to open, with the scenario's ids as its parameters. An unknown name opens Shows. */
+  screen: z.custom<keyof RouteParameters>().optional(),
 });
 
 export type PreviewOptions = z.infer<typeof previewOptionsSchema>;
