@@ -4,6 +4,28 @@ import englishStrings from './locales/en.json';
 
 const ACCENT_COLOR = '#1F4FE0';
 
+const IMPORT_TYPE_IDENTIFIERS = [
+  'public.json',
+  'public.comma-separated-values-text',
+  'public.tab-separated-values-text',
+  'public.plain-text',
+  'org.openxmlformats.spreadsheetml.sheet',
+  'com.microsoft.excel.xls',
+];
+
+const IMPORT_MIME_TYPES = [
+  'application/json',
+  'application/csv',
+  'text/csv',
+  'text/comma-separated-values',
+  'text/tab-separated-values',
+  'text/plain',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  'application/vnd.ms-excel',
+  // The type of an attachment that the sending app does not recognize.
+  'application/octet-stream',
+];
+
 const config: ExpoConfig = {
   name: 'Visit Log',
   slug: 'trade-show-visit-log',
@@ -18,12 +40,32 @@ const config: ExpoConfig = {
     // CocoaPods autolinking skips modules/on-device-language below its podspec's iOS version.
     deploymentTarget: '26.0',
     config: { usesNonExemptEncryption: false },
-    infoPlist: { ...englishStrings.ios, CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      ...englishStrings.ios,
+      CFBundleAllowMixedLocalizations: true,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Exhibitor list',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: IMPORT_TYPE_IDENTIFIERS,
+        },
+      ],
+      // The app receives a copy, which it can read without security-scoped access.
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
   },
   android: {
     package: 'app.tradeshowvisitlog',
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#11151C' },
     allowBackup: false,
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: IMPORT_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',

@@ -6,6 +6,7 @@ import { FakeAppLifecycle, FakeClock, FakeDevice, FakeLogger, FakeNetwork } from
 import { FakeDialogs } from './FakeDialogs';
 import { FakeFilePicker } from './FakeFilePicker';
 import { FakeHaptics } from './FakeHaptics';
+import { FakeIncomingFiles } from './FakeIncomingFiles';
 import { FakeMicrophone } from './FakeMicrophone';
 import { FakePdfPrinter } from './FakePdfPrinter';
 import { FakePermissions } from './FakePermissions';
@@ -44,6 +45,7 @@ function createFakes(overrides: PlatformOverrides) {
     dialogs: new FakeDialogs(),
     filePicker: new FakeFilePicker(),
     haptics: new FakeHaptics(),
+    incomingFiles: new FakeIncomingFiles(),
     logger: new FakeLogger(),
     microphone: new FakeMicrophone(permissions),
     network: fakeNetwork,

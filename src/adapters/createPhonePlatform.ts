@@ -14,6 +14,7 @@ import { createDialogs } from './dialogs';
 import { createFileSystem } from './fileSystem';
 import { createHaptics } from './haptics';
 import { createImageProcessor } from './imageProcessor';
+import { createIncomingFiles } from './incomingFiles';
 import { createTranscriber } from './language/transcriber';
 import { createTranslator } from './language/translator';
 import { createMicrophone } from './microphone';
@@ -37,6 +38,7 @@ export function createPhonePlatform(): Platform {
     fileSystem: createFileSystem(),
     haptics: createHaptics(logger),
     imageProcessor: createImageProcessor(),
+    incomingFiles: createIncomingFiles(),
     logger,
     microphone: createMicrophone(),
     network: createNetwork(),

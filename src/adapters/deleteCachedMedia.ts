@@ -1,4 +1,5 @@
 import { Directory, Paths } from 'expo-file-system';
+import { getLinkingURL } from 'expo-linking';
 
 import type { Logger } from '../platform/device';
 
@@ -11,11 +12,23 @@ const CACHE_DIRECTORY_NAMES = [
   'Print',
 ];
 
+/** iOS copies each "Open in" file to Documents/Inbox. The one that launched the app is still needed. */
+function deleteInboxFiles(logger: Logger): void {
+  try {
+    const inbox = new Directory(Paths.document, 'Inbox');
+    if (!inbox.exists || getLinkingURL() !== null) return;
+    for (const entry of inbox.list()) entry.delete();
+  } catch (error) {
+    logger.logError('Failed to delete the files in Documents/Inbox', error);
+  }
+}
+
 /**
  * Deletes full-size originals and picked files, which would otherwise outlive their records.
  * Call it only at launch, when none of them is in use.
  */
 export function deleteCachedMedia(logger: Logger): void {
+  deleteInboxFiles(logger);
   for (const directoryName of CACHE_DIRECTORY_NAMES) {
     try {
       const directory = new Directory(Paths.cache, directoryName);

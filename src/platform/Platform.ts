@@ -2,6 +2,7 @@ import type { AudioPlayer } from './AudioPlayer';
 import type { AppLifecycle, Clock, Device, Logger, Network } from './device';
 import type { FileSystem } from './FileSystem';
 import type { ImageProcessor } from './ImageProcessor';
+import type { IncomingFiles } from './IncomingFiles';
 import type { Microphone } from './Microphone';
 import type { PdfPrinter } from './PdfPrinter';
 import type { Permissions } from './Permissions';
@@ -21,6 +22,7 @@ export interface Platform {
   readonly fileSystem: FileSystem;
   readonly haptics: Haptics;
   readonly imageProcessor: ImageProcessor;
+  readonly incomingFiles: IncomingFiles;
   readonly logger: Logger;
   readonly microphone: Microphone;
   readonly network: Network;
