@@ -2,6 +2,8 @@ import { Q, type Database } from '@nozbe/watermelondb';
 
 import { getVisitDirectory } from '../domain/media/mediaPaths';
 import type { Entity, Table } from './defineTable';
+import { prepareUnusedHallDelete } from './exhibitorHalls';
+import { getExhibitorVisitIds } from './exhibitors';
 import { getShowHalls } from './halls';
 import { prepareDelete, prepareDeleteWhere, type Operation } from './operations';
 import { preparePendingDeletion } from './pendingDeletions';
@@ -65,6 +67,14 @@ export function deleteVisitRows(database: Database, id: string): Promise<void> {
   return writeForEntity(database, visitsTable, id, async (visit) => [
     ...(await prepareVisitDeletes(database, [id])),
     ...(await prepareVisitedFlagUpdates(database, visit, null)),
+  ]);
+}
+
+export function deleteExhibitorRows(database: Database, id: string): Promise<void> {
+  return writeForEntity(database, exhibitorsTable, id, async (exhibitor) => [
+    ...(await prepareVisitDeletes(database, await getExhibitorVisitIds(database, id))),
+    ...(await prepareUnusedHallDelete(database, exhibitor)),
+    prepareDelete(exhibitorsTable, id),
   ]);
 }
 

@@ -3,8 +3,8 @@ import type { Observable } from 'rxjs';
 
 import type { Exhibitor } from '../domain/exhibitor/exhibitor';
 import { getEntities, getEntity, observeEntity } from './queries';
-import { exhibitorsTable } from './tables';
-import { createEntity, updateEntity, type Changes } from './writers';
+import { exhibitorsTable, visitsTable } from './tables';
+import { updateEntity, type Changes } from './writers';
 
 /** Loads every exhibitor of the show, ordered by sort key. */
 export function getShowExhibitors(database: Database, showId: string): Promise<Exhibitor[]> {
@@ -19,11 +19,8 @@ export function observeExhibitor(database: Database, id: string): Observable<Exh
   return observeEntity(database, exhibitorsTable, id);
 }
 
-export function createExhibitor(
-  database: Database,
-  fields: Omit<Exhibitor, 'id'>,
-): Promise<Exhibitor> {
-  return createEntity(database, exhibitorsTable, fields);
+export function getExhibitorVisitIds(database: Database, id: string): Promise<string[]> {
+  return database.get(visitsTable.name).query(Q.where('exhibitor_id', id)).fetchIds();
 }
 
 export function updateExhibitor(

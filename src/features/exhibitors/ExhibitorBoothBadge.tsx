@@ -1,17 +1,43 @@
+import { View } from 'react-native';
+
 import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
-import { BoothBadge, type BoothStatus } from '../../ui';
+import type { SearchResult } from '../../domain/search/search';
+import { splitByMatches } from '../../domain/search/splitByMatches';
+import { BoothBadge, type BoothStatus, createThemedStyles, radii } from '../../ui';
+
+const OUTLINE_OFFSET = 3;
+
+interface ExhibitorBoothBadgeProps {
+  exhibitor: Exhibitor;
+  terms: SearchResult['terms'];
+}
 
 function getBoothStatus({ isVisited, isTarget }: Exhibitor): BoothStatus {
   if (isVisited) return 'visited';
   return isTarget ? 'target' : 'default';
 }
 
-export function ExhibitorBoothBadge({ exhibitor }: { exhibitor: Exhibitor }) {
+/** Outlined when `terms` match a digit of the booth code; a letter alone matches most booths. */
+export function ExhibitorBoothBadge({ exhibitor, terms }: ExhibitorBoothBadgeProps) {
+  const styles = useStyles();
+  const { hallName, boothCode } = exhibitor;
+  const isHighlighted = splitByMatches(boothCode, terms).some(
+    ({ text, isMatch }) => isMatch && /\d/.test(text),
+  );
   return (
-    <BoothBadge
-      hall={exhibitor.hallName}
-      booth={exhibitor.boothCode}
-      status={getBoothStatus(exhibitor)}
-    />
+    <View>
+      <BoothBadge hall={hallName} booth={boothCode} status={getBoothStatus(exhibitor)} />
+      {isHighlighted && <View style={styles.outline} />}
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  outline: {
+    position: 'absolute',
+    inset: -OUTLINE_OFFSET,
+    borderWidth: 2,
+    borderRadius: radii.badge + OUTLINE_OFFSET,
+    borderColor: colors.accent,
+  },
+}));

@@ -8,10 +8,11 @@ import type { ScreenProps } from '../../routes';
 import { EmptyState, radii, ScrollScreen, Skeleton } from '../../ui';
 import { StartVisitBar } from '../activeVisit';
 import { BoothCard } from './BoothCard';
+import { ExhibitorActions } from './ExhibitorActions';
 import { ExhibitorHeader } from './ExhibitorHeader';
+import { ExhibitorNote } from './ExhibitorNote';
 import { ExhibitorProfile } from './ExhibitorProfile';
 import { PastVisits } from './PastVisits';
-import { TargetToggle } from './TargetToggle';
 
 export function ExhibitorDetailScreen({ navigation, route }: ScreenProps<'ExhibitorDetail'>) {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function ExhibitorDetailScreen({ navigation, route }: ScreenProps<'Exhibi
   useLayoutEffect(() => {
     navigation.setOptions({
       title: t('exhibitors.detail.title'),
-      headerRight: () => exhibitor && <TargetToggle exhibitor={exhibitor} />,
+      headerRight: () => exhibitor && <ExhibitorActions exhibitor={exhibitor} />,
     });
   }, [navigation, t, exhibitor]);
 
@@ -52,6 +53,7 @@ export function ExhibitorDetailScreen({ navigation, route }: ScreenProps<'Exhibi
       <ExhibitorHeader exhibitor={exhibitor} />
       <BoothCard exhibitor={exhibitor} />
       <ExhibitorProfile exhibitor={exhibitor} />
+      <ExhibitorNote exhibitor={exhibitor} />
       <PastVisits exhibitor={exhibitor} />
     </ScrollScreen>
   );

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,7 @@ const MAX_LARGE_TITLE_LENGTH = 32;
 export function ExhibitorHeader({ exhibitor }: { exhibitor: Exhibitor }) {
   const { t } = useTranslation();
   const { name, localName, isTarget, isVisited } = exhibitor;
+  const isManual = exhibitor.source === 'manual';
   return (
     <View style={styles.header}>
       <Text
@@ -27,12 +29,13 @@ export function ExhibitorHeader({ exhibitor }: { exhibitor: Exhibitor }) {
           {localName}
         </Text>
       ) : null}
-      {(isTarget || isVisited) && (
+      {(isTarget || isVisited || isManual) && (
         <View style={styles.badges}>
           {isTarget && <Badge label={t('exhibitors.detail.target')} tone="warning" icon={Star} />}
           {isVisited && (
             <Badge label={t('exhibitors.filters.visited')} tone="success" icon={Check} />
           )}
+          {isManual && <Badge label={t('exhibitors.detail.manual')} tone="neutral" icon={Pencil} />}
         </View>
       )}
     </View>

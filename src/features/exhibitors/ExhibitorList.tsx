@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
 import type { SearchResult } from '../../domain/search/search';
-import { Divider, spacing } from '../../ui';
+import { Divider } from '../../ui';
 import { EmptyResult } from './EmptyResult';
 import { ExhibitorRow } from './ExhibitorRow';
 
@@ -14,10 +14,10 @@ const PREFETCH_DISTANCE = 2;
 interface ExhibitorListProps {
   result: SearchResult;
   onLoadMore: () => void;
-  onClearFilter: () => void;
+  onClearFilters: () => void;
 }
 
-export function ExhibitorList({ result, onLoadMore, onClearFilter }: ExhibitorListProps) {
+export function ExhibitorList({ result, onLoadMore, onClearFilters }: ExhibitorListProps) {
   const listRef = useRef<FlashListRef<Exhibitor>>(null);
   const insets = useSafeAreaInsets();
   const { exhibitors, terms, counts, request } = result;
@@ -25,7 +25,7 @@ export function ExhibitorList({ result, onLoadMore, onClearFilter }: ExhibitorLi
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [request.query, request.filter]);
+  }, [request.query, request.filter, request.hallId]);
 
   return (
     <FlashList
@@ -34,17 +34,14 @@ export function ExhibitorList({ result, onLoadMore, onClearFilter }: ExhibitorLi
       keyExtractor={(exhibitor) => exhibitor.id}
       renderItem={({ item }) => <ExhibitorRow exhibitor={item} terms={terms} />}
       ItemSeparatorComponent={Divider}
-      ListEmptyComponent={<EmptyResult result={result} onClearFilter={onClearFilter} />}
+      ListEmptyComponent={<EmptyResult result={result} onClearFilters={onClearFilters} />}
       onEndReached={hasNextPage ? onLoadMore : undefined}
       onEndReachedThreshold={PREFETCH_DISTANCE}
       // Anchoring to a visible row would scroll past the rows that a shorter query adds above it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{
-        paddingTop: exhibitors.length === 0 ? spacing.xl : 0,
-        paddingBottom: insets.bottom,
-      }}
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
     />
   );
 }

@@ -26,7 +26,7 @@ export const ExhibitorRow = memo(function ExhibitorRow({ exhibitor, terms }: Exh
   const navigation = useNavigation();
   const { name, localName, hallName, boothCode, country, categories, isVisited } = exhibitor;
   const listedCategories = selectListedCategories(categories, terms);
-  const details = joinDetails([localName, country, listedCategories.join(', ')]);
+  const details = joinDetails([country, listedCategories.join(', ')]);
 
   function openDetail() {
     Keyboard.dismiss();
@@ -38,6 +38,7 @@ export const ExhibitorRow = memo(function ExhibitorRow({ exhibitor, terms }: Exh
       <Pressable
         aria-label={joinDetails([
           name,
+          localName,
           hallName,
           boothCode,
           isVisited && t('exhibitors.filters.visited'),
@@ -46,7 +47,7 @@ export const ExhibitorRow = memo(function ExhibitorRow({ exhibitor, terms }: Exh
         onPress={openDetail}
         style={rowStyles.content}
       >
-        <ExhibitorBoothBadge exhibitor={exhibitor} />
+        <ExhibitorBoothBadge exhibitor={exhibitor} terms={terms} />
         <View style={rowStyles.text}>
           <HighlightedText
             text={name}
@@ -55,6 +56,15 @@ export const ExhibitorRow = memo(function ExhibitorRow({ exhibitor, terms }: Exh
             weight="semibold"
             numberOfLines={2}
           />
+          {localName ? (
+            <HighlightedText
+              text={localName}
+              language={detectScriptLanguage(localName)}
+              terms={terms}
+              variant="footnote"
+              numberOfLines={1}
+            />
+          ) : null}
           {(isVisited || details !== '') && (
             <View style={rowStyles.details}>
               {isVisited && <Icon icon={CircleCheck} size={16} color="success" />}

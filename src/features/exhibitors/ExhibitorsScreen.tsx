@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +7,14 @@ import { observeExhibitorSearch } from '../../database/exhibitorSearch';
 import { MAX_QUERY_LENGTH, type SearchRequest } from '../../domain/search/search';
 import { useQuery } from '../../hooks';
 import type { ScreenProps } from '../../routes';
-import { createThemedStyles, Screen, SCREEN_MARGIN, SearchField, spacing } from '../../ui';
+import {
+  createThemedStyles,
+  IconButton,
+  Screen,
+  SCREEN_MARGIN,
+  SearchField,
+  spacing,
+} from '../../ui';
 import { ActiveVisitBar } from '../activeVisit';
 import { ExhibitorList } from './ExhibitorList';
 import { ExhibitorSkeleton } from './ExhibitorSkeleton';
@@ -24,13 +32,23 @@ export function ExhibitorsScreen({ navigation, route }: ScreenProps<'Exhibitors'
     showId,
     query: '',
     filter: 'all',
+    hallId: null,
     limit: INITIAL_LIMIT,
   });
   const result = useQuery(observeExhibitorSearch, request);
 
   useLayoutEffect(() => {
-    navigation.setOptions({ title: t('exhibitors.title') });
-  }, [navigation, t]);
+    navigation.setOptions({
+      title: t('exhibitors.title'),
+      headerRight: () => (
+        <IconButton
+          icon={Plus}
+          label={t('exhibitors.add')}
+          onPress={() => navigation.navigate('ExhibitorForm', { showId })}
+        />
+      ),
+    });
+  }, [navigation, t, showId]);
 
   /** Returns to the first page unless `changes` sets `limit`. */
   function updateRequest(changes: Partial<SearchRequest>) {
@@ -50,17 +68,13 @@ export function ExhibitorsScreen({ navigation, route }: ScreenProps<'Exhibitors'
             onChangeText={(query) => updateRequest({ query })}
           />
         </View>
-        <FilterChips
-          selectedFilter={request.filter}
-          counts={result?.counts}
-          onSelect={(filter) => updateRequest({ filter })}
-        />
+        <FilterChips request={request} counts={result?.counts} onChange={updateRequest} />
       </View>
       {result ? (
         <ExhibitorList
           result={result}
           onLoadMore={() => updateRequest({ limit: result.request.limit * LIMIT_GROWTH_FACTOR })}
-          onClearFilter={() => updateRequest({ filter: 'all' })}
+          onClearFilters={() => updateRequest({ filter: 'all', hallId: null })}
         />
       ) : (
         <ExhibitorSkeleton rowCount={6} />

@@ -3,19 +3,20 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import {
   EXHIBITOR_FILTERS,
-  type ExhibitorFilter,
+  type SearchRequest,
   type SearchResult,
 } from '../../domain/search/search';
 import { formatNumber } from '../../i18n';
 import { Chip, SCREEN_MARGIN, spacing } from '../../ui';
+import { HallFilterChip } from './HallFilterChip';
 
 interface FilterChipsProps {
-  selectedFilter: ExhibitorFilter;
+  request: SearchRequest;
   counts: SearchResult['counts'] | undefined;
-  onSelect: (filter: ExhibitorFilter) => void;
+  onChange: (changes: Partial<SearchRequest>) => void;
 }
 
-export function FilterChips({ selectedFilter, counts, onSelect }: FilterChipsProps) {
+export function FilterChips({ request, counts, onChange }: FilterChipsProps) {
   const { t } = useTranslation();
   return (
     <ScrollView
@@ -25,13 +26,18 @@ export function FilterChips({ selectedFilter, counts, onSelect }: FilterChipsPro
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
+      <HallFilterChip
+        showId={request.showId}
+        hallId={request.hallId}
+        onSelect={(hallId) => onChange({ hallId })}
+      />
       {EXHIBITOR_FILTERS.map((filter) => (
         <Chip
           key={filter}
           label={t(`exhibitors.filters.${filter}`)}
           count={counts && formatNumber(counts[filter])}
-          isSelected={filter === selectedFilter}
-          onPress={() => onSelect(filter)}
+          isSelected={filter === request.filter}
+          onPress={() => onChange({ filter })}
         />
       ))}
     </ScrollView>

@@ -1,3 +1,4 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
@@ -35,6 +36,7 @@ export function VisitContent({ record, isFinishing, onFinish }: VisitContentProp
   const progress = calculateVisitProgress(visit, questions, clips);
   const freeAnswers = clips.filter((clip) => clip.kind === 'answer' && !clip.question);
   const memos = clips.filter((clip) => clip.kind === 'memo');
+  const exhibitorNote = exhibitor?.note.trim();
 
   return (
     <ScrollScreen
@@ -52,7 +54,9 @@ export function VisitContent({ record, isFinishing, onFinish }: VisitContentProp
       <VisitOptions visit={visit} />
       {recording.isMicrophoneDenied && <PermissionBanner kind="microphone" />}
       <LowStorageBanner mediaCount={clips.length + record.photos.length} />
-      {exhibitor?.note ? <Banner message={exhibitor.note} /> : null}
+      {exhibitorNote ? (
+        <Banner icon={NotebookPen} title={t('exhibitors.note.title')} message={exhibitorNote} />
+      ) : null}
       {questions.map((question) => (
         <QuestionCard
           key={question.id}

@@ -1,11 +1,15 @@
 export const exhibitors = {
   title: 'Exhibitors',
+  add: 'Add exhibitor',
+  edit: 'Edit exhibitor',
+  delete: 'Delete exhibitor',
   search: {
     label: 'Search exhibitors',
     placeholder: 'Name, booth, category or country',
     clear: 'Clear search',
   },
   filters: { all: 'All', targets: 'Targets', visited: 'Visited', notVisited: 'Not visited' },
+  halls: { all: 'All halls', label: 'Hall {{code}}' },
   targetToggle: 'Target: {{name}}',
   showAll: 'Show all exhibitors',
   empty: {
@@ -13,6 +17,7 @@ export const exhibitors = {
       title: 'No exhibitors yet',
       message: 'Import this show’s exhibitor list to search it and pick your targets.',
     },
+    hall: { title: 'None in this hall', message: 'Try another hall or another filter.' },
     targets: {
       title: 'No targets yet',
       message: 'Tap the star beside each company you want to visit.',
@@ -29,13 +34,40 @@ export const exhibitors = {
   noResults: {
     title: 'No match for “{{query}}”',
     message: 'Try part of the name, a booth number or a category.',
-    otherMatches_one: '{{count}} exhibitor matches outside this filter.',
-    otherMatches_other: '{{count}} exhibitors match outside this filter.',
+    otherMatches_one: '{{count, number}} exhibitor matches outside this filter.',
+    otherMatches_other: '{{count, number}} exhibitors match outside this filter.',
+    add: 'Add “{{query}}” as an exhibitor',
     showAllMatches: 'Show all matches',
+  },
+  note: {
+    title: 'What to ask',
+    placeholder: 'Write your questions now. You’ll see them during the visit.',
+  },
+  form: {
+    fields: {
+      name: 'Company name',
+      hallName: 'Hall',
+      boothCode: 'Booth',
+      categories: 'Categories',
+      localName: 'Name in the local language',
+      country: 'Country',
+      website: 'Website',
+    },
+    categoriesPlaceholder: 'Pick below, or type with commas',
+    moreFields: 'Local name, country, website',
+    nameRequired: 'Enter the company’s name.',
+    duplicate: 'This company is already in the list with the same hall and booth.',
+  },
+  deletion: {
+    title: 'Delete “{{name}}”?',
+    emptyMessage: 'It has no visits. Its details and your note are deleted from this phone.',
+    withVisits: 'Delete with visits',
+    done: 'Exhibitor deleted',
   },
   detail: {
     title: 'Exhibitor',
     target: 'Target',
+    manual: 'Added by you',
     booth: 'Booth',
     hall: 'Hall',
     country: 'Country',

@@ -1,0 +1,1 @@
+export { ExhibitorFormSheet } from './ExhibitorFormSheet';
