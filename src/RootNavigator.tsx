@@ -4,6 +4,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 
+import { ExhibitorFormSheet } from './features/exhibitorForm';
 import { ExhibitorDetailScreen, ExhibitorsScreen } from './features/exhibitors';
 import { OptionPickerProvider, OptionPickerSheet } from './features/optionPicker';
 import { ImportDetailsSheet, PackImportProvider } from './features/packImport';
@@ -71,6 +72,7 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
             >
               <Stack.Screen name="OptionPicker" component={OptionPickerSheet} />
               <Stack.Screen name="ShowForm" component={ShowFormSheet} />
+              <Stack.Screen name="ExhibitorForm" component={ExhibitorFormSheet} />
               <Stack.Screen name="ImportDetails" component={ImportDetailsSheet} />
             </Stack.Group>
           </Stack.Navigator>

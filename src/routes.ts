@@ -16,6 +16,8 @@ export type RouteParameters = {
   ImportDetails: undefined;
   /** Without `showId` the form creates a show. */
   ShowForm: { showId?: string };
+  /** Edits `exhibitorId`, or adds an exhibitor to `showId` with `name` prefilled. */
+  ExhibitorForm: { exhibitorId: string } | { showId: string; name?: string };
 };
 
 export type AppRoute = {

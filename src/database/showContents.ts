@@ -13,18 +13,27 @@ export interface ShowContentCounts {
   readonly photoCount: number;
 }
 
+export async function countVisitContents(
+  database: Database,
+  visitIds: string[],
+): Promise<Omit<ShowContentCounts, 'exhibitorCount'>> {
+  const inVisits = Q.where('visit_id', Q.oneOf(visitIds));
+  const [clipCount, photoCount] = await Promise.all([
+    countEntities(database, clipsTable, inVisits),
+    countEntities(database, photosTable, inVisits),
+  ]);
+  return { visitCount: visitIds.length, clipCount, photoCount };
+}
+
 export async function countShowContents(
   database: Database,
   showId: string,
 ): Promise<ShowContentCounts> {
   const visitIds = (await getShowVisits(database, showId)).map((visit) => visit.id);
-  const inVisits = Q.where('visit_id', Q.oneOf(visitIds));
-  const [exhibitorCount, clipCount, photoCount] = await Promise.all([
-    countEntities(database, exhibitorsTable, Q.where('show_id', showId)),
-    countEntities(database, clipsTable, inVisits),
-    countEntities(database, photosTable, inVisits),
-  ]);
-  return { exhibitorCount, visitCount: visitIds.length, clipCount, photoCount };
+  return {
+    exhibitorCount: await countEntities(database, exhibitorsTable, Q.where('show_id', showId)),
+    ...(await countVisitContents(database, visitIds)),
+  };
 }
 
 /** Emits the targets that have no finished visit, in hall and booth order. */

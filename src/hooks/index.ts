@@ -1,4 +1,5 @@
 export { useAction, useExclusiveAction } from './useAction';
+export { useCloseSheet } from './useCloseSheet';
 export { useObservableSelector, useObservableValue } from './useObservableValue';
 export { useQuery } from './useQuery';
 export { ServicesContext, useServices } from './useServices';

@@ -1,3 +1,4 @@
 export { createI18n, getInterfaceLanguage, type I18n } from './createI18n';
+export { formatDeletedContents } from './formatDeletedContents';
 export * from './formatters';
 export { useInterfaceLanguage } from './useInterfaceLanguage';

@@ -1,5 +1,6 @@
 import {
   deleteClipRow,
+  deleteExhibitorRows,
   deletePhotoRow,
   deleteShowRows,
   deleteVisitRows,
@@ -44,6 +45,7 @@ export interface MediaStore {
   deletePhoto(photoId: string): Promise<void>;
   deleteClip(clipId: string): Promise<void>;
   deleteVisit(visitId: string): Promise<void>;
+  deleteExhibitor(exhibitorId: string): Promise<void>;
   deleteShow(showId: string): Promise<void>;
   /** Never rejects: a failure is logged, and the path stays scheduled for the next call. */
   processPendingDeletions(): Promise<void>;
@@ -126,6 +128,8 @@ export function createMediaStore({ database, platform }: MediaStoreDependencies)
     deletePhoto: (photoId) => deletePhotoRow(database, photoId).then(processPendingDeletions),
     deleteClip: (clipId) => deleteClipRow(database, clipId).then(processPendingDeletions),
     deleteVisit: (visitId) => deleteVisitRows(database, visitId).then(processPendingDeletions),
+    deleteExhibitor: (exhibitorId) =>
+      deleteExhibitorRows(database, exhibitorId).then(processPendingDeletions),
     deleteShow: (showId) => deleteShowRows(database, showId).then(processPendingDeletions),
     processPendingDeletions,
     async clearTemporaryFiles() {
