@@ -1,6 +1,29 @@
-import { navigateBack } from '../flows/userActions';
+import type { Page } from '@playwright/test';
+
+import type { I18n } from '../../src/i18n/createI18n';
+import { getButton, navigateBack } from '../flows/userActions';
 import { expect } from '../preview';
 import { registerScreenshots } from '../registerScreenshots';
+
+const EXHIBITOR_LIST = { scenario: 'imported', screen: 'Exhibitors' } as const;
+
+async function fillExhibitorForm(page: Page, t: I18n['t']) {
+  await getButton(page, t('exhibitors.add')).click();
+  await page.getByLabel(t('exhibitors.form.fields.name')).fill('Aiwo Hydraulics');
+  await getButton(page, 'Hall 2').click();
+  await page.getByLabel(t('exhibitors.form.fields.boothCode'), { exact: true }).fill('2D14');
+  await getButton(page, /^(Motors|모터)$/).click();
+}
+
+async function addExhibitor(page: Page, t: I18n['t']) {
+  await fillExhibitorForm(page, t);
+  await getButton(page, t('exhibitors.form.moreFields')).click();
+  await page
+    .getByRole('textbox', { name: t('exhibitors.form.fields.localName') })
+    .fill('宁波艾沃电机有限公司');
+  await getButton(page, t('common.add')).click();
+  await page.getByLabel(t('exhibitors.note.title')).fill('Brake option for 750 W?\nKC certificate');
+}
 
 registerScreenshots('exhibitors-list', { scenario: 'activeVisit', screen: 'Exhibitors' });
 
@@ -27,6 +50,50 @@ registerScreenshots('exhibitors-targets', {
   screen: 'Exhibitors',
   runSteps: (page, t) =>
     page.getByRole('button', { name: t('exhibitors.filters.targets') }).click(),
+});
+
+registerScreenshots('exhibitors-cross-language', {
+  ...EXHIBITOR_LIST,
+  runSteps: async (page, t) => {
+    await addExhibitor(page, t);
+    await navigateBack(page, 1);
+    await page.getByRole('searchbox').fill('모터');
+  },
+});
+
+registerScreenshots('exhibitors-hall', {
+  scenario: 'trip',
+  screen: 'Exhibitors',
+  runSteps: async (page, t) => {
+    await page.getByRole('searchbox').fill('b0');
+    await getButton(page, t('exhibitors.halls.all')).click();
+    await getButton(page, 'Hall 2').click();
+    await expect(getButton(page, t('exhibitors.halls.all'))).toHaveCount(0);
+  },
+});
+
+registerScreenshots('exhibitor-form', { ...EXHIBITOR_LIST, runSteps: fillExhibitorForm });
+
+registerScreenshots('exhibitor-form-duplicate', {
+  ...EXHIBITOR_LIST,
+  runSteps: async (page, t) => {
+    await addExhibitor(page, t);
+    await navigateBack(page, 1);
+    await fillExhibitorForm(page, t);
+    await getButton(page, t('common.add')).click();
+    await expect(page.getByText(t('exhibitors.form.duplicate'))).toBeVisible();
+  },
+});
+
+registerScreenshots('exhibitor-manual', { ...EXHIBITOR_LIST, runSteps: addExhibitor });
+
+registerScreenshots('exhibitor-note-in-visit', {
+  ...EXHIBITOR_LIST,
+  runSteps: async (page, t) => {
+    await addExhibitor(page, t);
+    await getButton(page, t('activeVisit.start')).click();
+    await expect(page.getByRole('status').getByText('KC certificate')).toBeVisible();
+  },
 });
 
 registerScreenshots('exhibitor-new', { scenario: 'imported', screen: 'ExhibitorDetail' });

@@ -1,15 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import Import from 'lucide-react-native/icons/import';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { observeShow } from '../../database/shows';
 import { useQuery } from '../../hooks';
-import { EmptyState } from '../../ui';
-import { ImportProgress, useImportPack } from '../packImport';
+import { Button, EmptyState } from '../../ui';
+import { useImportPack } from '../packImport';
 
 export function EmptyShow({ showId }: { showId: string }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const show = useQuery(observeShow, showId);
   const startImport = useImportPack();
   if (!show) return null;
@@ -21,11 +22,11 @@ export function EmptyShow({ showId }: { showId: string }) {
       message={t('exhibitors.empty.all.message')}
       action={{ label: t('shows.menu.import'), icon: Import, onPress: () => startImport(show) }}
     >
-      <View style={styles.progress}>
-        <ImportProgress />
-      </View>
+      <Button
+        label={t('exhibitors.addManually')}
+        variant="plain"
+        onPress={() => navigation.navigate('ExhibitorForm', { showId })}
+      />
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({ progress: { alignSelf: 'stretch' } });

@@ -1,7 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestContext } from '../../../test/createTestContext';
-import { createTestExhibitor, createTestShow } from '../../../test/factories/records';
+import {
+  createTestExhibitor,
+  createTestHall,
+  createTestShow,
+} from '../../../test/factories/records';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
@@ -12,6 +16,22 @@ async function renderExhibitors(names = ['Brückner Antriebe', 'Hengli Servo']) 
   await renderApp(context, { name: 'Exhibitors', params: { showId } });
   await screen.findByRole('button', { name: `All ${names.length}` });
   return context;
+}
+
+async function renderHallExhibitors(hallLabel) {
+  const context = await createTestContext();
+  const { id: showId } = await createTestShow(context.database);
+  for (const [hallName, name] of [
+    ['1.1', 'Brückner Antriebe'],
+    ['East', 'Hengli Servo'],
+  ]) {
+    const hall = await createTestHall(context.database, { showId, name: hallName });
+    await createTestExhibitor(context.database, { showId, name, hallId: hall.id, hallName });
+  }
+  await renderApp(context, { name: 'Exhibitors', params: { showId } });
+  await pressButton('All halls');
+  await pressButton(hallLabel);
+  await screen.findByRole('button', { name: 'All 1' });
 }
 
 function enterQuery(query) {
@@ -35,6 +55,47 @@ test('lists only the starred exhibitor under Targets', async () => {
   await pressButton('Targets 1');
 
   expect(await screen.findByRole('checkbox')).toHaveAccessibleName('Target: Hengli Servo');
+});
+
+test('re-renders only the starred row', async () => {
+  const names = ['Alder Drives', 'Birch Motors', 'Cedar Sensors'];
+  await renderExhibitors(names);
+  await screen.findByText('Cedar Sensors');
+  // A host element receives a new props object whenever its row renders.
+  const previousProps = names.map((name) => screen.getByText(name).props);
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Target: Birch Motors' }));
+  await screen.findByRole('checkbox', { checked: true });
+
+  expect(
+    names.filter((name, index) => screen.getByText(name).props !== previousProps[index]),
+  ).toEqual(['Birch Motors']);
+});
+
+test('highlights the characters of a local name that match pinyin', async () => {
+  const context = await createTestContext();
+  const { showId } = await createTestExhibitor(context.database, { localName: '深圳汇川技术' });
+  await renderApp(context, { name: 'Exhibitors', params: { showId } });
+  await screen.findByText('深圳汇川技术');
+
+  enterQuery('huichuan');
+
+  expect(await screen.findByText('汇川')).toHaveStyle({ color: '#1F4FE0' });
+});
+
+test('lists only the exhibitors of the selected hall', async () => {
+  await renderHallExhibitors('Hall 1.1');
+
+  expect(screen.getByRole('checkbox')).toHaveAccessibleName('Target: Brückner Antriebe');
+});
+
+test('offers the matches in other halls', async () => {
+  await renderHallExhibitors('East');
+  enterQuery('bruck');
+
+  await pressButton('Show all matches');
+
+  expect(await screen.findByRole('button', { name: /Brückner Antriebe/ })).toBeOnTheScreen();
 });
 
 test('reports a failed save and leaves the star cleared', async () => {

@@ -1,6 +1,7 @@
 export const exhibitors = {
   title: 'Exhibitors',
   add: 'Add exhibitor',
+  addManually: 'Add one yourself',
   edit: 'Edit exhibitor',
   delete: 'Delete exhibitor',
   search: {

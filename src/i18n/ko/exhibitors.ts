@@ -4,6 +4,7 @@ import type { KoreanCatalogue } from './KoreanCatalogue';
 export const exhibitors: KoreanCatalogue<typeof english> = {
   title: '참가업체',
   add: '업체 추가',
+  addManually: '직접 추가하기',
   edit: '업체 정보 수정',
   delete: '업체 삭제',
   search: {
