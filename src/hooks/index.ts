@@ -1,5 +1,6 @@
 export { useAction, useExclusiveAction } from './useAction';
 export { useCloseSheet } from './useCloseSheet';
+export { useDiscardConfirmation } from './useDiscardConfirmation';
 export { useObservableSelector, useObservableValue } from './useObservableValue';
 export { useQuery } from './useQuery';
 export { ServicesContext, useServices } from './useServices';
