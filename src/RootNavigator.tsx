@@ -7,7 +7,7 @@ import {
 import { ExhibitorFormSheet } from './features/exhibitorForm';
 import { ExhibitorDetailScreen, ExhibitorsScreen } from './features/exhibitors';
 import { OptionPickerProvider, OptionPickerSheet } from './features/optionPicker';
-import { ImportDetailsSheet, PackImportProvider } from './features/packImport';
+import { ImportScreen } from './features/packImport';
 import { CameraScreen } from './features/photos';
 import { ReportScreen } from './features/report';
 import { ShowFormSheet } from './features/showForm';
@@ -47,37 +47,35 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
 
   return (
     <OptionPickerProvider>
-      <PackImportProvider>
-        <NavigationContainer
-          theme={navigationTheme}
-          initialState={{ routes: [{ name: 'Shows' }, ...initialRoutes] }}
-        >
-          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-            <Stack.Screen name="Shows" component={ShowsScreen} />
-            <Stack.Screen name="ShowHome" component={ShowHomeScreen} />
-            <Stack.Screen name="Exhibitors" component={ExhibitorsScreen} />
-            <Stack.Screen name="ExhibitorDetail" component={ExhibitorDetailScreen} />
-            <Stack.Screen name="Visit" component={VisitScreen} />
-            <Stack.Screen name="Visits" component={VisitsScreen} />
-            <Stack.Screen name="VisitReview" component={VisitReviewScreen} />
-            <Stack.Screen name="Report" component={ReportScreen} />
+      <NavigationContainer
+        theme={navigationTheme}
+        initialState={{ routes: [{ name: 'Shows' }, ...initialRoutes] }}
+      >
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="Shows" component={ShowsScreen} />
+          <Stack.Screen name="ShowHome" component={ShowHomeScreen} />
+          <Stack.Screen name="Exhibitors" component={ExhibitorsScreen} />
+          <Stack.Screen name="ExhibitorDetail" component={ExhibitorDetailScreen} />
+          <Stack.Screen name="Visit" component={VisitScreen} />
+          <Stack.Screen name="Visits" component={VisitsScreen} />
+          <Stack.Screen name="VisitReview" component={VisitReviewScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
 
-            <Stack.Group screenOptions={{ animation: 'slide_from_bottom', headerShown: false }}>
-              <Stack.Screen name="Camera" component={CameraScreen} />
-            </Stack.Group>
+          <Stack.Group screenOptions={{ animation: 'slide_from_bottom', headerShown: false }}>
+            <Stack.Screen name="Camera" component={CameraScreen} />
+          </Stack.Group>
 
-            <Stack.Group
-              screenOptions={{ ...SHEET_OPTIONS, presentation, contentStyle: sheetStyle }}
-              screenLayout={({ children }) => <Frame>{children}</Frame>}
-            >
-              <Stack.Screen name="OptionPicker" component={OptionPickerSheet} />
-              <Stack.Screen name="ShowForm" component={ShowFormSheet} />
-              <Stack.Screen name="ExhibitorForm" component={ExhibitorFormSheet} />
-              <Stack.Screen name="ImportDetails" component={ImportDetailsSheet} />
-            </Stack.Group>
-          </Stack.Navigator>
-        </NavigationContainer>
-      </PackImportProvider>
+          <Stack.Group
+            screenOptions={{ ...SHEET_OPTIONS, presentation, contentStyle: sheetStyle }}
+            screenLayout={({ children }) => <Frame>{children}</Frame>}
+          >
+            <Stack.Screen name="OptionPicker" component={OptionPickerSheet} />
+            <Stack.Screen name="ShowForm" component={ShowFormSheet} />
+            <Stack.Screen name="ExhibitorForm" component={ExhibitorFormSheet} />
+          </Stack.Group>
+        </Stack.Navigator>
+      </NavigationContainer>
     </OptionPickerProvider>
   );
 }

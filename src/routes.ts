@@ -1,5 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ExternalFile } from './platform/FileSystem';
+
 export type RouteParameters = {
   Shows: undefined;
   ShowHome: { showId: string; skippedRowCount?: number };
@@ -10,10 +12,11 @@ export type RouteParameters = {
   VisitReview: { visitId: string };
   Camera: { visitId: string };
   Report: { showId: string };
+  /** `showId` is the show from which the import started. */
+  Import: { file: ExternalFile; showId?: string };
 
   // Sheets
   OptionPicker: undefined;
-  ImportDetails: undefined;
   /** Without `showId` the form creates a show. */
   ShowForm: { showId?: string };
   /** Edits `exhibitorId`, or adds an exhibitor to `showId` with `name` prefilled. */
