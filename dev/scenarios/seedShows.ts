@@ -25,7 +25,7 @@ export async function seedEmptyShow(
 /** Imports the example pack and stars its targets. */
 export async function seedExampleShow({ services }: PreviewContext) {
   const file = createExamplePackFile();
-  const pack = parsePack(file.name, new Uint8Array(await file.arrayBuffer()));
+  const pack = await parsePack(file.name, new Uint8Array(await file.arrayBuffer()));
   if (!pack.show) throw new Error(`${file.name} has no show details`);
   const { showId } = await importPack(services, pack, pack.show);
   const exhibitors = await getShowExhibitors(services.database, showId);

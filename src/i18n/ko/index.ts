@@ -2,6 +2,7 @@ import { activeVisit } from './activeVisit';
 import { clips } from './clips';
 import { common } from './common';
 import { exhibitors } from './exhibitors';
+import { packErrors } from './packErrors';
 import { packImport } from './packImport';
 import { permissions } from './permissions';
 import { photos } from './photos';
@@ -18,6 +19,7 @@ export const ko = {
   clips,
   common,
   exhibitors,
+  packErrors,
   packImport,
   permissions,
   photos,
