@@ -1,6 +1,9 @@
 import type { Database } from '@nozbe/watermelondb';
 
-import { planMerge, type StagedContent } from '../domain/pack/planMerge';
+import { assertNotAborted, forEachInChunks } from '../domain/pack/forEachInChunks';
+import type { ParseOptions } from '../domain/pack/pack';
+import { type MergePlan, planMerge, type StagedContent } from '../domain/pack/planMerge';
+import { scaleProgress } from '../domain/pack/scaleProgress';
 import type { Show } from '../domain/show/show';
 import { buildNewShow, isSameShow, type ShowDetails } from '../domain/show/showDetails';
 import type { Timestamp } from '../domain/time/time';
@@ -52,20 +55,52 @@ async function resolveShow(
   return { show: { ...storedShow, city, counterpartLanguage }, isStored: true };
 }
 
-/** Merges the content into its show and commits `otherOperations`, all in one transaction. */
+/** Runs in chunks, because preparing a row derives its search keys. */
+async function prepareExhibitorWrites(
+  { addedExhibitors, updatedExhibitors }: MergePlan,
+  options: ParseOptions,
+): Promise<Operation[]> {
+  const operations: Operation[] = [];
+  await forEachInChunks(
+    [...addedExhibitors, ...updatedExhibitors],
+    (exhibitor, index) => {
+      const prepareWrite = index < addedExhibitors.length ? prepareCreate : prepareUpdate;
+      operations.push(prepareWrite(exhibitorsTable, exhibitor));
+    },
+    options,
+  );
+  return operations;
+}
+
+/**
+ * Merges the content into its show and commits `otherOperations`, all in one transaction. Progress
+ * reaches 1 when the transaction starts; from then on `options.signal` has no effect.
+ */
 export function commitPackImport(
   database: Database,
   packImport: PackImport,
   otherOperations: readonly Operation[],
+  options: ParseOptions,
 ): Promise<MergeResult> {
   const { content, packVersion, importedAt } = packImport;
   return database.write(async () => {
     const { show, isStored } = await resolveShow(database, packImport);
     const halls = await getShowHalls(database, show.id);
     const exhibitors = await getShowExhibitors(database, show.id);
-    const plan = planMerge({ showId: show.id, halls, exhibitors }, content, generateId);
+    const plan = await planMerge(
+      { showId: show.id, halls, exhibitors },
+      content,
+      generateId,
+      scaleProgress(options, 0, 0.2),
+    );
+    const exhibitorOperations = await prepareExhibitorWrites(
+      plan,
+      scaleProgress(options, 0.2, 0.99),
+    );
     const prepareShowWrite = isStored ? prepareUpdate : prepareCreate;
 
+    assertNotAborted(options.signal);
+    options.onProgress?.(1);
     await commitOperations(database, [
       prepareShowWrite(showsTable, {
         ...show,
@@ -75,8 +110,7 @@ export function commitPackImport(
       ...plan.addedHalls.map((hall) => prepareCreate(hallsTable, hall)),
       ...plan.updatedHalls.map((hall) => prepareUpdate(hallsTable, hall)),
       ...plan.replacedPlanPaths.map(preparePendingDeletion),
-      ...plan.addedExhibitors.map((exhibitor) => prepareCreate(exhibitorsTable, exhibitor)),
-      ...plan.updatedExhibitors.map((exhibitor) => prepareUpdate(exhibitorsTable, exhibitor)),
+      ...exhibitorOperations,
       ...otherOperations,
     ]);
     return {

@@ -6,7 +6,8 @@ import { getShowHalls } from '../database/halls';
 import { getShows } from '../database/shows';
 import { MEDIA_DIRECTORY } from '../domain/media/mediaPaths';
 import { BYTES_PER_MEGABYTE, MAX_PACK_MEGABYTES } from '../domain/pack/pack';
-import { importPack, readPackFile } from './importPack';
+import { importPack } from './importPack';
+import { readImportFile } from './readImportFile';
 
 let services, platform, database;
 
@@ -14,12 +15,13 @@ beforeEach(async () => {
   ({ services, platform, database } = await createTestContext());
 });
 
-async function importContent(content, destination?) {
-  const pack = await readPackFile(
+async function importContent(content, destination?, options?) {
+  const source = await readImportFile(
     services,
     platform.fileSystem.createExternalFile('pack', content),
   );
-  return importPack(services, pack, destination ?? pack.show);
+  const pack = source.kind === 'pack' ? source.pack : source.result;
+  return importPack(services, pack, destination ?? pack.show, options);
 }
 
 async function listMediaPaths() {
@@ -108,6 +110,18 @@ test('a failed batch leaves no row or file', async () => {
   expect(await listMediaPaths()).toEqual([]);
 });
 
+test('an abort just before the transaction leaves no row or file', async () => {
+  const controller = new AbortController();
+  const onProgress = (fraction) => fraction > 0.9 && controller.abort();
+
+  await expect(
+    importContent(buildPackJson(), null, { signal: controller.signal, onProgress }),
+  ).rejects.toThrow(/abort/i);
+
+  expect(await getShows(database)).toEqual([]);
+  expect(await listMediaPaths()).toEqual([]);
+});
+
 test('a failed plan write keeps the stored plan', async () => {
   const { showId } = await importContent(buildPackJson());
   const halls = await getShowHalls(database, showId);
@@ -125,5 +139,5 @@ test('refuses an oversized file without reading it', async () => {
     uri: platform.fileSystem.getUri('absent'),
     byteCount: MAX_PACK_MEGABYTES * BYTES_PER_MEGABYTE + 1,
   };
-  await expect(readPackFile(services, file)).rejects.toMatchObject({ code: 'fileTooLarge' });
+  await expect(readImportFile(services, file)).rejects.toMatchObject({ code: 'fileTooLarge' });
 });

@@ -3,7 +3,9 @@ import isDeepEqual from 'fast-deep-equal';
 import type { Exhibitor } from '../exhibitor/exhibitor';
 import type { Hall } from '../show/hall';
 import { buildIdentityKey } from '../show/identityKey';
-import type { PackExhibitor } from './pack';
+import { forEachInChunks } from './forEachInChunks';
+import { hasMoved, matchExhibitors } from './matchExhibitors';
+import type { PackExhibitor, ParseOptions } from './pack';
 
 /** A pack's hall whose plan image has been assigned a file. */
 export interface StagedHall {
@@ -30,11 +32,7 @@ export interface MergePlan {
   readonly updatedExhibitors: readonly Exhibitor[];
 }
 
-/** Applied in order, each to the exhibitors that the previous keys left unmatched. */
-const MATCH_KEY_BUILDERS: readonly ((exhibitor: PackExhibitor) => string)[] = [
-  ({ hallName, boothCode, name }) => buildIdentityKey(hallName, boothCode, name),
-  ({ boothCode, name }) => buildIdentityKey(boothCode, name),
-];
+type ListedFields = PackExhibitor & Pick<Exhibitor, 'hallId'>;
 
 const EMPTY_PLAN = { planImagePath: null, widthPx: 0, heightPx: 0, planSource: null };
 const INITIAL_USER_FIELDS = { note: '', isTarget: false, isVisited: false };
@@ -61,65 +59,52 @@ function planHallMerge(
   return { addedHalls, updatedHalls, replacedPlanPaths };
 }
 
-/** Maps imported exhibitors to stored ones, using each stored exhibitor at most once. */
-function matchExhibitors(
-  storedExhibitors: readonly Exhibitor[],
-  importedExhibitors: readonly PackExhibitor[],
-): Map<PackExhibitor, Exhibitor> {
-  const matches = new Map<PackExhibitor, Exhibitor>();
-  const unmatchedExhibitors = new Set(storedExhibitors);
-  for (const buildKey of MATCH_KEY_BUILDERS) {
-    if (unmatchedExhibitors.size === 0) break;
-    const candidates = new Map(
-      [...unmatchedExhibitors].map((stored) => [buildKey(stored), stored]),
-    );
-    for (const imported of importedExhibitors) {
-      if (matches.has(imported)) continue;
-      const stored = candidates.get(buildKey(imported));
-      if (stored && unmatchedExhibitors.delete(stored)) matches.set(imported, stored);
-    }
-  }
-  return matches;
+function mergePosition(stored: Exhibitor, imported: ListedFields): Exhibitor['position'] {
+  // Coordinates are valid only for their own booth, on the plan of their own hall.
+  const isSameHall = (imported.hallId ?? stored.hallId) === stored.hallId;
+  if (!isSameHall || hasMoved(stored, imported)) return imported.position;
+  return stored.position?.source === 'manual'
+    ? stored.position
+    : (imported.position ?? stored.position);
 }
 
-/** An empty imported field keeps the stored value, and a position set by the user is kept. */
-function mergeExhibitor(
-  stored: Exhibitor,
-  imported: PackExhibitor & Pick<Exhibitor, 'hallId'>,
-): Exhibitor {
-  const hallId = imported.hallId ?? stored.hallId;
-  // Coordinates are valid only on the plan of their own hall.
-  const storedPosition = hallId === stored.hallId ? stored.position : null;
+/** An empty imported field keeps the stored value. A manual exhibitor only has empty fields filled. */
+function mergeExhibitor(stored: Exhibitor, imported: ListedFields): Exhibitor {
+  const [preferred, fallback] =
+    stored.source === 'manual' ? [stored, imported] : [imported, stored];
+  // A list that has only local names must not replace a stored English name.
+  const { name } = preferred.name === fallback.localName ? fallback : preferred;
   return {
     ...stored,
-    name: imported.name,
-    localName: imported.localName ?? stored.localName,
-    boothCode: imported.boothCode,
-    hallId,
-    hallName: imported.hallName ?? stored.hallName,
-    position:
-      storedPosition?.source === 'manual' ? storedPosition : (imported.position ?? storedPosition),
-    country: imported.country ?? stored.country,
-    categories: imported.categories.length > 0 ? imported.categories : stored.categories,
-    website: imported.website ?? stored.website,
+    name,
+    localName:
+      [preferred.localName, fallback.localName].find((value) => value && value !== name) ?? null,
+    boothCode: preferred.boothCode || fallback.boothCode,
+    hallId: preferred.hallId ?? fallback.hallId,
+    hallName: preferred.hallName ?? fallback.hallName,
+    position: mergePosition(stored, imported),
+    country: preferred.country ?? fallback.country,
+    categories: preferred.categories.length > 0 ? preferred.categories : fallback.categories,
+    website: preferred.website ?? fallback.website,
   };
 }
 
 /** Computes the writes that merge `imported` into a show. A merge deletes no hall or exhibitor. */
-export function planMerge(
+export async function planMerge(
   current: ShowContent,
   imported: StagedContent,
   generateId: () => string,
-): MergePlan {
+  options: ParseOptions = {},
+): Promise<MergePlan> {
   const hallPlan = planHallMerge(current, imported.halls, generateId);
   const hallsByName = new Map(
     [...current.halls, ...hallPlan.addedHalls].map((hall) => [buildIdentityKey(hall.name), hall]),
   );
-  const matches = matchExhibitors(current.exhibitors, imported.exhibitors);
+  const matches = await matchExhibitors(current.exhibitors, imported.exhibitors, options.signal);
   const addedExhibitors: Exhibitor[] = [];
   const updatedExhibitors: Exhibitor[] = [];
 
-  for (const exhibitor of imported.exhibitors) {
+  function planExhibitorWrite(exhibitor: PackExhibitor) {
     const hall = hallsByName.get(buildIdentityKey(exhibitor.hallName));
     const fields = { ...exhibitor, hallId: hall?.id ?? null, hallName: hall?.name ?? null };
     const stored = matches.get(exhibitor);
@@ -136,5 +121,7 @@ export function planMerge(
       });
     }
   }
+
+  await forEachInChunks(imported.exhibitors, planExhibitorWrite, options);
   return { ...hallPlan, addedExhibitors, updatedExhibitors };
 }

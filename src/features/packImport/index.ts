@@ -1,4 +1,3 @@
-export { ImportDetailsSheet } from './ImportDetailsSheet';
-export { ImportProgress } from './ImportProgress';
-export { PackImportProvider } from './PackImportProvider';
+export { ImportScreen } from './ImportScreen';
 export { useImportPack } from './useImportPack';
+export { useIncomingFiles } from './useIncomingFiles';

@@ -1,2 +1,3 @@
-export { ShowDetailsForm } from './ShowDetailsForm';
+export { ShowDetailsFields } from './ShowDetailsFields';
 export { ShowFormSheet } from './ShowFormSheet';
+export { useShowDetailsForm } from './useShowDetailsForm';

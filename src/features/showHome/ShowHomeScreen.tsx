@@ -11,7 +11,6 @@ import { useQuery } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { Banner, IconButton, ListGroup, radii, ScrollScreen, Skeleton } from '../../ui';
 import { ActiveVisitBar } from '../activeVisit';
-import { ImportProgress } from '../packImport';
 import { useShowMenu } from '../shows';
 import { LanguageRow } from './LanguageRow';
 import { LaterTargets } from './LaterTargets';
@@ -71,7 +70,6 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
   return (
     <ScrollScreen footer={<ActiveVisitBar />}>
       <ShowHeading show={summary.show} />
-      <ImportProgress />
       {skippedRowCount > 0 && (
         <Banner
           tone="warning"

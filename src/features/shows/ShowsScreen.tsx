@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../routes';
 import { BottomBar, Button, IconButton, radii, ScrollScreen, Skeleton, Text } from '../../ui';
 import { ActiveVisitBar } from '../activeVisit';
 import { useOptionPicker } from '../optionPicker';
-import { ImportProgress, useImportPack } from '../packImport';
+import { useImportPack, useIncomingFiles } from '../packImport';
 import { ShowList } from './ShowList';
 import { ShowsEmptyState } from './ShowsEmptyState';
 
@@ -20,6 +20,7 @@ export function ShowsScreen({ navigation }: ScreenProps<'Shows'>) {
   const pickOption = useOptionPicker();
   const startImport = useImportPack();
   const isEmpty = summaries?.length === 0;
+  useIncomingFiles();
 
   const openNewShowForm = () => navigation.navigate('ShowForm', {});
 
@@ -69,7 +70,6 @@ export function ShowsScreen({ navigation }: ScreenProps<'Shows'>) {
       <Text role="heading" variant="largeTitle">
         {t('shows.title')}
       </Text>
-      <ImportProgress />
       {!summaries && <Skeleton height={186} radius={radii.card} />}
       {summaries && (isEmpty ? <ShowsEmptyState /> : <ShowList summaries={summaries} />)}
     </ScrollScreen>

@@ -1,35 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { TFunction } from 'i18next';
 import Import from 'lucide-react-native/icons/import';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { countShowContents, type ShowContentCounts } from '../../database/showContents';
+import { countShowContents } from '../../database/showContents';
 import type { Show } from '../../domain/show/show';
 import { useAction, useServices } from '../../hooks';
+import { formatDeletedContents } from '../../i18n';
 import { deleteShow } from '../../services/deleteShow';
 import { useOptionPicker } from '../optionPicker';
 import { useImportPack } from '../packImport';
-
-function formatDeletionMessage(t: TFunction, counts: ShowContentCounts): string {
-  const entries = [
-    ['exhibitors', counts.exhibitorCount],
-    ['visits', counts.visitCount],
-    ['clips', counts.clipCount],
-    ['photos', counts.photoCount],
-  ] as const;
-  const items = entries
-    .filter(([, count]) => count > 0)
-    .map(([kind, count]) => t(`shows.counts.${kind}`, { count }));
-  const lastItem = items.pop();
-  if (!lastItem) return t('shows.deletion.emptyMessage');
-  const contents =
-    items.length > 0
-      ? t('shows.deletion.listEnd', { items: items.join(', '), lastItem })
-      : lastItem;
-  return t('shows.deletion.message', { contents });
-}
 
 /** Returns a function that opens a show's edit, import and delete actions. */
 export function useShowMenu(): (show: Show) => void {
@@ -40,9 +21,10 @@ export function useShowMenu(): (show: Show) => void {
   const startImport = useImportPack();
 
   async function confirmAndDeleteShow(show: Show) {
+    const counts = await countShowContents(services.database, show.id);
     const isConfirmed = await services.platform.dialogs.requestConfirmation({
       title: t('shows.deletion.title', { name: show.name }),
-      message: formatDeletionMessage(t, await countShowContents(services.database, show.id)),
+      message: formatDeletedContents(t, counts) ?? t('shows.deletion.emptyMessage'),
       confirmLabel: t('common.delete'),
       cancelLabel: t('common.cancel'),
       isDestructive: true,

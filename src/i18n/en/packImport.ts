@@ -1,11 +1,69 @@
 export const packImport = {
-  importing: 'Importing…',
-  details: {
-    title: 'Which show is this for?',
+  title: 'Import',
+  importing: 'Reading the list…',
+  progress: {
+    label: 'Import progress',
+    percentage: '{{percentage}}% done',
+    finishing: 'Finishing…',
+  },
+  preview: {
+    halls_one: '{{count, number}} hall',
+    halls_other: '{{count, number}} halls',
+    duplicates_one: '{{count, number}} duplicate merged',
+    duplicates_other: '{{count, number}} duplicates merged',
+    skipped_one: '{{count, number}} row without a name',
+    skipped_other: '{{count, number}} rows without a name',
+    invalid: 'This list needs a closer look',
     submit_one: 'Import {{count, number}} exhibitor',
     submit_other: 'Import {{count, number}} exhibitors',
   },
+  destination: {
+    title: 'Which show is this for?',
+    label: 'Add to',
+    mergeHint:
+      'Companies already in this show are updated. Your targets, notes and visits are kept, and nothing is removed.',
+  },
+  settings: {
+    title: 'Doesn’t look right?',
+    sheet: 'Sheet',
+    allSheets: 'All sheets',
+    allSheetsDescription: 'Every sheet with the same columns',
+    rowCount_one: '{{count, number}} row',
+    rowCount_other: '{{count, number}} rows',
+    encoding: 'Text encoding',
+    firstRow: 'List starts at',
+    row: 'Row {{line}}',
+    column: 'Column {{number}}',
+    noColumn: 'None',
+  },
+  fields: {
+    name: 'Company name',
+    localName: 'Local name',
+    booth: 'Booth',
+    hall: 'Hall',
+    country: 'Country',
+    categories: 'Categories',
+    website: 'Website',
+    x: 'Floor plan X',
+    y: 'Floor plan Y',
+  },
+  encodings: {
+    'utf-8': 'Unicode (UTF-8)',
+    'euc-kr': 'Korean (EUC-KR)',
+    gb18030: 'Simplified Chinese (GBK)',
+    big5: 'Traditional Chinese (Big5)',
+    shift_jis: 'Japanese (Shift JIS)',
+    'euc-jp': 'Japanese (EUC-JP)',
+    'windows-1252': 'Western (Windows)',
+    macintosh: 'Western (Mac)',
+    'utf-16le': 'Unicode (UTF-16)',
+  },
+  wrongEncoding: {
+    title: 'That encoding doesn’t fit this file',
+    message: 'The list is shown as before. Try another one.',
+  },
   otherShow: {
+    decline: 'Don’t add',
     title: 'This pack is for another show',
     message: 'It lists the exhibitors of “{{packName}}” ({{dates}}). Add them to “{{showName}}”?',
   },
@@ -20,32 +78,10 @@ export const packImport = {
   },
   failure: {
     title: 'Couldn’t import this file',
-    position: 'Line {{line}}, column {{column}}',
+    unexpected:
+      'The file couldn’t be opened or saved. Check that it has finished downloading and that the phone has free space.',
     unchanged: 'Nothing was changed.',
-    chooseAgain: 'Choose a file',
-  },
-  errors: {
-    fileTooLarge: 'The file is larger than the {{maxPackMegabytes}} MB limit.',
-    unsupportedFormat:
-      'Choose a show pack (JSON) or an exhibitor list (CSV). In Excel, save the list as CSV first.',
-    unsupportedEncoding: 'Some characters can’t be read. Save the file as UTF-8 and try again.',
-    invalidJson:
-      'The file is damaged or cut off here. Look for a missing or extra comma, quote or bracket.',
-    invalidQuotes: 'The quotation mark that opens here isn’t closed properly.',
-    tooManyCells:
-      'This row has more cells than the first row. Put quotation marks around text that contains a comma.',
-    tooManyRows: 'The list is longer than the limit of {{maxRowCount, number}} rows.',
-    missingNameColumn: 'The first row needs a column called “name” for the company names.',
-    notAPack:
-      'This isn’t laid out like a show pack, which has a “show” and a list of “exhibitors”, each with a “name”.',
-    missingShowName: 'The pack has no show name.',
-    invalidDate: '“{{subject}}” needs a date such as 2027-03-16.',
-    reversedDates: 'The show’s end date is before its start date.',
-    invalidValue: 'The value of “{{subject}}” is missing or of the wrong kind.',
-    duplicateHall: 'The hall “{{subject}}” has the same name or id as another hall.',
-    planTooLarge:
-      'The floor plan of “{{subject}}” is larger than the {{maxPlanMegabytes}} MB limit.',
-    invalidPlan: 'The floor plan of “{{subject}}” can’t be read. Use a PNG or JPEG picture.',
-    noExhibitors: 'The file needs at least one exhibitor with a name.',
+    chooseAgain: 'Choose another file',
+    chooseEncoding: 'Choose the text encoding',
   },
 };

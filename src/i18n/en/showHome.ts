@@ -14,7 +14,8 @@ export const showHome = {
   },
   noExhibitors: {
     title: 'Add the exhibitor list',
-    message: 'Import a show pack or a CSV list to search companies and choose who to visit.',
+    message:
+      'Import an Excel or CSV list or a show pack to search companies and choose who to visit.',
   },
   noTargets: {
     title: 'Who do you want to meet?',

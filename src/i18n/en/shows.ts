@@ -2,13 +2,13 @@ export const shows = {
   title: 'Shows',
   addShow: 'Add a show',
   importPack: 'Import pack',
-  importDescription: 'A show pack (JSON) or an exhibitor list (CSV)',
+  importDescription: 'An exhibitor list (Excel, CSV) or a show pack',
   newShow: 'New empty show',
   newShowDescription: 'Start with only a name and dates',
   empty: {
     title: 'Bring every booth talk home',
     message:
-      'Import the exhibitor list, record what each company tells you, and leave with the trip report written.',
+      'Import the exhibitor list from Excel or CSV, record what each company tells you, and leave with the trip report written.',
     privacy: 'Works offline. Stays on this phone.',
   },
   phases: { upcoming: 'Upcoming', past: 'Past' },

@@ -2,9 +2,66 @@ import type { packImport as english } from '../en/packImport';
 import type { KoreanCatalogue } from './KoreanCatalogue';
 
 export const packImport: KoreanCatalogue<typeof english> = {
-  importing: '가져오는 중…',
-  details: { title: '어느 전시회 목록인가요?', submit_other: '{{count, number}}곳 가져오기' },
+  title: '가져오기',
+  importing: '목록을 읽고 있어요…',
+  progress: {
+    label: '가져오기 진행률',
+    percentage: '{{percentage}}% 완료',
+    finishing: '마무리하는 중…',
+  },
+  preview: {
+    halls_other: '홀 {{count, number}}개',
+    duplicates_other: '중복 {{count, number}}건 합침',
+    skipped_other: '업체명 없는 행 {{count, number}}개',
+    invalid: '목록을 확인해 주세요',
+    submit_other: '{{count, number}}곳 가져오기',
+  },
+  destination: {
+    title: '어느 전시회 목록인가요?',
+    label: '추가할 전시회',
+    mergeHint:
+      '이미 있는 업체는 새 정보로 바뀌어요. 방문 대상, 메모, 방문 기록은 그대로 남고 삭제되는 업체도 없어요.',
+  },
+  settings: {
+    title: '내용이 다르게 보이나요?',
+    sheet: '시트',
+    allSheets: '모든 시트',
+    allSheetsDescription: '열 구성이 같은 시트를 모두 가져와요',
+    rowCount_other: '{{count, number}}개 행',
+    encoding: '문자 인코딩',
+    firstRow: '목록 시작 위치',
+    row: '{{line}}행',
+    column: '{{number}}번째 열',
+    noColumn: '없음',
+  },
+  fields: {
+    name: '업체명',
+    localName: '현지어 업체명',
+    booth: '부스',
+    hall: '홀',
+    country: '국가',
+    categories: '품목',
+    website: '웹사이트',
+    x: '배치도 X 좌표',
+    y: '배치도 Y 좌표',
+  },
+  encodings: {
+    'utf-8': '유니코드 (UTF-8)',
+    'euc-kr': '한국어 (EUC-KR)',
+    gb18030: '중국어 간체 (GBK)',
+    big5: '중국어 번체 (Big5)',
+    shift_jis: '일본어 (Shift JIS)',
+    'euc-jp': '일본어 (EUC-JP)',
+    'windows-1252': '서유럽어 (Windows)',
+    macintosh: '서유럽어 (Mac)',
+    'utf-16le': '유니코드 (UTF-16)',
+  },
+  wrongEncoding: {
+    title: '이 파일과 맞지 않는 인코딩이에요',
+    message: '목록은 그대로예요. 다른 인코딩을 골라 주세요.',
+  },
   otherShow: {
+    decline: '추가 안 함',
     title: '다른 전시회의 팩이에요',
     message: '‘{{packName}}’({{dates}})의 참가업체가 들어 있어요. ‘{{showName}}’에 추가할까요?',
   },
@@ -17,30 +74,10 @@ export const packImport: KoreanCatalogue<typeof english> = {
   },
   failure: {
     title: '파일을 가져오지 못했어요',
-    position: '{{line}}행 {{column}}열',
+    unexpected:
+      '파일을 열거나 저장하지 못했어요. 다운로드가 끝났는지, 휴대폰에 여유 공간이 있는지 확인해 주세요.',
     unchanged: '기존 데이터는 그대로예요.',
-    chooseAgain: '파일 다시 선택',
-  },
-  errors: {
-    fileTooLarge: '{{maxPackMegabytes}}MB 이하의 파일만 가져올 수 있어요.',
-    unsupportedFormat:
-      '전시회 팩(JSON)이나 참가업체 목록(CSV)을 골라 주세요. 엑셀 파일은 먼저 CSV로 저장해 주세요.',
-    unsupportedEncoding: '읽을 수 없는 글자가 있어요. UTF-8로 저장한 뒤 다시 시도해 주세요.',
-    invalidJson:
-      '이 위치에서 파일이 손상됐거나 잘렸어요. 쉼표, 따옴표, 괄호가 빠지거나 더 들어갔는지 확인해 주세요.',
-    invalidQuotes: '여기서 시작한 따옴표가 제대로 닫히지 않았어요.',
-    tooManyCells: '첫 행보다 칸이 많아요. 쉼표가 들어간 내용은 큰따옴표로 감싸 주세요.',
-    tooManyRows: '한 번에 {{maxRowCount, number}}행까지 가져올 수 있어요.',
-    missingNameColumn: '첫 행에 업체명을 나타내는 ‘name’ 열이 있어야 해요.',
-    notAPack:
-      '전시회 팩 형식이 아니에요. ‘show’와 ‘exhibitors’ 목록이 있고, 업체마다 ‘name’이 있어야 해요.',
-    missingShowName: '팩에 전시회 이름이 없어요.',
-    invalidDate: '‘{{subject}}’ 날짜를 2027-03-16 형식으로 적어 주세요.',
-    reversedDates: '전시회 종료일이 시작일보다 빨라요.',
-    invalidValue: '‘{{subject}}’ 값이 없거나 형식이 맞지 않아요.',
-    duplicateHall: '‘{{subject}}’의 이름이나 id가 다른 홀과 겹쳐요.',
-    planTooLarge: '‘{{subject}}’ 배치도가 너무 커요. {{maxPlanMegabytes}}MB 이하로 줄여 주세요.',
-    invalidPlan: '‘{{subject}}’ 배치도를 읽을 수 없어요. PNG나 JPEG 이미지를 사용해 주세요.',
-    noExhibitors: '업체명이 있는 참가업체가 한 곳 이상 필요해요.',
+    chooseAgain: '다른 파일 선택',
+    chooseEncoding: '문자 인코딩 선택',
   },
 };

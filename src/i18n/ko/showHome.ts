@@ -15,7 +15,7 @@ export const showHome: KoreanCatalogue<typeof english> = {
   },
   noExhibitors: {
     title: '참가업체 목록을 추가해요',
-    message: '전시회 팩이나 CSV 목록을 가져오면 업체를 검색하고 방문 대상을 고를 수 있어요.',
+    message: '전시회 팩이나 엑셀·CSV 목록을 가져오면 업체를 검색하고 방문 대상을 고를 수 있어요.',
   },
   noTargets: {
     title: '어느 업체를 만나 볼까요?',
