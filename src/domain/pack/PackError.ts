@@ -2,6 +2,7 @@ export type PackErrorCode =
   | 'fileTooLarge'
   | 'unsupportedFormat'
   | 'unsupportedEncoding'
+  | 'unreadableWorkbook'
   | 'invalidJson'
   | 'invalidQuotes'
   | 'tooManyCells'
@@ -10,6 +11,7 @@ export type PackErrorCode =
   | 'notAPack'
   | 'missingShowName'
   | 'invalidDate'
+  | 'ambiguousDate'
   | 'reversedDates'
   | 'invalidValue'
   | 'duplicateHall'
@@ -51,12 +53,12 @@ export function getSourcePosition(text: string, offset: number): SourcePosition 
 }
 
 /** Runs `validateValues`, adding the source position to a PackError that has a path. */
-export function runWithErrorPositions<Result>(
-  validateValues: () => Result,
+export async function runWithErrorPositions<Result>(
+  validateValues: () => Promise<Result>,
   locatePath: (path: PackPath) => SourcePosition | undefined,
-): Result {
+): Promise<Result> {
   try {
-    return validateValues();
+    return await validateValues();
   } catch (error) {
     if (!(error instanceof PackError) || !error.details.path) throw error;
     throw new PackError(error.code, { ...error.details, position: locatePath(error.details.path) });

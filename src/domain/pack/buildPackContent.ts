@@ -1,9 +1,20 @@
 import type { BoothPosition } from '../exhibitor/exhibitor';
 import { buildIdentityKey } from '../show/identityKey';
 import { decodePlanImage } from './decodePlanImage';
-import { MAX_ROW_COUNT, type PackContent, type PackExhibitor, type PackHall } from './pack';
+import { forEachInChunks } from './forEachInChunks';
+import {
+  MAX_ROW_COUNT,
+  type PackContent,
+  type PackExhibitor,
+  type PackHall,
+  type ParseOptions,
+} from './pack';
 import { PackError } from './PackError';
 import { type ExhibitorRow, exhibitorRowSchema, type HallRow, parsePackValue } from './packSchema';
+import { parseBoothCell } from './parseBoothCell';
+
+/** A comma separates halls only after a digit: `E1, E4`, but not `LVCC, North Hall`. */
+const HALL_LIST_SEPARATOR = /[;；，、]|(?<=\d),/;
 
 interface HallIndex {
   readonly hallsById: Map<string, PackHall>;
@@ -32,13 +43,21 @@ function buildHallIndex(rows: readonly HallRow[]): HallIndex {
   return { hallsById, hallsByName };
 }
 
-/** `reference` is a hall's id or name. An undeclared hall is added with no plan. */
-function findOrAddHall({ hallsById, hallsByName }: HallIndex, reference: string): PackHall {
+function findHall({ hallsById, hallsByName }: HallIndex, reference: string): PackHall | undefined {
   const key = buildIdentityKey(reference);
-  const knownHall = hallsById.get(key) ?? hallsByName.get(key);
+  return hallsById.get(key) ?? hallsByName.get(key);
+}
+
+/**
+ * `reference` is a hall's id or name, or a list of them, of which the first applies. An undeclared
+ * hall is added with no plan.
+ */
+function findOrAddHall(hallIndex: HallIndex, reference: string): PackHall {
+  const name = reference.split(HALL_LIST_SEPARATOR)[0]?.trim() || reference;
+  const knownHall = findHall(hallIndex, reference) ?? findHall(hallIndex, name);
   if (knownHall) return knownHall;
-  const hall = { name: reference, plan: null };
-  hallsByName.set(key, hall);
+  const hall = { name, plan: null };
+  hallIndex.hallsByName.set(buildIdentityKey(name), hall);
   return hall;
 }
 
@@ -71,41 +90,47 @@ function deduplicateExhibitors(exhibitors: readonly PackExhibitor[]): PackExhibi
     if (group) group.push(exhibitor);
     else groups.set(key, [exhibitor]);
   }
-  return [...groups.values()].map((group) => combineDuplicates(group[0], group));
+  return [...groups.values()].map((group) =>
+    group.length === 1 ? group[0] : combineDuplicates(group[0], group),
+  );
 }
 
 /** Validates the rows of any file format. A thrown PackError has a path but no position. */
-export function buildPackContent(
+export async function buildPackContent(
   hallRows: readonly HallRow[],
   exhibitorRows: readonly unknown[],
-): PackContent {
+  options?: ParseOptions,
+): Promise<PackContent> {
   if (exhibitorRows.length > MAX_ROW_COUNT) throw new PackError('tooManyRows');
   const hallIndex = buildHallIndex(hallRows);
   const [onlyHall = null] = hallRows.length === 1 ? hallIndex.hallsByName.values() : [];
 
-  const exhibitors = exhibitorRows.flatMap((value, index): PackExhibitor[] => {
+  const namedRows: PackExhibitor[] = [];
+  const addRow = (value: unknown, index: number) => {
     const row = parsePackValue(exhibitorRowSchema, value ?? {}, ['exhibitors', index]);
     const name = row.name ?? row.localName;
-    if (name === null) return [];
-    const hall = row.hall === null ? onlyHall : findOrAddHall(hallIndex, row.hall);
-    return [
-      {
-        name,
-        localName: row.localName === name ? null : row.localName,
-        boothCode: row.booth ?? '',
-        hallName: hall?.name ?? null,
-        position: getBoothPosition(row, hall),
-        country: row.country,
-        categories: row.categories,
-        website: row.website,
-      },
-    ];
-  });
-  if (exhibitors.length === 0) throw new PackError('noExhibitors');
+    if (name === null) return;
+    const location = parseBoothCell(row.booth, row.hall);
+    const hall = location.hall === null ? onlyHall : findOrAddHall(hallIndex, location.hall);
+    namedRows.push({
+      name,
+      localName: row.localName === name ? null : row.localName,
+      boothCode: location.booth,
+      hallName: hall?.name ?? null,
+      position: getBoothPosition(row, hall),
+      country: row.country,
+      categories: row.categories,
+      website: row.website,
+    });
+  };
+  await forEachInChunks(exhibitorRows, addRow, options);
+  if (namedRows.length === 0) throw new PackError('noExhibitors');
 
+  const exhibitors = deduplicateExhibitors(namedRows);
   return {
     halls: [...hallIndex.hallsByName.values()],
-    exhibitors: deduplicateExhibitors(exhibitors),
-    skippedRowCount: exhibitorRows.length - exhibitors.length,
+    exhibitors,
+    skippedRowCount: exhibitorRows.length - namedRows.length,
+    duplicateRowCount: namedRows.length - exhibitors.length,
   };
 }

@@ -6,6 +6,12 @@ export const MAX_PACK_MEGABYTES = 100;
 export const MAX_PLAN_MEGABYTES = 20;
 export const MAX_ROW_COUNT = 100_000;
 
+export interface ParseOptions {
+  readonly signal?: AbortSignal;
+  /** Receives the fraction of rows processed, in (0, 1]. */
+  readonly onProgress?: (fraction: number) => void;
+}
+
 export interface PlanImage {
   readonly bytes: Uint8Array;
   readonly extension: string;
@@ -36,6 +42,8 @@ export interface PackContent {
   readonly exhibitors: readonly PackExhibitor[];
   /** Rows that have no name. */
   readonly skippedRowCount: number;
+  /** Rows that were combined with an earlier row of the same name, hall and booth. */
+  readonly duplicateRowCount: number;
 }
 
 export interface Pack extends PackContent {

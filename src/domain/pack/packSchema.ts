@@ -3,11 +3,21 @@ import { z } from 'zod';
 import { PackError, type PackPath } from './PackError';
 
 const CATEGORY_SEPARATORS = /[;|；、\n]/;
-const COMMAS = /[,，]/;
+const COMMAS_OUTSIDE_PARENTHESES = /[,，](?![^(（]{0,100}[)）])/;
+const LIST_LITERAL = /^\[(?:\s*["'](.*)["']\s*)?\]$/s;
+const LIST_LITERAL_SEPARATOR = /["']\s*,\s*["']/;
+
+const MISSING_VALUE = /^(?:[-–—/?]+|#?n\/a|null)$/i;
+const PLACEHOLDER_WORDS =
+  'n\\.?a\\.?|nan|none|nil|tb[acd]|unknown|k\\.a\\.|미정|없음|待定|暂无|无|無|未定|なし';
+const PLACEHOLDER_PHRASES =
+  'to follow|to be (?:announced|assigned|confirmed|determined)|not (?:available|assigned|found)|(?:digital|online) only';
+const PLACEHOLDER = new RegExp(`^(?:${PLACEHOLDER_WORDS})$|\\b(?:${PLACEHOLDER_PHRASES})\\b`, 'i');
 
 function cleanText(value: string | number | null | undefined): string | null {
   return (
     String(value ?? '')
+      .replace(/[\u200b\ufeff]/g, '')
       .replace(/[\s\p{Cc}]+/gu, ' ')
       .trim()
       .normalize('NFC') || null
@@ -16,14 +26,31 @@ function cleanText(value: string | number | null | undefined): string | null {
 
 /** A comma separates categories only when `text` has no other separator. */
 function splitCategories(text: string): string[] {
-  return text.split(CATEGORY_SEPARATORS.test(text) ? CATEGORY_SEPARATORS : COMMAS);
+  const listLiteral = LIST_LITERAL.exec(text);
+  if (listLiteral) return listLiteral[1]?.split(LIST_LITERAL_SEPARATOR) ?? [];
+  return text.split(
+    CATEGORY_SEPARATORS.test(text) ? CATEGORY_SEPARATORS : COMMAS_OUTSIDE_PARENTHESES,
+  );
+}
+
+function discardMissingValue(text: string | null): string | null {
+  return text === null || MISSING_VALUE.test(text) ? null : text;
+}
+
+/** Not applied to names, because `NA` or `TBC` can be a company. */
+function discardPlaceholder(text: string | null): string | null {
+  return text === null || PLACEHOLDER.test(text) ? null : discardMissingValue(text);
 }
 
 /** Accepts numbers, because JSON exporters write booth and hall codes such as 101 without quotes. */
 const textSchema = z.union([z.string(), z.number()]).nullish().transform(cleanText);
 
-const coordinateSchema = textSchema
-  .transform((text) => (text === null ? null : Number(text)))
+const nameSchema = textSchema.transform(discardMissingValue);
+const attributeSchema = textSchema.transform(discardPlaceholder);
+
+/** A comma before one or two digits is a decimal separator; `1,234` is ambiguous and invalid. */
+const coordinateSchema = attributeSchema
+  .transform((text) => (text === null ? null : Number(text.replace(/,(?=\d{1,2}$)/, '.'))))
   .pipe(z.number().nullable());
 
 const categoriesSchema = z
@@ -32,18 +59,20 @@ const categoriesSchema = z
     z.string().transform((text) => splitCategories(text).map(cleanText)),
   ])
   .nullish()
-  .transform((categories) => [...new Set(categories)].filter((category) => category !== null));
+  .transform((categories) =>
+    [...new Set(categories)].map(discardPlaceholder).filter((category) => category !== null),
+  );
 
 export const exhibitorRowSchema = z.object({
-  name: textSchema,
-  localName: textSchema,
-  booth: textSchema,
-  hall: textSchema,
+  name: nameSchema,
+  localName: attributeSchema,
+  booth: attributeSchema,
+  hall: attributeSchema,
   x: coordinateSchema,
   y: coordinateSchema,
-  country: textSchema,
+  country: attributeSchema,
   categories: categoriesSchema,
-  website: textSchema,
+  website: attributeSchema,
 });
 
 const hallRowSchema = z.object({

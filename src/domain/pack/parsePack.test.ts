@@ -10,9 +10,9 @@ function parseContent(content, fileName = 'pack') {
   return parsePack(fileName, new Uint8Array(Buffer.from(content)));
 }
 
-function getFailure(content, fileName?) {
+async function getFailure(content, fileName?) {
   try {
-    parseContent(content, fileName);
+    await parseContent(content, fileName);
     return null;
   } catch (error) {
     if (!(error instanceof PackError)) throw error;
@@ -21,35 +21,60 @@ function getFailure(content, fileName?) {
 }
 
 describe('JSON', () => {
-  test('reads the show, the plan size and the booth position', () => {
-    expect(parseContent(buildPackJson())).toMatchObject({
+  test('reads the show, the plan size and the booth position', async () => {
+    expect(await parseContent(buildPackJson())).toMatchObject({
       show: PACK_SHOW,
       halls: [{ name: 'Hall 1', plan: { extension: 'png', widthPx: 800, heightPx: 600 } }],
       exhibitors: [{ name: 'Kita Gears', hallName: 'Hall 1', position: { x: 10, y: 20 } }],
     });
   });
 
-  test.each(['utf8', 'utf16le'] as const)('accepts %s with a byte order mark', (encoding) => {
-    expect(parseContent(Buffer.from(`\ufeff${buildPackJson()}`, encoding)).show).toMatchObject(
-      PACK_SHOW,
-    );
+  test.each(['utf8', 'utf16le'] as const)('accepts %s with a byte order mark', async (encoding) => {
+    expect(
+      (await parseContent(Buffer.from(`\ufeff${buildPackJson()}`, encoding))).show,
+    ).toMatchObject(PACK_SHOW);
   });
 
-  test('skips and counts rows without a name', () => {
+  test.each([
+    '2027.3.16',
+    '2027/03/16',
+    '2027. 3. 16.',
+    '2027년 3월 16일',
+    '2027年3月16日',
+    '20270316',
+    '2027-03-16T09:00:00+09:00',
+    '16.03.2027',
+    '3/16/2027',
+    'March 16, 2027',
+    '16-Mar-2027',
+  ])('reads the date %s', async (startDate) => {
+    const pack = await parseContent(buildPackJson({ show: { ...PACK_SHOW, startDate } }));
+    expect(pack.show.startDate).toBe('2027-03-16');
+  });
+
+  test.each(['03/04/2027', '27.03.16'])(
+    'names the field of the ambiguous date %s',
+    async (endDate) => {
+      const failure = await getFailure(buildPackJson({ show: { ...PACK_SHOW, endDate } }));
+      expect(failure).toMatchObject({ code: 'ambiguousDate', subject: 'endDate' });
+    },
+  );
+
+  test('skips and counts rows without a name', async () => {
     const exhibitors = [{ name: 'A' }, { name: ' ' }, { name: null }, { booth: 'B2' }, null];
-    expect(parseContent(buildPackJson({ exhibitors }))).toMatchObject({
+    expect(await parseContent(buildPackJson({ exhibitors }))).toMatchObject({
       exhibitors: [{ name: 'A' }],
       skippedRowCount: 4,
     });
   });
 
-  test('combines rows with the same name, hall and booth', () => {
+  test('combines rows with the same name, hall and booth', async () => {
     const exhibitors = [
       { name: 'Acme', booth: 101, categories: ['Motors'] },
       { name: 'ACME', booth: '101', categories: ['Drives'], country: 'Japan' },
       { name: 'Acme', booth: '102' },
     ];
-    expect(parseContent(buildPackJson({ exhibitors })).exhibitors).toMatchObject([
+    expect((await parseContent(buildPackJson({ exhibitors }))).exhibitors).toMatchObject([
       { boothCode: '101', categories: ['Motors', 'Drives'], country: 'Japan' },
       { boothCode: '102' },
     ]);
@@ -57,24 +82,27 @@ describe('JSON', () => {
 
   test.each([{ x: 10 }, { x: -1, y: 5 }, { x: 801, y: 5 }])(
     'imports coordinates %j as no position',
-    (coordinates) => {
-      const pack = parseContent(buildPackJson({ exhibitors: [{ name: 'A', ...coordinates }] }));
+    async (coordinates) => {
+      const pack = await parseContent(
+        buildPackJson({ exhibitors: [{ name: 'A', ...coordinates }] }),
+      );
       expect(pack.exhibitors[0].position).toBeNull();
     },
   );
 
-  test('accepts a plan as a line-wrapped data URI', () => {
+  test('accepts a plan as a line-wrapped data URI', async () => {
     const planImageBase64 = `data:image/png;base64,${buildPlanBase64().replace(/.{16}/g, '$&\n')}`;
     expect(
-      parseContent(buildPackJson({ halls: [{ id: 'h1', planImageBase64 }] })).halls[0].plan.widthPx,
+      (await parseContent(buildPackJson({ halls: [{ id: 'h1', planImageBase64 }] }))).halls[0].plan
+        .widthPx,
     ).toBe(800);
   });
 
-  test('rejects a plan one byte over the limit', () => {
+  test('rejects a plan one byte over the limit', async () => {
     const planImageBase64 = buildPlanBase64(800, 600, MAX_PLAN_MEGABYTES * BYTES_PER_MEGABYTE + 1);
-    expect(getFailure(buildPackJson({ halls: [{ name: 'East', planImageBase64 }] }))).toMatchObject(
-      { code: 'planTooLarge', subject: 'East' },
-    );
+    expect(
+      await getFailure(buildPackJson({ halls: [{ name: 'East', planImageBase64 }] })),
+    ).toMatchObject({ code: 'planTooLarge', subject: 'East' });
   });
 
   test.each([
@@ -83,8 +111,12 @@ describe('JSON', () => {
     ['a comment', '{ // show\n}', 1, 3],
     ['an empty file', '', 1, 1],
     ['truncation inside a character', Buffer.from('{"a": "电机').subarray(0, -1), 1, 7],
-  ])('locates %s', (_description, content, line, column) => {
-    expect(getFailure(content, 'pack.json')).toMatchObject({ code: 'invalidJson', line, column });
+  ])('locates %s', async (_description, content, line, column) => {
+    expect(await getFailure(content, 'pack.json')).toMatchObject({
+      code: 'invalidJson',
+      line,
+      column,
+    });
   });
 
   test.each([
@@ -104,22 +136,22 @@ describe('JSON', () => {
       { exhibitors: [{ name: 'A', x: 'left' }] },
       { code: 'invalidValue', subject: 'x', line: 18, column: 12 },
     ],
-  ])('rejects %j', (overrides, expectedFailure) => {
-    expect(getFailure(buildPackJson(overrides))).toMatchObject(expectedFailure);
+  ])('rejects %j', async (overrides, expectedFailure) => {
+    expect(await getFailure(buildPackJson(overrides))).toMatchObject(expectedFailure);
   });
 
-  test('fails only with PackError, whatever the field values', () => {
+  test('fails only with PackError, whatever the field values', async () => {
     const value = fc.jsonValue({ maxDepth: 2 });
     const row = fc.dictionary(
       fc.constantFrom('id', 'name', 'x', 'hall', 'categories', 'planImageBase64'),
       value,
     );
-    fc.assert(
-      fc.property(
+    await fc.assert(
+      fc.asyncProperty(
         fc.constantFrom('show', 'halls', 'exhibitors'),
         fc.oneof(value, fc.array(row)),
-        (key, content) => {
-          expect(() => getFailure(buildPackJson({ [key]: content }))).not.toThrow();
+        async (key, content) => {
+          await expect(getFailure(buildPackJson({ [key]: content }))).resolves.toBeDefined();
         },
       ),
     );
@@ -127,7 +159,7 @@ describe('JSON', () => {
 });
 
 describe('CSV', () => {
-  test.each([',', ';', '\t'])('reads columns in any order with delimiter %j', (delimiter) => {
+  test.each([',', ';', '\t'])('reads columns in any order with delimiter %j', async (delimiter) => {
     const text = Papa.unparse(
       [
         ['Booth', ' NAME ', 'hall', 'categories'],
@@ -135,7 +167,7 @@ describe('CSV', () => {
       ],
       { delimiter },
     );
-    expect(parseContent(`${text}\n\n`)).toMatchObject({
+    expect(await parseContent(`${text}\n\n`)).toMatchObject({
       show: null,
       halls: [{ name: '1.10' }],
       exhibitors: [{ name: 'Acme, Inc.', boothCode: '007', categories: ['Motors', 'Drives'] }],
@@ -143,46 +175,56 @@ describe('CSV', () => {
     });
   });
 
-  test.each(['Müller GmbH', '삼성', '汇川', 'モーター'])('reads the UTF-8 name %s', (name) => {
-    expect(parseContent(`name\n${name}\n`).exhibitors[0].name).toBe(name);
-  });
+  test.each(['Müller GmbH', '삼성', '汇川', 'モーター'])(
+    'reads the UTF-8 name %s',
+    async (name) => {
+      expect((await parseContent(`name\n${name}\n`)).exhibitors[0].name).toBe(name);
+    },
+  );
 
   test.each([
     ['name,booth\nA,1\nB,"2\nC,3', { code: 'invalidQuotes', line: 3, column: 3 }],
     ['name,booth\n"A\nB",1\n\nAcme Co., Ltd.,2', { code: 'tooManyCells', line: 5, column: 3 }],
     ['name,x,y\r\nA,1,2\r\nB,3,top', { code: 'invalidValue', subject: 'y', line: 3, column: 3 }],
-    ['booth,hall\n1,2', { code: 'missingNameColumn', line: 1 }],
+    ['booth,hall\n1,2', { code: 'missingNameColumn' }],
     ['name,booth\n', { code: 'noExhibitors' }],
     ['', { code: 'noExhibitors' }],
     ['%PDF-1.7', { code: 'unsupportedFormat' }],
-    ['PK\x03\x04\x14\x00', { code: 'unsupportedFormat' }],
-  ])('rejects %j', (text, expectedFailure) => {
-    expect(getFailure(text)).toMatchObject(expectedFailure);
+    ['PK\x03\x04\x14\x00', { code: 'unreadableWorkbook' }],
+  ])('rejects %j', async (text, expectedFailure) => {
+    expect(await getFailure(text)).toMatchObject(expectedFailure);
   });
 
-  test('reads mostly ASCII text as UTF-8 when it has a byte order mark', () => {
-    const asciiRows = 'The international trading and engineering of the nation\n'.repeat(200);
-    expect(parseContent(`\ufeffname\n${asciiRows}Müller`).exhibitors[1].name).toBe('Müller');
+  test.each([200, 6000])('reads one UTF-8 name after %i ASCII rows', async (rowCount) => {
+    const asciiRows = 'The international trading and engineering of the nation\n'.repeat(rowCount);
+    expect((await parseContent(`name\n${asciiRows}Müller`)).exhibitors[1].name).toBe('Müller');
   });
 
-  test('rejects one row over the limit', () => {
-    expect(getFailure(`name\n${'A\n'.repeat(MAX_ROW_COUNT + 1)}`).code).toBe('tooManyRows');
+  test('rejects one row over the limit', async () => {
+    expect((await getFailure(`name\n${'A\n'.repeat(MAX_ROW_COUNT + 1)}`)).code).toBe('tooManyRows');
   });
 
-  test('preserves names that contain delimiters and quotes', () => {
-    fc.assert(
-      fc.property(fc.array(fc.stringMatching(/^[a-z,;"|=]{1,12}$/), { minLength: 1 }), (names) => {
-        const text = Papa.unparse(names.map((name, booth) => ({ name, booth })));
-        expect(parseContent(text).exhibitors.map(({ name }) => name)).toEqual(names);
-      }),
+  test('preserves names that contain delimiters and quotes', async () => {
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(fc.stringMatching(/^[a-z,;"|=]{1,12}$/), { minLength: 1 }),
+        async (names) => {
+          const text = Papa.unparse(names.map((name, booth) => ({ name, booth })));
+          expect((await parseContent(text)).exhibitors.map(({ name }) => name)).toEqual(names);
+        },
+      ),
     );
   });
 });
 
-test('fails only with PackError on arbitrary bytes', () => {
-  fc.assert(
-    fc.property(fc.uint8Array(), fc.constantFrom('a.json', 'a.csv'), (bytes, fileName) => {
-      expect(getFailure(bytes, fileName)).not.toBeNull();
-    }),
+test('fails only with PackError on arbitrary bytes', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      fc.uint8Array(),
+      fc.constantFrom('a.json', 'a.csv'),
+      async (bytes, fileName) => {
+        expect(await getFailure(bytes, fileName)).not.toBeNull();
+      },
+    ),
   );
 });

@@ -2,8 +2,11 @@
 import { findNodeAtLocation, parseTree, visit } from 'jsonc-parser/lib/esm/main.js';
 
 import { type ShowDetails, showDetailsSchema } from '../show/showDetails';
+import { isJsonObject, readJsonSheets } from '../table/readJsonSheets';
+import type { Table } from '../table/table';
 import { buildPackContent } from './buildPackContent';
-import type { Pack } from './pack';
+import { normalizeShowDate } from './normalizeShowDate';
+import type { Pack, ParseOptions } from './pack';
 import {
   getSourcePosition,
   PackError,
@@ -39,7 +42,12 @@ function locateJsonPath(text: string, path: PackPath): SourcePosition | undefine
 }
 
 function validateShow(show: PackDocument['show']): ShowDetails {
-  const result = showDetailsSchema.safeParse({ ...show, counterpartLanguage: null });
+  const result = showDetailsSchema.safeParse({
+    ...show,
+    startDate: normalizeShowDate(show?.startDate, 'startDate'),
+    endDate: normalizeShowDate(show?.endDate, 'endDate'),
+    counterpartLanguage: null,
+  });
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   const field = String(issue?.path[0]);
@@ -48,15 +56,29 @@ function validateShow(show: PackDocument['show']): ShowDetails {
   throw new PackError(issue?.code === 'custom' ? 'reversedDates' : 'invalidDate', details);
 }
 
-export function parseJsonPack(text: string): Pack {
+/** A pack describes its show or its halls; any other JSON value can only be an exhibitor list. */
+function isPackDocument(value: unknown): boolean {
+  if (!isJsonObject(value)) return false;
+  return (
+    typeof value.show === 'object' ||
+    (Array.isArray(value.halls) && value.halls.every(isJsonObject))
+  );
+}
+
+export async function parseJsonFile(text: string, options: ParseOptions): Promise<Pack | Table> {
   const value = parseJson(text);
+  if (!isPackDocument(value)) {
+    const sheets = readJsonSheets(value);
+    if (sheets.length === 0) throw new PackError('notAPack');
+    return { sheets, encoding: null };
+  }
   return runWithErrorPositions(
-    () => {
+    async () => {
       const { version, show, halls, exhibitors } = parsePackValue(packDocumentSchema, value, []);
       return {
         version,
         show: validateShow(show),
-        ...buildPackContent(halls ?? [], exhibitors ?? []),
+        ...(await buildPackContent(halls ?? [], exhibitors ?? [], options)),
       };
     },
     (path) => locateJsonPath(text, path),
