@@ -9,7 +9,7 @@ const EXHIBITOR_LIST = { scenario: 'imported', screen: 'Exhibitors' } as const;
 
 async function fillExhibitorForm(page: Page, t: I18n['t']) {
   await getButton(page, t('exhibitors.add')).click();
-  await page.getByLabel(t('exhibitors.form.fields.name')).fill('Aiwo Hydraulics');
+  await page.getByLabel(t('exhibitors.form.fields.name'), { exact: true }).fill('Aiwo Hydraulics');
   await getButton(page, 'Hall 2').click();
   await page.getByLabel(t('exhibitors.form.fields.boothCode'), { exact: true }).fill('2D14');
   await getButton(page, /^(Motors|모터)$/).click();

@@ -2,10 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { SearchResult } from '../../domain/search/search';
-import { EmptyState, spacing } from '../../ui';
+import { EmptyState } from '../../ui';
 import { EmptyShow } from './EmptyShow';
 import { NoMatches } from './NoMatches';
 
@@ -22,21 +21,14 @@ export function EmptyResult({ result, onClearFilters }: EmptyResultProps) {
   if (terms.length > 0) return <NoMatches request={request} onClearFilters={onClearFilters} />;
 
   const filter = request.hallId ? 'hall' : request.filter;
-  const isShowEmpty = filter !== 'hall' && counts.all === 0;
+  if (filter !== 'hall' && counts.all === 0) return <EmptyShow showId={request.showId} />;
+
   return (
-    <View style={styles.container}>
-      {isShowEmpty ? (
-        <EmptyShow showId={request.showId} />
-      ) : (
-        <EmptyState
-          icon={FILTER_ICONS[filter]}
-          title={t(`exhibitors.empty.${filter}.title`)}
-          message={t(`exhibitors.empty.${filter}.message`)}
-          action={{ label: t('exhibitors.showAll'), onPress: onClearFilters }}
-        />
-      )}
-    </View>
+    <EmptyState
+      icon={FILTER_ICONS[filter]}
+      title={t(`exhibitors.empty.${filter}.title`)}
+      message={t(`exhibitors.empty.${filter}.message`)}
+      action={{ label: t('exhibitors.showAll'), onPress: onClearFilters }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ container: { paddingTop: spacing.xl } });

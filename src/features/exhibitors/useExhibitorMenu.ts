@@ -29,8 +29,9 @@ export function useExhibitorMenu({ id, name }: Exhibitor): () => void {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    // Closing first prevents the screen from flashing its missing-exhibitor state.
+    navigation.goBack();
     await deleteExhibitor(services, id);
-    if (navigation.isFocused()) navigation.goBack();
     platform.toaster.showToast(t('exhibitors.deletion.done'), 'neutral');
   }
 
