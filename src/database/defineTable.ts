@@ -30,13 +30,16 @@ const COLUMN_TYPES = {
 
 type AnyFieldType = keyof typeof COLUMN_TYPES;
 
-interface TableDefinition<T extends Entity> {
+interface TableDefinition<T extends Entity, DerivedField extends string> {
   readonly name: string;
   /** Every field except `id`. Its column name is the field name in snake_case. */
   readonly fields: { readonly [Field in Exclude<keyof T, 'id'>]: FieldType<T[Field]> };
   readonly indexedFields?: readonly (keyof T)[];
   /** Write-only string columns for filtering and sorting, recomputed on every write. */
-  readonly derivedColumns?: Readonly<Record<string, (entity: T) => string>>;
+  readonly derivedFields?: {
+    readonly names: readonly DerivedField[];
+    readonly deriveValues: (entity: T) => Readonly<Record<DerivedField, string>>;
+  };
 }
 
 export interface Table<T extends Entity> {
@@ -61,9 +64,14 @@ function decodeValue(type: AnyFieldType, value: unknown): unknown {
 }
 
 /** Derives a table's schema and its row mapping from one list of fields, checked against `T`. */
-export function defineTable<T extends Entity>(definition: TableDefinition<T>): Table<T> {
-  const { name, indexedFields = [] } = definition;
-  const derivedColumns = Object.entries(definition.derivedColumns ?? {});
+export function defineTable<T extends Entity, DerivedField extends string = never>(
+  definition: TableDefinition<T, DerivedField>,
+): Table<T> {
+  const { name, indexedFields = [], derivedFields } = definition;
+  const derivedColumns = (derivedFields?.names ?? []).map((fieldName) => ({
+    fieldName,
+    columnName: toSnakeCase(fieldName),
+  }));
   const fields = Object.entries<AnyFieldType>(definition.fields).map(([fieldName, type]) => ({
     fieldName: fieldName as keyof T & string,
     columnName: toSnakeCase(fieldName),
@@ -75,7 +83,7 @@ export function defineTable<T extends Entity>(definition: TableDefinition<T>): T
       ...COLUMN_TYPES[type],
       isIndexed: indexedFields.includes(fieldName),
     })),
-    ...derivedColumns.map(([columnName]) => ({ name: columnName, ...COLUMN_TYPES.string })),
+    ...derivedColumns.map(({ columnName }) => ({ name: columnName, ...COLUMN_TYPES.string })),
   ];
 
   return {
@@ -86,7 +94,10 @@ export function defineTable<T extends Entity>(definition: TableDefinition<T>): T
       for (const { fieldName, columnName, type } of fields) {
         row[columnName] = encodeValue(type, entity[fieldName]);
       }
-      for (const [columnName, deriveValue] of derivedColumns) row[columnName] = deriveValue(entity);
+      const derivedValues = derivedFields?.deriveValues(entity);
+      for (const { fieldName, columnName } of derivedColumns) {
+        row[columnName] = derivedValues?.[fieldName];
+      }
       return row;
     },
     toEntity(row) {

@@ -1,51 +1,34 @@
-import { Q, type Database } from '@nozbe/watermelondb';
+import type { Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
-import type { ExhibitorFilter, SearchRequest, SearchResult } from '../domain/search/search';
-import { parseSearchTerms } from '../domain/search/searchKeys';
-import { countEntities, getEntities, observeQuery } from './queries';
+import type { Exhibitor } from '../domain/exhibitor/exhibitor';
+import { findMatches } from '../domain/search/findMatches';
+import type { SearchRequest, SearchResult } from '../domain/search/search';
+import { getSearchEntries } from './exhibitorSearchIndex';
+import { buildIdClauses } from './idClauses';
+import { getEntities, observeQuery } from './queries';
 import { exhibitorsTable } from './tables';
 
-const FILTER_CLAUSES: Readonly<Record<ExhibitorFilter, readonly Q.Clause[]>> = {
-  all: [],
-  targets: [Q.where('is_target', true)],
-  visited: [Q.where('is_visited', true)],
-  notVisited: [Q.where('is_visited', false)],
-};
+/** Returns the exhibitors in the order of `ids`. */
+async function getExhibitorsByIds(
+  database: Database,
+  ids: readonly string[],
+): Promise<Exhibitor[]> {
+  const batches = await Promise.all(
+    buildIdClauses(ids).map((clause) => getEntities(database, exhibitorsTable, clause)),
+  );
+  const exhibitorsById = new Map(batches.flat().map((exhibitor) => [exhibitor.id, exhibitor]));
+  return ids.flatMap((id) => exhibitorsById.get(id) ?? []);
+}
 
+/** Matches against the show's search index and loads only the rows within `request.limit`. */
 export async function searchExhibitors(
   database: Database,
   request: SearchRequest,
 ): Promise<SearchResult> {
-  const terms = parseSearchTerms(request.query);
-  const buildClauses = (filter: ExhibitorFilter) => [
-    Q.where('show_id', request.showId),
-    ...FILTER_CLAUSES[filter],
-    // Q.like is unusable here: Q.sanitizeLikeString turns CJK characters into wildcards.
-    ...terms.map((term) => Q.where('search_text', Q.includes(term))),
-  ];
-  const countMatches = (filter: ExhibitorFilter) =>
-    countEntities(database, exhibitorsTable, ...buildClauses(filter));
-
-  const [exhibitors, all, targets, visited] = await Promise.all([
-    getEntities(
-      database,
-      exhibitorsTable,
-      ...buildClauses(request.filter),
-      Q.sortBy('sort_key'),
-      Q.sortBy('booth_code'),
-      Q.take(request.limit),
-    ),
-    countMatches('all'),
-    countMatches('targets'),
-    countMatches('visited'),
-  ]);
-  return {
-    request,
-    terms,
-    exhibitors,
-    counts: { all, targets, visited, notVisited: all - visited },
-  };
+  const entries = await getSearchEntries(database, request.showId);
+  const { ids, terms, counts } = findMatches(entries, request);
+  return { request, terms, counts, exhibitors: await getExhibitorsByIds(database, ids) };
 }
 
 export function observeExhibitorSearch(

@@ -4,7 +4,7 @@ import type { FollowUp } from '../domain/followUp/followUp';
 import type { InterpreterTurn } from '../domain/interpreter/interpreterTurn';
 import type { Photo } from '../domain/photo/photo';
 import type { Phrase } from '../domain/phrase/phrase';
-import { buildSearchText, buildSortKey } from '../domain/search/searchKeys';
+import { buildSearchKeys, type SearchKeys } from '../domain/search/searchKeys';
 import type { Settings } from '../domain/settings/settings';
 import type { Hall } from '../domain/show/hall';
 import type { Show } from '../domain/show/show';
@@ -41,7 +41,7 @@ export const hallsTable = defineTable<Hall>({
   indexedFields: ['showId'],
 });
 
-export const exhibitorsTable = defineTable<Exhibitor>({
+export const exhibitorsTable = defineTable<Exhibitor, keyof SearchKeys>({
   name: 'exhibitors',
   fields: {
     showId: 'string',
@@ -60,7 +60,10 @@ export const exhibitorsTable = defineTable<Exhibitor>({
     source: 'string',
   },
   indexedFields: ['showId'],
-  derivedColumns: { search_text: buildSearchText, sort_key: buildSortKey },
+  derivedFields: {
+    names: ['searchText', 'rankText', 'sortKey', 'locationKey'],
+    deriveValues: buildSearchKeys,
+  },
 });
 
 export const templatesTable = defineTable<Template>({

@@ -1,55 +1,84 @@
 import type { Exhibitor } from '../exhibitor/exhibitor';
+import { removeLeadingLegalForm } from './legalForms';
+import { normalizeSearchText, normalizeWords, removeSpaces } from './normalizeText';
+import { findKeywords } from './synonyms';
+import { transliterateText } from './transliterate';
 
-type SearchFields = Pick<Exhibitor, 'name' | 'localName' | 'boothCode' | 'categories' | 'country'>;
+/** Stored with each exhibitor, so a change to their format needs the rows to be rewritten. */
+export interface SearchKeys {
+  /** Decides whether the exhibitor matches a query. */
+  readonly searchText: string;
+  /** Decides the rank of a match. Consists of name, word and booth tokens. */
+  readonly rankText: string;
+  /** Its binary order is the alphabetical order of names, grouped by script. */
+  readonly sortKey: string;
+  /** Its binary order is hall, then booth, with numbers by value and unknown values last. */
+  readonly locationKey: string;
+}
 
-/** Excludes the kana voicing marks U+3099 and U+309A, which distinguish words. */
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
-const SEPARATORS = /[^\p{L}\p{M}\p{N}]/gu;
-
-/** Lowercase letters that Unicode does not decompose into a base letter and an accent. */
-const LETTER_REPLACEMENTS: Readonly<Record<string, string>> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  đ: 'd',
-  ð: 'd',
-  þ: 'th',
-  ł: 'l',
-  ı: 'i',
-  ς: 'σ',
-};
-const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
-
-/** Never occurs in normalized text, so that a term cannot match across two fields. */
+/** Never occurs in a normalized word, so that a word cannot match across two fields. */
 const FIELD_SEPARATOR = ' ';
+const BOOTH_SEPARATORS = /[,;|\n，；、]/;
+/** Separate two booths in "A1/A2", but the parts of one in "A 101". */
+const AMBIGUOUS_BOOTH_SEPARATORS = /[\s/&+~]+/;
+const PADDED_DIGIT_COUNT = 8;
 
-/** Folds case, accents and character width, and removes whitespace and punctuation. */
-export function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(COMBINING_ACCENTS, '')
-    .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    .replace(SEPARATORS, '')
-    .normalize('NFC');
+export const formatNameToken = (name: string) => `^${name}`;
+export const formatWordToken = (word: string) => ` ${word}`;
+export const formatBoothToken = (boothCode: string) => `[${boothCode}]`;
+
+function joinDistinct(values: readonly string[], separator: string): string {
+  return [...new Set(values)].filter(Boolean).join(separator);
 }
 
-/** Returns the normalized words of `query`. An exhibitor matches when its search text contains all of them. */
-export function parseSearchTerms(query: string): string[] {
-  return [...new Set(query.split(/\s+/).map(normalizeSearchText))].filter(Boolean);
+/** Returns every normalized code that counts as an exact match for the cell `boothCode`. */
+function listExactBoothCodes(boothCode: string): string[] {
+  const booths = boothCode.split(BOOTH_SEPARATORS);
+  const numberedParts = booths
+    .flatMap((booth) => booth.split(AMBIGUOUS_BOOTH_SEPARATORS))
+    .filter((part) => /\d/.test(part));
+  return [...new Set([boothCode, ...booths, ...numberedParts])].map(normalizeSearchText);
 }
 
-/** Returns the normalized searchable fields of `exhibitor` as one string. */
-export function buildSearchText(exhibitor: SearchFields): string {
-  const { name, localName, boothCode, categories, country } = exhibitor;
-  return [name, localName ?? '', boothCode, ...categories, country ?? '']
-    .filter(Boolean)
-    .map(normalizeSearchText)
-    .join(FIELD_SEPARATOR);
+function buildNaturalSortKey(text: string): string {
+  const key = removeSpaces(
+    normalizeWords(text).replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0')),
+  );
+  // ":" precedes "?", so an unknown value follows the values of every script.
+  return key ? `:${key}` : '?';
 }
 
-/** Returns a key whose binary order is the alphabetical order of names, grouped by script. */
-export function buildSortKey(exhibitor: Pick<Exhibitor, 'name'>): string {
-  return normalizeSearchText(exhibitor.name);
+/** Returns the searchable form of a name or category: its text and the tags of its keywords. */
+export function buildFieldKeys(text: string): string[] {
+  const words = normalizeWords(text);
+  return [removeSpaces(words), ...findKeywords(words).map(({ tag }) => tag)];
+}
+
+export function buildSearchKeys(exhibitor: Exhibitor): SearchKeys {
+  const { name, localName, boothCode, hallName, categories, country } = exhibitor;
+  const names = localName ? [name, localName] : [name];
+  const baseNames = names.map(removeLeadingLegalForm).map(normalizeWords);
+  const compactNames = baseNames.map(removeSpaces);
+  const transliteratedNames = baseNames
+    .flatMap(transliterateText)
+    .map((transliteration) => removeSpaces(transliteration.join('')));
+
+  const searchFields = [
+    ...[...names, ...categories].flatMap(buildFieldKeys),
+    ...transliteratedNames,
+    ...boothCode.split(BOOTH_SEPARATORS).map(normalizeSearchText),
+    normalizeSearchText(country ?? ''),
+  ];
+  const rankTokens = [
+    ...[...compactNames, ...transliteratedNames].map(formatNameToken),
+    ...baseNames.map(formatWordToken),
+    ...listExactBoothCodes(boothCode).map(formatBoothToken),
+  ];
+  const locationKey = [hallName ?? '', boothCode].map(buildNaturalSortKey).join(FIELD_SEPARATOR);
+  return {
+    searchText: joinDistinct(searchFields, FIELD_SEPARATOR),
+    rankText: joinDistinct(rankTokens, ''),
+    sortKey: [compactNames[0], locationKey].join(FIELD_SEPARATOR),
+    locationKey: [locationKey, compactNames[0]].join(FIELD_SEPARATOR),
+  };
 }

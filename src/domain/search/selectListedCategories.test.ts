@@ -9,3 +9,7 @@ test('lists the first five categories when there are no terms', () => {
 test('lists a matching category first', () => {
   expect(selectListedCategories(CATEGORIES, ['servo'])[0]).toBe('Servo motors');
 });
+
+test('lists a category that matches in another language first', () => {
+  expect(selectListedCategories(CATEGORIES, ['모터'])[0]).toBe('Servo motors');
+});

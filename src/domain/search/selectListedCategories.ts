@@ -1,4 +1,5 @@
-import { normalizeSearchText } from './searchKeys';
+import { buildFieldKeys } from './searchKeys';
+import { buildTermCondition } from './searchQuery';
 
 const MAX_LISTED_CATEGORY_COUNT = 5;
 
@@ -7,8 +8,9 @@ export function selectListedCategories(
   categories: readonly string[],
   terms: readonly string[],
 ): string[] {
+  const substrings = terms.flatMap(buildTermCondition).flat();
   const matchingCategories = categories.filter((category) =>
-    terms.some((term) => normalizeSearchText(category).includes(term)),
+    buildFieldKeys(category).some((key) => substrings.some((substring) => key.includes(substring))),
   );
   return [...new Set([...matchingCategories, ...categories])].slice(0, MAX_LISTED_CATEGORY_COUNT);
 }

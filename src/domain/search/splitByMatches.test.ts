@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseSearchTerms } from './searchKeys';
+import { parseSearchTerms } from './searchQuery';
 import { splitByMatches } from './splitByMatches';
 
 test.each([
@@ -9,6 +9,14 @@ test.each([
   ['深圳市明川科技', '科技 深圳', ['深圳', '科技']],
   ['東京ｶﾞｽ', 'ガス', ['ｶﾞｽ']],
   ['東京ガス', 'カス', []],
+  ['B-042', 'b042', ['B-042']],
+  ['深圳市汇川技术有限公司', 'huichuan', ['汇川']],
+  ['𠮷 TCL（重庆）', 'chongq', ['重庆']],
+  ['삼성전자', '삼서', ['삼성']],
+  ['㈜삼성전자', 'ㅅㅅㅈ', ['삼성전']],
+  ['Servo Motors, 电机, モーター', '모터', ['Motors', '电机', 'モーター']],
+  ['柴油发电机', '모터', []],
+  ['Circuit Boards', '기판', ['Circuit Boards']],
 ])('marks the parts of %s that match %s', (text, query, expectedMatches) => {
   const segments = splitByMatches(text, parseSearchTerms(query));
 

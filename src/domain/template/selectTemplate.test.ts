@@ -31,8 +31,8 @@ test.each([[[]], [['Catering']], [['Motorcycle parts']], [['Reservoirs']], [['æŸ
 
 test('maps every keyword to its own industry', () => {
   for (const [industry, keywords] of Object.entries(INDUSTRY_KEYWORDS)) {
-    expect(keywords.filter((keyword) => selectTemplate([keyword]).industry !== industry)).toEqual(
-      [],
-    );
+    expect(
+      keywords.flat().filter((keyword) => selectTemplate([keyword]).industry !== industry),
+    ).toEqual([]);
   }
 });

@@ -1,17 +1,12 @@
-import { normalizeSearchText } from '../search/searchKeys';
+import { normalizeWords } from '../search/normalizeText';
 import { getBuiltInTemplate } from './builtInTemplates';
 import { EXCLUDED_WORDS, INDUSTRY_KEYWORDS } from './industryKeywords';
 import { INDUSTRIES, type Industry, type Template } from './template';
 
-const WORD_SEPARATORS = /[\s\p{P}]+/u;
 const EXCLUDED_WORD_PATTERN = new RegExp(EXCLUDED_WORDS.join('|'), 'g');
 
 function normalizeCategory(category: string): string {
-  return category
-    .split(WORD_SEPARATORS)
-    .map(normalizeSearchText)
-    .join(' ')
-    .replace(EXCLUDED_WORD_PATTERN, ' ');
+  return normalizeWords(category).replace(EXCLUDED_WORD_PATTERN, ' ');
 }
 
 /** The last keyword wins: a compound ends with its head noun, as in "battery connectors". */
@@ -20,7 +15,7 @@ function findIndustry(category: string): Industry | null {
   let matchedIndustry: Industry | null = null;
   let matchedIndex = -1;
   for (const industry of INDUSTRIES) {
-    for (const keyword of INDUSTRY_KEYWORDS[industry]) {
+    for (const keyword of INDUSTRY_KEYWORDS[industry].flat()) {
       const index = text.lastIndexOf(keyword);
       if (index > matchedIndex) {
         matchedIndustry = industry;
