@@ -92,7 +92,7 @@ test('every name matches itself as a query', () => {
 });
 
 test('sorts names regardless of case, accents, punctuation and a leading legal form', () => {
-  const expectedNames = ['abb', '"Best"', 'Éclair', 'Zeta', '(주)가온', '나래'];
+  const expectedNames = ['abb Ltd', 'Abbey', '"Best"', 'Éclair', 'Zeta', '(주)가온', '나래'];
 
   expect(searchNames([...expectedNames].reverse(), '')).toEqual(expectedNames);
 });

@@ -10,7 +10,7 @@ export interface SearchKeys {
   readonly searchText: string;
   /** Decides the rank of a match. Consists of name, word and booth tokens. */
   readonly rankText: string;
-  /** Its binary order is the alphabetical order of names, grouped by script. */
+  /** Its binary order is the word-by-word order of names, grouped by script. */
   readonly sortKey: string;
   /** Its binary order is hall, then booth, with numbers by value and unknown values last. */
   readonly locationKey: string;
@@ -74,11 +74,12 @@ export function buildSearchKeys(exhibitor: Exhibitor): SearchKeys {
     ...baseNames.map(formatWordToken),
     ...listExactBoothCodes(boothCode).map(formatBoothToken),
   ];
+  const sortName = baseNames[0]?.trim();
   const locationKey = [hallName ?? '', boothCode].map(buildNaturalSortKey).join(FIELD_SEPARATOR);
   return {
     searchText: joinDistinct(searchFields, FIELD_SEPARATOR),
     rankText: joinDistinct(rankTokens, ''),
-    sortKey: [compactNames[0], locationKey].join(FIELD_SEPARATOR),
-    locationKey: [locationKey, compactNames[0]].join(FIELD_SEPARATOR),
+    sortKey: [sortName, locationKey].join(FIELD_SEPARATOR),
+    locationKey: [locationKey, sortName].join(FIELD_SEPARATOR),
   };
 }

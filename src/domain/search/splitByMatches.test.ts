@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { parseSearchTerms } from './searchQuery';
 import { splitByMatches } from './splitByMatches';
+import { convertToKeystrokes } from './transliterate';
 
 test.each([
   ['Brückner Servotechnik', 'servo bruck', ['Brück', 'Servo']],
@@ -12,7 +13,6 @@ test.each([
   ['B-042', 'b042', ['B-042']],
   ['深圳市汇川技术有限公司', 'huichuan', ['汇川']],
   ['𠮷 TCL（重庆）', 'chongq', ['重庆']],
-  ['삼성전자', '삼서', ['삼성']],
   ['㈜삼성전자', 'ㅅㅅㅈ', ['삼성전']],
   ['Servo Motors, 电机, モーター', '모터', ['Motors', '电机', 'モーター']],
   ['柴油发电机', '모터', []],
@@ -23,6 +23,13 @@ test.each([
   expect(segments.filter(({ isMatch }) => isMatch).map((segment) => segment.text)).toEqual(
     expectedMatches,
   );
+});
+
+test('marks the syllables that a keystroke term matches', () => {
+  expect(splitByMatches('삼성전자', [convertToKeystrokes('삼서')])).toEqual([
+    { text: '삼성', isMatch: true },
+    { text: '전자', isMatch: false },
+  ]);
 });
 
 test('segments concatenate to the original text', () => {
