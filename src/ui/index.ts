@@ -6,6 +6,7 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
+export { ChipRow } from './ChipRow';
 export { createThemedStyles } from './createThemedStyles';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';

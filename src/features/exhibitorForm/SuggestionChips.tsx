@@ -1,6 +1,6 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Chip, SCREEN_MARGIN, spacing } from '../../ui';
+import { Chip, ChipRow, SCREEN_MARGIN, spacing } from '../../ui';
 
 interface SuggestionChipsProps {
   labels: readonly string[];
@@ -11,13 +11,7 @@ interface SuggestionChipsProps {
 export function SuggestionChips({ labels, selectedLabels, onPress }: SuggestionChipsProps) {
   if (labels.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <ChipRow style={styles.row}>
       {labels.map((label) => (
         <Chip
           key={label}
@@ -26,11 +20,10 @@ export function SuggestionChips({ labels, selectedLabels, onPress }: SuggestionC
           onPress={() => onPress(label)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { marginTop: spacing.xs, marginHorizontal: -SCREEN_MARGIN },
-  content: { gap: spacing.xs, paddingHorizontal: SCREEN_MARGIN },
+  row: { marginTop: spacing.xs, marginHorizontal: -SCREEN_MARGIN },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   EXHIBITOR_FILTERS,
@@ -7,7 +7,7 @@ import {
   type SearchResult,
 } from '../../domain/search/search';
 import { formatNumber } from '../../i18n';
-import { Chip, SCREEN_MARGIN, spacing } from '../../ui';
+import { Chip, ChipRow, spacing } from '../../ui';
 import { HallFilterChip } from './HallFilterChip';
 
 interface FilterChipsProps {
@@ -19,13 +19,7 @@ interface FilterChipsProps {
 export function FilterChips({ request, counts, onChange }: FilterChipsProps) {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow style={styles.row}>
       <HallFilterChip
         showId={request.showId}
         hallId={request.hallId}
@@ -40,11 +34,8 @@ export function FilterChips({ request, counts, onChange }: FilterChipsProps) {
           onPress={() => onChange({ filter })}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm },
-});
+const styles = StyleSheet.create({ row: { marginVertical: spacing.sm } });
