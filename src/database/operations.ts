@@ -1,15 +1,13 @@
-import { Q, type Database, type Model } from '@nozbe/watermelondb';
+import type { Database, Model, Q } from '@nozbe/watermelondb';
 import { sanitizedRaw } from '@nozbe/watermelondb/RawRecord';
 
 import type { Entity, Row, Table } from './defineTable';
+import { buildIdClauses } from './idClauses';
 
 /** A write as plain data. It has no effect until it is passed to commitOperations. */
 export type Operation = { readonly tableName: string; readonly id: string } & (
   { readonly type: 'create' | 'update'; readonly row: Row } | { readonly type: 'delete' }
 );
-
-/** WatermelonDB inlines ids into the statement, whose length SQLite limits. */
-const MAX_IDS_PER_QUERY = 2000;
 
 export function prepareCreate<T extends Entity>(table: Table<T>, entity: T): Operation {
   return { type: 'create', tableName: table.name, id: entity.id, row: table.toRow(entity) };
@@ -57,9 +55,7 @@ async function fetchModels(
 ): Promise<Map<string, Model>> {
   const models = new Map<string, Model>();
   for (const [tableName, idSet] of groupExistingIdsByTable(operations)) {
-    const ids = [...idSet];
-    for (let offset = 0; offset < ids.length; offset += MAX_IDS_PER_QUERY) {
-      const idClause = Q.where('id', Q.oneOf(ids.slice(offset, offset + MAX_IDS_PER_QUERY)));
+    for (const idClause of buildIdClauses([...idSet])) {
       for (const model of await database.get(tableName).query(idClause).fetch()) {
         models.set(getRowKey(tableName, model.id), model);
       }
