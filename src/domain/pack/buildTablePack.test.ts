@@ -37,7 +37,7 @@ describe('rows', () => {
     ['a bracketed title', '[2027] List\nCompany,Booth\nAcme,A1\nKita,B2'],
     ['a translated header row', '公司名称,展位号\nCompany,Booth\nAcme,A1\nKita,B2'],
     ['a repeated header', 'Company,Booth\nAcme,A1\nCompany,Booth\nKita,B2'],
-    ['footers', 'Company,Booth\nAcme,A1\nKita,B2\nTotal: 2 exhibitors\n※ Subject to change'],
+    ['footers', 'Company,Booth\nAcme,A1\nKita,B2\nTotal: 2 exhibitors\n※ Subject to change\n====='],
     ['contact and id columns', 'Exhibitor ID,Name,Company,Booth\n1,Kim,Acme,A1\n2,Lee,Kita,B2'],
     ['no header', '1,Acme,A1\n2,Kita,B2'],
     ['an unknown header language', 'Yritys,Osasto\nAcme,A1\nKita,B2'],
@@ -77,7 +77,7 @@ describe('rows', () => {
     ]);
   });
 
-  test.each(['NA', 'n/a', '-', 'TBD', '미정', 'Booth No. to follow'])(
+  test.each(['NA', 'n/a', '-', 'TBD', '#REF!', '미정', 'Booth No. to follow'])(
     'reads %s as no booth',
     async (booth) => {
       expect(await readExhibitors(`name,booth\nAcme,${booth}`)).toMatchObject([{ boothCode: '' }]);

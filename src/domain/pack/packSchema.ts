@@ -7,7 +7,7 @@ const COMMAS_OUTSIDE_PARENTHESES = /[,，](?![^(（]{0,100}[)）])/;
 const LIST_LITERAL = /^\[(?:\s*["'](.*)["']\s*)?\]$/s;
 const LIST_LITERAL_SEPARATOR = /["']\s*,\s*["']/;
 
-const MISSING_VALUE = /^(?:[-–—/?]+|#?n\/a|null)$/i;
+const MISSING_VALUE = /^(?:[-–—/?]+|#?n\/a|null|#(?:ref|value|div\/0|num)!|#name\?)$/i;
 const PLACEHOLDER_WORDS =
   'n\\.?a\\.?|nan|none|nil|tb[acd]|unknown|k\\.a\\.|미정|없음|待定|暂无|无|無|未定|なし';
 const PLACEHOLDER_PHRASES =
@@ -50,7 +50,9 @@ const attributeSchema = textSchema.transform(discardPlaceholder);
 
 /** A comma before one or two digits is a decimal separator; `1,234` is ambiguous and invalid. */
 const coordinateSchema = attributeSchema
-  .transform((text) => (text === null ? null : Number(text.replace(/,(?=\d{1,2}$)/, '.'))))
+  .transform((text) =>
+    text === null ? null : Number(text.normalize('NFKC').replace(/,(?=\d{1,2}$)/, '.')),
+  )
   .pipe(z.number().nullable());
 
 const categoriesSchema = z

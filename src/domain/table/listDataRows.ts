@@ -17,6 +17,7 @@ const NOTE_LABEL = '(?:notes?|source|stand|quelle|hinweis|비고|출처|注|备�
 const NOTE_PHRASE =
   '(?:as of|last updated|(?:generated|exported|printed) (?:on|at|by|from)|subject to change|page \\d+)\\b';
 const NOTE = new RegExp(`^(?:[※©]|[*#]+ |${NOTE_LABEL}|${NOTE_PHRASE})`, 'i');
+const PUNCTUATION_ONLY = /^([`=*_~-])\1{2,}$/;
 
 function listValues({ cells }: TableRow): string[] {
   return cells.filter(hasText).map((cell) => cell.trim());
@@ -24,7 +25,7 @@ function listValues({ cells }: TableRow): string[] {
 
 function isFooterRow(row: TableRow): boolean {
   const [firstValue = '', ...otherValues] = listValues(row);
-  if (NOTE.test(firstValue)) return otherValues.length === 0;
+  if (NOTE.test(firstValue) || PUNCTUATION_ONLY.test(firstValue)) return otherValues.length === 0;
   return TOTAL_LABEL.test(firstValue) && otherValues.every((value) => /^[\d,. ]+$/.test(value));
 }
 
