@@ -1,34 +1,21 @@
 import type { Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
-import type { Exhibitor } from '../domain/exhibitor/exhibitor';
 import { findMatches } from '../domain/search/findMatches';
 import type { SearchRequest, SearchResult } from '../domain/search/search';
-import { getSearchEntries } from './exhibitorSearchIndex';
-import { buildIdClauses } from './idClauses';
-import { getEntities, observeQuery } from './queries';
+import { getIndexContents } from './exhibitorSearchIndex';
+import { observeQuery } from './queries';
 import { exhibitorsTable } from './tables';
 
-/** Returns the exhibitors in the order of `ids`. */
-async function getExhibitorsByIds(
-  database: Database,
-  ids: readonly string[],
-): Promise<Exhibitor[]> {
-  const batches = await Promise.all(
-    buildIdClauses(ids).map((clause) => getEntities(database, exhibitorsTable, clause)),
-  );
-  const exhibitorsById = new Map(batches.flat().map((exhibitor) => [exhibitor.id, exhibitor]));
-  return ids.flatMap((id) => exhibitorsById.get(id) ?? []);
-}
-
-/** Matches against the show's search index and loads only the rows within `request.limit`. */
+/** Matches against the show's search index and decodes only the rows within `request.limit`. */
 export async function searchExhibitors(
   database: Database,
   request: SearchRequest,
 ): Promise<SearchResult> {
-  const entries = await getSearchEntries(database, request.showId);
+  const { entries, rowsById } = await getIndexContents(database, request.showId);
   const { ids, terms, counts } = findMatches(entries, request);
-  return { request, terms, counts, exhibitors: await getExhibitorsByIds(database, ids) };
+  const exhibitors = ids.flatMap((id) => rowsById.get(id) ?? []).map(exhibitorsTable.toEntity);
+  return { request, terms, counts, exhibitors };
 }
 
 export function observeExhibitorSearch(

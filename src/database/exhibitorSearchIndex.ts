@@ -4,10 +4,16 @@ import { sortEntries, type SearchEntry } from '../domain/search/findMatches';
 import type { Row } from './defineTable';
 import { exhibitorsTable } from './tables';
 
-/** An in-memory copy of one show's stored search keys, which follows committed writes. */
+interface IndexContents {
+  /** In the order of `sortKey`. */
+  readonly entries: readonly SearchEntry[];
+  readonly rowsById: ReadonlyMap<string, Row>;
+}
+
+/** An in-memory copy of one show's rows and their search keys, which follows committed writes. */
 interface SearchIndex {
   readonly showId: string;
-  getEntries(): Promise<readonly SearchEntry[]>;
+  getContents(): Promise<IndexContents>;
   dispose(): void;
 }
 
@@ -29,6 +35,7 @@ function toSearchEntry(row: Row): SearchEntry {
 
 function createSearchIndex(database: Database, showId: string): SearchIndex {
   const collection = database.get(exhibitorsTable.name);
+  const rowsById = new Map<string, Row>();
   const entriesById = new Map<string, SearchEntry>();
   /** Applied after the initial load, which a write can overlap. Null marks a deleted row. */
   const changedRowsById = new Map<string, Row | null>();
@@ -45,7 +52,7 @@ function createSearchIndex(database: Database, showId: string): SearchIndex {
   async function loadEntries(): Promise<void> {
     try {
       const rows = await collection.query(Q.where('show_id', showId)).unsafeFetchRaw();
-      for (const entry of rows.map(toSearchEntry)) entriesById.set(entry.id, entry);
+      for (const row of rows) applyChange(row.id, row);
     } catch (error) {
       // The next search retries.
       loadPromise = null;
@@ -54,6 +61,8 @@ function createSearchIndex(database: Database, showId: string): SearchIndex {
   }
 
   function applyChange(id: string, row: Row | null): void {
+    if (row) rowsById.set(id, row);
+    else rowsById.delete(id);
     const currentEntry = entriesById.get(id);
     if (row && currentEntry && currentEntry.sortKey === row.sort_key) {
       // sortedEntries holds the same object, so starring or editing a note needs no sort.
@@ -67,28 +76,25 @@ function createSearchIndex(database: Database, showId: string): SearchIndex {
 
   return {
     showId,
-    async getEntries() {
+    async getContents() {
       loadPromise ??= loadEntries();
       await loadPromise;
       for (const [id, row] of changedRowsById) applyChange(id, row);
       changedRowsById.clear();
       sortedEntries ??= sortEntries(entriesById.values(), 'sortKey');
-      return sortedEntries;
+      return { entries: sortedEntries, rowsById };
     },
     dispose: () => subscription.unsubscribe(),
   };
 }
 
-/** Returns the show's entries in the order of `sortKey`. Only the first call reads the table. */
-export function getSearchEntries(
-  database: Database,
-  showId: string,
-): Promise<readonly SearchEntry[]> {
+/** Only the first call for a show reads the table. */
+export function getIndexContents(database: Database, showId: string): Promise<IndexContents> {
   let searchIndex = indexesByDatabase.get(database);
   if (searchIndex?.showId !== showId) {
     searchIndex?.dispose();
     searchIndex = createSearchIndex(database, showId);
     indexesByDatabase.set(database, searchIndex);
   }
-  return searchIndex.getEntries();
+  return searchIndex.getContents();
 }

@@ -16,24 +16,23 @@ interface SearchMatches extends Pick<SearchResult, 'terms' | 'counts'> {
   readonly ids: readonly string[];
 }
 
-type EntryPredicate = (entry: SearchEntry) => boolean;
+type TextPredicate = (text: string) => boolean;
 
 /** Composes closures once per query, so that testing an entry allocates nothing. */
-function compileCondition(key: keyof SearchKeys, condition: TextCondition): EntryPredicate {
+function compileCondition(condition: TextCondition): TextPredicate {
   const compileAlternative = (substrings: readonly string[]) =>
     substrings
-      .map<EntryPredicate>((substring) => (entry) => entry[key].includes(substring))
-      .reduce((first, second) => (entry) => first(entry) && second(entry));
+      .map<TextPredicate>((substring) => (text) => text.includes(substring))
+      .reduce((first, second) => (text) => first(text) && second(text));
   return condition
     .map(compileAlternative)
-    .reduce((first, second) => (entry) => first(entry) || second(entry));
+    .reduce((first, second) => (text) => first(text) || second(text));
 }
 
 function filterByTerms(entries: readonly SearchEntry[], terms: readonly string[]) {
-  return terms.reduce(
-    (matches, term) => matches.filter(compileCondition('searchText', buildTermCondition(term))),
-    entries,
-  );
+  return terms
+    .map((term) => compileCondition(buildTermCondition(term)))
+    .reduce((matches, hasTerm) => matches.filter((entry) => hasTerm(entry.searchText)), entries);
 }
 
 /** When nothing matches, reads the last Hangul syllable as incomplete: 삼서 precedes 삼성. */
@@ -61,13 +60,11 @@ function selectRankedIds(
   entries: readonly SearchEntry[],
   { query, limit }: SearchRequest,
 ): string[] {
-  const rankPredicates = buildRankConditions(query).map((condition) =>
-    compileCondition('rankText', condition),
-  );
+  const rankPredicates = buildRankConditions(query).map(compileCondition);
   const ids = new Set<string>();
   for (const hasRank of [...rankPredicates, () => true]) {
     for (const entry of entries) {
-      if (!hasRank(entry)) continue;
+      if (!hasRank(entry.rankText)) continue;
       if (ids.size >= limit) return [...ids];
       ids.add(entry.id);
     }
@@ -83,8 +80,9 @@ export function findMatches(
   const { hallId, filter } = request;
   const { terms, showMatches } = matchQuery(entries, request.query);
   const matches = hallId ? showMatches.filter((entry) => entry.hallId === hallId) : showMatches;
-  const targets = matches.filter((entry) => entry.isTarget);
-  const visited = matches.filter((entry) => entry.isVisited);
+  const flaggedMatches = matches.filter((entry) => entry.isTarget || entry.isVisited);
+  const targets = flaggedMatches.filter((entry) => entry.isTarget);
+  const visited = flaggedMatches.filter((entry) => entry.isVisited);
   const selectorsByFilter = {
     all: () => matches,
     targets: () => sortEntries(targets, 'locationKey'),
