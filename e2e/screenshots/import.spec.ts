@@ -75,3 +75,9 @@ registerScreenshots('import-existing-show', {
     await expect(page.getByText(t('packImport.destination.mergeHint'))).toBeVisible();
   },
 });
+registerScreenshots('import-calendar', {
+  runSteps: async (page, t) => {
+    await openTablePreview(page, t);
+    await page.getByRole('button', { name: t('common.startDate') }).click();
+  },
+});

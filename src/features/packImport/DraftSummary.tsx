@@ -38,18 +38,13 @@ function PackCounts({ pack }: { pack: Pack }) {
 
   return (
     <View style={styles.counts}>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" style={styles.total}>
         {t('shows.counts.exhibitors', { count: pack.exhibitors.length })}
       </Text>
       {badges
         .filter(({ count }) => count > 0)
         .map(({ name, count, tone }) => (
-          <Badge
-            key={name}
-            tone={tone}
-            label={t(`packImport.preview.${name}`, { count })}
-            style={styles.badge}
-          />
+          <Badge key={name} tone={tone} label={t(`packImport.preview.${name}`, { count })} />
         ))}
     </View>
   );
@@ -90,10 +85,8 @@ const styles = StyleSheet.create({
   counts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
+    gap: spacing.xs,
   },
-  badge: { alignSelf: 'center' },
+  total: { width: '100%' },
   row: { paddingVertical: spacing.sm },
 });

@@ -15,6 +15,7 @@ import { ProgressFooter } from './ProgressFooter';
 import { TableSettingsCard } from './TableSettingsCard';
 import { useCommitPack } from './useCommitPack';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useScrollOnExpansion } from './useScrollOnExpansion';
 import { useTableDraft } from './useTableDraft';
 
 /** A `fileName` without an extension is an Android content provider's id, and suggests nothing. */
@@ -33,6 +34,7 @@ export function TablePreview({ file, showId, initialDraft }: TablePreviewProps) 
     name: suggestShowName(file.name),
   });
   const [selectedShowId, setSelectedShowId] = useState(showId ?? null);
+  const { scrollViewRef, handleSectionLayout } = useScrollOnExpansion();
   const pack = draft.result instanceof PackError ? null : draft.result;
 
   async function importDraft(destination: ImportDestination) {
@@ -63,7 +65,7 @@ export function TablePreview({ file, showId, initialDraft }: TablePreviewProps) 
     );
 
   return (
-    <ScrollScreen footer={footer}>
+    <ScrollScreen ref={scrollViewRef} footer={footer}>
       <View aria-hidden={isImporting} style={[styles.stack, isImporting && styles.disabled]}>
         <DraftSummary fileName={file.name} result={draft.result} />
         <TableSettingsCard
@@ -71,7 +73,7 @@ export function TablePreview({ file, showId, initialDraft }: TablePreviewProps) 
           onChangeSettings={changeSettings}
           onChangeEncoding={changeEncoding}
         />
-        <View>
+        <View onLayout={handleSectionLayout}>
           <SectionHeader title={t('packImport.destination.title')} />
           <Card style={styles.stack}>
             <DestinationField showId={selectedShowId} onChange={setSelectedShowId} />
