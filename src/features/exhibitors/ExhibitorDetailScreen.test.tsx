@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestContext } from '../../../test/createTestContext';
 import {
@@ -99,7 +99,8 @@ test('names the visits that a deletion removes, and keeps them on Cancel', async
 test('returns to the list after a confirmed deletion', async () => {
   await requestDeletion();
 
-  await pressButton('Delete with visits');
+  const confirmButton = await screen.findByRole('button', { name: 'Delete with visits' });
+  await act(async () => fireEvent.press(confirmButton));
 
   expect(await screen.findByText('No exhibitors yet')).toBeOnTheScreen();
 });
