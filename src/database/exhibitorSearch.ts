@@ -3,6 +3,7 @@ import type { Observable } from 'rxjs';
 
 import { findMatches } from '../domain/search/findMatches';
 import type { SearchRequest, SearchResult } from '../domain/search/search';
+import type { Row } from './defineTable';
 import { getIndexContents } from './exhibitorSearchIndex';
 import { observeQuery } from './queries';
 import { exhibitorsTable } from './tables';
@@ -14,7 +15,7 @@ export async function searchExhibitors(
 ): Promise<SearchResult> {
   const { entries, rowsById } = await getIndexContents(database, request.showId);
   const { ids, terms, counts } = findMatches(entries, request);
-  const exhibitors = ids.flatMap((id) => rowsById.get(id) ?? []).map(exhibitorsTable.toEntity);
+  const exhibitors = ids.flatMap<Row>((id) => rowsById.get(id) ?? []).map(exhibitorsTable.toEntity);
   return { request, terms, counts, exhibitors };
 }
 
