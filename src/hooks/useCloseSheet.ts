@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useLayoutEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 import { useExclusiveAction } from './useAction';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
@@ -16,5 +17,17 @@ export function useCloseSheet(hasChanges: boolean) {
   const [closeSheet] = useExclusiveAction(async () => {
     if (!hasChanges || (await confirmDiscard())) navigation.goBack();
   });
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        closeSheet();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [closeSheet]),
+  );
+
   return closeSheet;
 }
