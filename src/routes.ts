@@ -7,6 +7,7 @@ export type RouteParameters = {
   ShowHome: { showId: string; skippedRowCount?: number };
   Exhibitors: { showId: string; isSearchFocused?: boolean };
   ExhibitorDetail: { exhibitorId: string };
+  FloorPlan: { showId: string; hallId?: string; exhibitorId?: string; isSettingPosition?: boolean };
   Visit: { visitId: string };
   Visits: { showId: string };
   VisitReview: { visitId: string };

@@ -1,3 +1,6 @@
+import type { FakePlatform } from '../../dev/fakes/createFakePlatform';
+import type { NodeFileSystem } from '../NodeFileSystem';
+
 /** The PNG signature and IHDR chunk, which are all that import reads, padded to `byteCount`. */
 export function buildPlanBase64(widthPx = 800, heightPx = 600, byteCount = 33) {
   const bytes = Buffer.alloc(byteCount);
@@ -25,6 +28,10 @@ export function buildPackJson(overrides = {}) {
 }
 
 /** Makes the next file picker call return a file with `content`. */
-export function enqueuePackFile(platform, fileName, content) {
+export function enqueuePackFile(
+  platform: FakePlatform<{ fileSystem: NodeFileSystem }>,
+  fileName: string,
+  content: Uint8Array | string,
+) {
   platform.filePicker.enqueueDocument(platform.fileSystem.createExternalFile(fileName, content));
 }
