@@ -1,0 +1,1 @@
+export { PlanViewer, type PlanViewerHandle } from './PlanViewer';
