@@ -5,3 +5,4 @@ export { useObservableSelector, useObservableValue } from './useObservableValue'
 export { useQuery } from './useQuery';
 export { ServicesContext, useServices } from './useServices';
 export { useToday } from './useToday';
+export { useCancellableTask } from './useCancellableTask';

@@ -1,13 +1,29 @@
+import { crc32, deflateSync } from 'node:zlib';
+
 import type { FakePlatform } from '../../dev/fakes/createFakePlatform';
 import type { NodeFileSystem } from '../NodeFileSystem';
 
-/** The PNG signature and IHDR chunk, which are all that import reads, padded to `byteCount`. */
-export function buildPlanBase64(widthPx = 800, heightPx = 600, byteCount = 33) {
-  const bytes = Buffer.alloc(byteCount);
-  bytes.write('89504e470d0a1a0a0000000d49484452', 'hex');
-  bytes.writeUInt32BE(widthPx, 16);
-  bytes.writeUInt32BE(heightPx, 20);
-  return bytes.toString('base64');
+function buildPngChunk(type: string, data: Buffer) {
+  const chunk = Buffer.concat([Buffer.alloc(4), Buffer.from(type), data, Buffer.alloc(4)]);
+  chunk.writeUInt32BE(data.length);
+  chunk.writeUInt32BE(crc32(chunk.subarray(4, -4)), chunk.length - 4);
+  return chunk;
+}
+
+/** A black PNG of one bit a pixel, padded to `byteCount` when that is given. */
+export function buildPlanBase64(widthPx = 800, heightPx = 600, byteCount?: number) {
+  const header = Buffer.alloc(13);
+  header.writeUInt32BE(widthPx, 0);
+  header.writeUInt32BE(heightPx, 4);
+  header.writeUInt8(1, 8);
+  const scanlines = Buffer.alloc((1 + Math.ceil(widthPx / 8)) * heightPx);
+  const parts = [
+    Buffer.from('89504e470d0a1a0a', 'hex'),
+    buildPngChunk('IHDR', header),
+    buildPngChunk('IDAT', deflateSync(scanlines)),
+    buildPngChunk('IEND', Buffer.alloc(0)),
+  ];
+  return Buffer.concat(parts, byteCount).toString('base64');
 }
 
 export const PACK_SHOW = {

@@ -31,7 +31,7 @@ export function useCommitPack(originShowId: string | undefined) {
     // The user left the screen during the final transaction, which cannot be aborted.
     if (options.signal?.aborted) return;
     const createAction = originShowId ? StackActions.popTo : StackActions.replace;
-    const { showId, skippedRowCount } = result;
-    navigation.dispatch(createAction('ShowHome', { showId, skippedRowCount }));
+    const { showId, skippedRowCount, planWarnings } = result;
+    navigation.dispatch(createAction('ShowHome', { showId, skippedRowCount, planWarnings }));
   };
 }

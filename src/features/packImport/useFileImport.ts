@@ -7,11 +7,10 @@ import type { Pack, ParseOptions } from '../../domain/pack/pack';
 import { PackError } from '../../domain/pack/PackError';
 import { scaleProgress } from '../../domain/pack/scaleProgress';
 import { isSameShow, type ShowDetails } from '../../domain/show/showDetails';
-import { useAction, useServices } from '../../hooks';
+import { useAction, useServices, useCancellableTask } from '../../hooks';
 import { formatDateRange, useInterfaceLanguage } from '../../i18n';
 import type { RouteParameters } from '../../routes';
 import { readImportFile, type TableDraft } from '../../services/readImportFile';
-import { useCancellableTask } from './useCancellableTask';
 import { useCommitPack } from './useCommitPack';
 
 const READ_PROGRESS_SHARE = 0.7;

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { PackError } from '../../domain/pack/PackError';
 import type { TableSettings } from '../../domain/table/table';
-import { useAction, useServices } from '../../hooks';
+import { useAction, useServices, useCancellableTask } from '../../hooks';
 import type { ExternalFile } from '../../platform/FileSystem';
 import { buildTableDraft, readImportFile, type TableDraft } from '../../services/readImportFile';
-import { useCancellableTask } from './useCancellableTask';
 
 /** Applies the user's corrections to a table. A cancelled or failed one keeps the previous draft. */
 export function useTableDraft(file: ExternalFile, initialDraft: TableDraft) {

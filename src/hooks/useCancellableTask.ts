@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { ParseOptions } from '../../domain/pack/pack';
+import type { ParseOptions } from '../domain/pack/pack';
 
 /** Runs one task at a time. Starting another task or unmounting aborts the current one. */
 export function useCancellableTask() {
