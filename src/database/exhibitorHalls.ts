@@ -1,10 +1,9 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 
 import type { Exhibitor } from '../domain/exhibitor/exhibitor';
-import type { Hall } from '../domain/show/hall';
-import { buildIdentityKey } from '../domain/show/identityKey';
+import { EMPTY_PLAN, type Hall } from '../domain/show/hall';
 import { generateId } from './generateId';
-import { getShowHalls } from './halls';
+import { getHallByName } from './halls';
 import { prepareCreate, prepareDeleteWhere, type Operation } from './operations';
 import { countEntities } from './queries';
 import { exhibitorsTable, hallsTable } from './tables';
@@ -22,18 +21,8 @@ export async function prepareHallAssignment(
 ): Promise<HallAssignment> {
   if (hallName === null) return { fields: { hallId: null, hallName }, operations: [] };
 
-  const storedHall = (await getShowHalls(database, showId)).find(
-    ({ name }) => buildIdentityKey(name) === buildIdentityKey(hallName),
-  );
-  const hall: Hall = storedHall ?? {
-    id: generateId(),
-    showId,
-    name: hallName,
-    planImagePath: null,
-    widthPx: 0,
-    heightPx: 0,
-    planSource: null,
-  };
+  const storedHall = await getHallByName(database, showId, hallName);
+  const hall: Hall = storedHall ?? { id: generateId(), showId, name: hallName, ...EMPTY_PLAN };
   return {
     fields: { hallId: hall.id, hallName: hall.name },
     operations: storedHall ? [] : [prepareCreate(hallsTable, hall)],

@@ -1,8 +1,6 @@
 import { type Database, Q } from '@nozbe/watermelondb';
-import type { Observable } from 'rxjs';
 
-import type { Exhibitor } from '../domain/exhibitor/exhibitor';
-import { countEntities, getEntities, observeQuery } from './queries';
+import { countEntities } from './queries';
 import { clipsTable, exhibitorsTable, photosTable } from './tables';
 import { getShowVisits } from './visits';
 
@@ -34,26 +32,4 @@ export async function countShowContents(
     exhibitorCount: await countEntities(database, exhibitorsTable, Q.where('show_id', showId)),
     ...(await countVisitContents(database, visitIds)),
   };
-}
-
-/** Emits the targets that have no finished visit, in hall and booth order. */
-export function observeRemainingTargets(
-  database: Database,
-  showId: string,
-): Observable<Exhibitor[]> {
-  const { compare } = new Intl.Collator('en', { numeric: true });
-  return observeQuery(database, [exhibitorsTable], async () => {
-    const targets = await getEntities(
-      database,
-      exhibitorsTable,
-      Q.where('show_id', showId),
-      Q.where('is_target', true),
-      Q.where('is_visited', false),
-    );
-    return targets.sort(
-      (first, second) =>
-        compare(first.hallName ?? '', second.hallName ?? '') ||
-        compare(first.boothCode, second.boothCode),
-    );
-  });
 }
