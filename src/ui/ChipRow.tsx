@@ -1,11 +1,17 @@
+import type { Ref } from 'react';
 import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
 
 import { SCREEN_MARGIN, spacing } from './tokens';
 
+interface ChipRowProps extends Pick<ViewProps, 'children' | 'style'> {
+  ref?: Ref<ScrollView>;
+}
+
 /** A horizontally scrolling row of chips. It applies the screen margin itself. */
-export function ChipRow({ style, children }: Pick<ViewProps, 'children' | 'style'>) {
+export function ChipRow({ ref, style, children }: ChipRowProps) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
