@@ -6,9 +6,11 @@ import {
 
 import { ExhibitorFormSheet } from './features/exhibitorForm';
 import { ExhibitorDetailScreen, ExhibitorsScreen } from './features/exhibitors';
+import { FloorPlanScreen } from './features/floorPlan';
 import { OptionPickerProvider, OptionPickerSheet } from './features/optionPicker';
 import { ImportScreen } from './features/packImport';
 import { CameraScreen } from './features/photos';
+import { PlanImportSheet } from './features/planImport';
 import { ReportScreen } from './features/report';
 import { ShowFormSheet } from './features/showForm';
 import { ShowHomeScreen } from './features/showHome';
@@ -59,6 +61,7 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
           <Stack.Screen name="Visit" component={VisitScreen} />
           <Stack.Screen name="Visits" component={VisitsScreen} />
           <Stack.Screen name="VisitReview" component={VisitReviewScreen} />
+          <Stack.Screen name="FloorPlan" component={FloorPlanScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
 
@@ -70,6 +73,7 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
             screenOptions={{ ...SHEET_OPTIONS, presentation, contentStyle: sheetStyle }}
             screenLayout={({ children }) => <Frame>{children}</Frame>}
           >
+            <Stack.Screen name="PlanImport" component={PlanImportSheet} />
             <Stack.Screen name="OptionPicker" component={OptionPickerSheet} />
             <Stack.Screen name="ShowForm" component={ShowFormSheet} />
             <Stack.Screen name="ExhibitorForm" component={ExhibitorFormSheet} />

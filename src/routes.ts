@@ -1,10 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PlanWarning } from './domain/pack/pack';
 import type { ExternalFile } from './platform/FileSystem';
 
 export type RouteParameters = {
   Shows: undefined;
-  ShowHome: { showId: string; skippedRowCount?: number };
+  ShowHome: { showId: string; skippedRowCount?: number; planWarnings?: readonly PlanWarning[] };
   Exhibitors: { showId: string; isSearchFocused?: boolean };
   ExhibitorDetail: { exhibitorId: string };
   FloorPlan: { showId: string; hallId?: string; exhibitorId?: string; isSettingPosition?: boolean };
@@ -17,6 +18,7 @@ export type RouteParameters = {
   Import: { file: ExternalFile; showId?: string };
 
   // Sheets
+  PlanImport: { showId: string; hallId?: string };
   OptionPicker: undefined;
   /** Without `showId` the form creates a show. */
   ShowForm: { showId?: string };

@@ -1,5 +1,5 @@
-import waitForExpect from 'wait-for-expect';
 import { filter, firstValueFrom } from 'rxjs';
+import waitForExpect from 'wait-for-expect';
 import { WaveFile } from 'wavefile';
 
 import { createTestContext, restartApp } from '../../test/createTestContext';

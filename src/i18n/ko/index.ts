@@ -2,10 +2,12 @@ import { activeVisit } from './activeVisit';
 import { clips } from './clips';
 import { common } from './common';
 import { exhibitors } from './exhibitors';
+import { floorPlan } from './floorPlan';
 import { packErrors } from './packErrors';
 import { packImport } from './packImport';
 import { permissions } from './permissions';
 import { photos } from './photos';
+import { planImport } from './planImport';
 import { recovery } from './recovery';
 import { report } from './report';
 import { showHome } from './showHome';
@@ -19,10 +21,12 @@ export const ko = {
   clips,
   common,
   exhibitors,
+  floorPlan,
   packErrors,
   packImport,
   permissions,
   photos,
+  planImport,
   recovery,
   report,
   showHome,
