@@ -44,7 +44,8 @@ export function createPreviewApp() {
     const context = { platform, services };
     if (scenario && scenario !== 'databaseError') {
       const ids = await seedScenario(context, scenario);
-      if (screen) initialRoutes.next([{ name: screen, params: ids }]);
+      // Each route reads the ids that it needs and ignores the others.
+      if (screen) initialRoutes.next([{ name: screen, params: ids } as AppRoute]);
     }
     simulateSupplier(context);
     window.preview = context;

@@ -17,7 +17,7 @@ const previewOptionsSchema = z.object({
     ])
     .optional(),
   /** The route to open, with the scenario's ids as its parameters. An unknown name opens Shows. */
-  screen: z.custom<Exclude<keyof RouteParameters, 'Import'>>().optional(),
+  screen: z.custom<keyof RouteParameters>().optional(),
 });
 
 export type PreviewOptions = z.infer<typeof previewOptionsSchema>;
