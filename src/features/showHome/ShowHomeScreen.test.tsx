@@ -12,7 +12,7 @@ import { renderApp } from '../../../test/renderApp';
 import { getShows } from '../../database/shows';
 
 /** Opens a show whose targets are at A1 (visited), A10, A2 and B1. */
-async function openShowHome() {
+async function openShowHome(xByBoothCode?) {
   const context = await createTestContext();
   const { database } = context;
   const { id: showId } = await createTestShow(database);
@@ -23,6 +23,7 @@ async function openShowHome() {
         boothCode,
         name: `Company ${boothCode}`,
         isTarget: true,
+        position: xByBoothCode ? { x: xByBoothCode[boothCode], y: 0, source: 'pack' } : null,
       }),
     ),
   );
@@ -45,6 +46,13 @@ test('the next target is the first unvisited one in booth order', async () => {
   await openShowHome();
   expect(await screen.findByRole('button', { name: /Next target/ })).toHaveTextContent(
     /Company A2/,
+  );
+});
+
+test('with coordinates, the next target continues from the last visited booth', async () => {
+  await openShowHome({ A1: 90, A2: 10, A10: 50, B1: 80 });
+  expect(await screen.findByRole('button', { name: /Next target/ })).toHaveTextContent(
+    /Company B1/,
   );
 });
 

@@ -4,9 +4,10 @@ import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { observeRemainingTargets } from '../../database/showContents';
+import { observeShowHalls } from '../../database/halls';
 import { observeShowSummary } from '../../database/showSummaries';
 import { observeActiveVisit } from '../../database/visits';
+import { observeWalkingOrder } from '../../database/walkingOrder';
 import { useQuery } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { Banner, IconButton, ListGroup, radii, ScrollScreen, Skeleton } from '../../ui';
@@ -14,6 +15,7 @@ import { ActiveVisitBar } from '../activeVisit';
 import { useShowMenu } from '../shows';
 import { LanguageRow } from './LanguageRow';
 import { LaterTargets } from './LaterTargets';
+import { PlanWarningBanner } from './PlanWarningBanner';
 import { SetupCard } from './SetupCard';
 import { ShowHeading } from './ShowHeading';
 import { ShowLinks } from './ShowLinks';
@@ -21,9 +23,10 @@ import { TargetProgressCard } from './TargetProgressCard';
 
 export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
   const { t } = useTranslation();
-  const { showId, skippedRowCount = 0 } = route.params;
+  const { showId, skippedRowCount = 0, planWarnings = [] } = route.params;
   const summary = useQuery(observeShowSummary, showId);
-  const remainingTargets = useQuery(observeRemainingTargets, showId);
+  const hallWalks = useQuery(observeWalkingOrder, showId);
+  const halls = useQuery(observeShowHalls, showId);
   const activeVisit = useQuery(observeActiveVisit);
   const openShowMenu = useShowMenu();
   const show = summary?.show;
@@ -52,7 +55,7 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
     });
   }, [navigation, t, show, openShowMenu]);
 
-  if (!summary || !remainingTargets) {
+  if (!summary || !hallWalks || !halls) {
     return (
       <ScrollScreen aria-busy>
         <Skeleton width="80%" height={36} />
@@ -63,9 +66,9 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
     );
   }
 
-  const [nextTarget, ...laterTargets] = remainingTargets.filter(
-    (target) => target.id !== activeVisit?.exhibitorId,
-  );
+  const [nextTarget, ...laterTargets] = hallWalks
+    .flatMap(({ targets }) => targets)
+    .filter((target) => target.id !== activeVisit?.exhibitorId);
 
   return (
     <ScrollScreen footer={<ActiveVisitBar />}>
@@ -81,12 +84,16 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
           }}
         />
       )}
+      <PlanWarningBanner
+        warnings={planWarnings}
+        onDismiss={() => navigation.setParams({ planWarnings: [] })}
+      />
       {summary.targetCount > 0 ? (
         <TargetProgressCard summary={summary} nextTarget={nextTarget} />
       ) : (
         <SetupCard summary={summary} />
       )}
-      <ShowLinks summary={summary} />
+      <ShowLinks summary={summary} planCount={halls.filter((hall) => hall.planImagePath).length} />
       <ListGroup>
         <LanguageRow show={summary.show} />
       </ListGroup>

@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import BuildingComplex from 'lucide-react-native/icons/building-complex';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
+import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ShowSummary } from '../../database/showSummaries';
 import { Card, Icon, spacing, Text } from '../../ui';
 
-/** Gives three columns at the default text size, and fewer as the text grows. */
-const MIN_TILE_WIDTH = 100;
+/** Gives two columns at the default text size, and fewer as the text grows. */
+const MIN_TILE_WIDTH = 140;
 
-export function ShowLinks({ summary }: { summary: ShowSummary }) {
+export function ShowLinks({ summary, planCount }: { summary: ShowSummary; planCount: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
@@ -21,6 +22,14 @@ export function ShowLinks({ summary }: { summary: ShowSummary }) {
       icon: BuildingComplex,
       title: t('showHome.links.exhibitors'),
       detail: t('showHome.links.exhibitorCount', { count: summary.exhibitorCount }),
+    },
+    {
+      routeName: 'FloorPlan',
+      icon: MapIcon,
+      title: t('showHome.links.floorPlan'),
+      detail: planCount
+        ? t('showHome.links.planCount', { count: planCount })
+        : t('showHome.links.noPlan'),
     },
     {
       routeName: 'Visits',
@@ -61,5 +70,5 @@ export function ShowLinks({ summary }: { summary: ShowSummary }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, paddingRight: spacing.xs },
-  title: { marginTop: spacing.lg },
+  title: { marginTop: spacing.sm },
 });
