@@ -13,6 +13,7 @@ const previewOptionsSchema = z.object({
       'trip',
       'activeVisit',
       'longNames',
+      'sharedBooth',
       'databaseError',
     ])
     .optional(),

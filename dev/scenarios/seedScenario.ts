@@ -49,6 +49,17 @@ const SCENARIOS = {
     const { showId, id } = getExhibitor(FINISHED_VISIT_BOOTH_CODE);
     return { showId, exhibitorId: id };
   },
+  async sharedBooth(context) {
+    const { getExhibitor } = await seedExampleShow(context);
+    const { showId, id, boothCode, position } = getExhibitor('1A01');
+    for (const code of ['1A02', '1A03', '1A04', '1A05', '1A06']) {
+      await updateExhibitor(context.services.database, getExhibitor(code).id, {
+        boothCode,
+        position,
+      });
+    }
+    return { showId, exhibitorId: id };
+  },
   async newVisit(context) {
     const { getExhibitor } = await seedExampleShow(context);
     return seedVisit(context, getExhibitor(ACTIVE_VISIT_BOOTH_CODE), {});
