@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
 import { Card, spacing, Text, type ColorName } from '../../ui';
+import { PlanButton } from './PlanButton';
 
 const MAX_LARGE_VALUE_LENGTH = 8;
 
@@ -33,25 +34,29 @@ export function BoothCard({ exhibitor }: { exhibitor: Exhibitor }) {
   const isCompact = Math.max(hallName?.length ?? 0, booth.length) > MAX_LARGE_VALUE_LENGTH;
   return (
     <Card variant="inverse" style={styles.card}>
-      {hallName ? (
+      <View style={styles.fields}>
+        {hallName ? (
+          <LocationField
+            isCompact={isCompact}
+            label={t('exhibitors.detail.hall')}
+            value={hallName}
+            color="textOnInverse"
+          />
+        ) : null}
         <LocationField
           isCompact={isCompact}
-          label={t('exhibitors.detail.hall')}
-          value={hallName}
-          color="textOnInverse"
+          label={t('exhibitors.detail.booth')}
+          value={booth}
+          color={boothCode ? 'target' : 'textSecondaryOnInverse'}
         />
-      ) : null}
-      <LocationField
-        isCompact={isCompact}
-        label={t('exhibitors.detail.booth')}
-        value={booth}
-        color={boothCode ? 'target' : 'textSecondaryOnInverse'}
-      />
+      </View>
+      <PlanButton exhibitor={exhibitor} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.lg },
+  card: { gap: spacing.md },
+  fields: { flexDirection: 'row', gap: spacing.lg },
   field: { flex: 1, gap: spacing.xxs },
 });

@@ -15,9 +15,15 @@ interface ExhibitorListProps {
   result: SearchResult;
   onLoadMore: () => void;
   onClearFilters: () => void;
+  onSelect?: (exhibitor: Exhibitor) => void;
 }
 
-export function ExhibitorList({ result, onLoadMore, onClearFilters }: ExhibitorListProps) {
+export function ExhibitorList({
+  result,
+  onLoadMore,
+  onClearFilters,
+  onSelect,
+}: ExhibitorListProps) {
   const listRef = useRef<FlashListRef<Exhibitor>>(null);
   const insets = useSafeAreaInsets();
   const { exhibitors, terms, counts, request } = result;
@@ -32,7 +38,7 @@ export function ExhibitorList({ result, onLoadMore, onClearFilters }: ExhibitorL
       ref={listRef}
       data={exhibitors}
       keyExtractor={(exhibitor) => exhibitor.id}
-      renderItem={({ item }) => <ExhibitorRow exhibitor={item} terms={terms} />}
+      renderItem={({ item }) => <ExhibitorRow exhibitor={item} terms={terms} onSelect={onSelect} />}
       ItemSeparatorComponent={Divider}
       ListEmptyComponent={<EmptyResult result={result} onClearFilters={onClearFilters} />}
       onEndReached={hasNextPage ? onLoadMore : undefined}

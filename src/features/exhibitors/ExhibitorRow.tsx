@@ -17,20 +17,27 @@ import { TargetToggle } from './TargetToggle';
 
 interface ExhibitorRowProps {
   exhibitor: Exhibitor;
-  terms: readonly string[];
+  terms?: readonly string[];
+  /** Replaces the default action, which opens the exhibitor's details. */
+  onSelect?: (exhibitor: Exhibitor) => void;
 }
 
 /** Compares props by value, because every query result holds new objects. */
-export const ExhibitorRow = memo(function ExhibitorRow({ exhibitor, terms }: ExhibitorRowProps) {
+export const ExhibitorRow = memo(function ExhibitorRow({
+  exhibitor,
+  terms = [],
+  onSelect,
+}: ExhibitorRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, localName, hallName, boothCode, country, categories, isVisited } = exhibitor;
   const listedCategories = selectListedCategories(categories, terms);
   const details = joinDetails([country, listedCategories.join(', ')]);
 
-  function openDetail() {
+  function selectExhibitor() {
     Keyboard.dismiss();
-    navigation.navigate('ExhibitorDetail', { exhibitorId: exhibitor.id });
+    if (onSelect) onSelect(exhibitor);
+    else navigation.navigate('ExhibitorDetail', { exhibitorId: exhibitor.id });
   }
 
   return (
@@ -44,7 +51,7 @@ export const ExhibitorRow = memo(function ExhibitorRow({ exhibitor, terms }: Exh
           isVisited && t('exhibitors.filters.visited'),
           details,
         ])}
-        onPress={openDetail}
+        onPress={selectExhibitor}
         style={rowStyles.content}
       >
         <ExhibitorBoothBadge exhibitor={exhibitor} terms={terms} />

@@ -4,9 +4,7 @@ import { observeShowHalls } from '../../database/halls';
 import { useAction, useQuery } from '../../hooks';
 import { Chip } from '../../ui';
 import { useOptionPicker } from '../optionPicker';
-
-/** A bare code such as `3`, `B`, `W2` or `5.1H`, which needs the word for hall beside it. */
-const HALL_CODE = /^[A-Z]?[\d.]*[A-Z]?$/i;
+import { formatHallName } from './formatHallName';
 
 interface HallFilterChipProps {
   showId: string;
@@ -24,7 +22,7 @@ export function HallFilterChip({ showId, hallId, onSelect }: HallFilterChipProps
     { value: null, label: t('exhibitors.halls.all') },
     ...halls.map(({ id, name }) => ({
       value: id,
-      label: HALL_CODE.test(name) ? t('exhibitors.halls.label', { code: name }) : name,
+      label: formatHallName(t, name),
     })),
   ];
 

@@ -1,2 +1,5 @@
 export { ExhibitorDetailScreen } from './ExhibitorDetailScreen';
+export { ExhibitorRow } from './ExhibitorRow';
+export { ExhibitorSearch } from './ExhibitorSearch';
 export { ExhibitorsScreen } from './ExhibitorsScreen';
+export { formatHallName } from './formatHallName';

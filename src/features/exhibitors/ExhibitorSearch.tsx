@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { observeExhibitorSearch } from '../../database/exhibitorSearch';
+import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
+import { MAX_QUERY_LENGTH, type SearchRequest } from '../../domain/search/search';
+import { useQuery } from '../../hooks';
+import { createThemedStyles, Screen, SCREEN_MARGIN, SearchField, spacing } from '../../ui';
+import { ActiveVisitBar } from '../activeVisit';
+import { ExhibitorList } from './ExhibitorList';
+import { ExhibitorSkeleton } from './ExhibitorSkeleton';
+import { FilterChips } from './FilterChips';
+
+const INITIAL_LIMIT = 60;
+/** Each load reads from the first row, so geometric growth keeps the total rows read linear. */
+const LIMIT_GROWTH_FACTOR = 2;
+
+interface ExhibitorSearchProps {
+  showId: string;
+  isSearchFocused?: boolean;
+  onSelect?: (exhibitor: Exhibitor) => void;
+}
+
+/** The search field, filters and paged results, filling a screen. */
+export function ExhibitorSearch({ showId, isSearchFocused, onSelect }: ExhibitorSearchProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [request, setRequest] = useState<SearchRequest>({
+    showId,
+    query: '',
+    filter: 'all',
+    hallId: null,
+    limit: INITIAL_LIMIT,
+  });
+  const result = useQuery(observeExhibitorSearch, request);
+
+  /** Returns to the first page unless `changes` sets `limit`. */
+  function updateRequest(changes: Partial<SearchRequest>) {
+    setRequest((current) => ({ ...current, limit: INITIAL_LIMIT, ...changes }));
+  }
+
+  return (
+    <Screen footer={<ActiveVisitBar />} style={styles.screen}>
+      <View style={styles.header}>
+        <View style={styles.search}>
+          <SearchField
+            label={t('exhibitors.search.label')}
+            placeholder={t('exhibitors.search.placeholder')}
+            clearLabel={t('exhibitors.search.clear')}
+            autoFocus={isSearchFocused}
+            maxLength={MAX_QUERY_LENGTH}
+            onChangeText={(query) => updateRequest({ query })}
+          />
+        </View>
+        <FilterChips request={request} counts={result?.counts} onChange={updateRequest} />
+      </View>
+      {result ? (
+        <ExhibitorList
+          result={result}
+          onSelect={onSelect}
+          onLoadMore={() => updateRequest({ limit: result.request.limit * LIMIT_GROWTH_FACTOR })}
+          onClearFilters={() => updateRequest({ filter: 'all', hallId: null })}
+        />
+      ) : (
+        <ExhibitorSkeleton rowCount={6} />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { backgroundColor: colors.surface },
+  header: { backgroundColor: colors.background },
+  search: { paddingTop: spacing.xs, paddingHorizontal: SCREEN_MARGIN },
+}));
