@@ -8,7 +8,13 @@ export type RouteParameters = {
   ShowHome: { showId: string; skippedRowCount?: number; planWarnings?: readonly PlanWarning[] };
   Exhibitors: { showId: string; isSearchFocused?: boolean };
   ExhibitorDetail: { exhibitorId: string };
-  FloorPlan: { showId: string; hallId?: string; exhibitorId?: string; isSettingPosition?: boolean };
+  FloorPlan: {
+    showId: string;
+    hallId?: string;
+    exhibitorId?: string;
+    isSettingPosition?: boolean;
+    isSearching?: boolean;
+  };
   Visit: { visitId: string };
   Visits: { showId: string };
   VisitReview: { visitId: string };
