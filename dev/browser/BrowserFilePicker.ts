@@ -2,7 +2,7 @@ import type { ExternalFile } from '../../src/platform/FileSystem';
 import type { FilePicker } from '../../src/platform/systemUi';
 
 function selectFiles(
-  attributes: Partial<Pick<HTMLInputElement, 'accept' | 'multiple'>>,
+  attributes: Partial<Pick<HTMLInputElement, 'accept' | 'capture' | 'multiple'>>,
 ): Promise<File[]> {
   const input = Object.assign(
     document.createElement('input'),
@@ -25,6 +25,11 @@ export class BrowserFilePicker implements FilePicker {
   async pickDocument(): Promise<ExternalFile | null> {
     const [file] = await selectFiles({});
     return file ? { name: file.name, uri: URL.createObjectURL(file), byteCount: file.size } : null;
+  }
+
+  async captureImage(): Promise<string | null> {
+    const [file] = await selectFiles({ accept: 'image/*', capture: 'environment' });
+    return file ? URL.createObjectURL(file) : null;
   }
 
   async pickImages(maxImageCount: number): Promise<string[]> {

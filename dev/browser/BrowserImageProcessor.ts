@@ -1,8 +1,35 @@
 import type { FileSystem } from '../../src/platform/FileSystem';
-import type { ImageProcessor, ImageSize, ResizeRequest } from '../../src/platform/ImageProcessor';
+import type {
+  DecodedImage,
+  ImageProcessor,
+  ImageSize,
+  ResizeRequest,
+} from '../../src/platform/ImageProcessor';
 
 export class BrowserImageProcessor implements ImageProcessor {
   constructor(private readonly fileSystem: FileSystem) {}
+
+  async decodeImage(sourceUri: string): Promise<DecodedImage> {
+    const bitmap = await createImageBitmap(await (await fetch(sourceUri)).blob());
+    return {
+      widthPx: bitmap.width,
+      heightPx: bitmap.height,
+      saveRegion: async ({ region, outputSize, outputPath, quality }) => {
+        const { x, y, widthPx, heightPx } = region;
+        const canvas = new OffscreenCanvas(outputSize.widthPx, outputSize.heightPx);
+        canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(
+          await createImageBitmap(bitmap, x, y, widthPx, heightPx, {
+            resizeWidth: canvas.width,
+            resizeHeight: canvas.height,
+            resizeQuality: 'medium',
+          }),
+        );
+        const blob = await canvas.convertToBlob({ type: 'image/webp', quality });
+        await this.fileSystem.writeFile(outputPath, new Uint8Array(await blob.arrayBuffer()));
+      },
+      release: () => bitmap.close(),
+    };
+  }
 
   async resizeImage({
     sourceUri,

@@ -20,6 +20,12 @@ export class FakeFilePicker extends ControllableFake<Error> implements FilePicke
     return this.queuedDocuments.shift() ?? null;
   }
 
+  /** Resolves with the first image of the next queued selection. */
+  async captureImage(): Promise<string | null> {
+    const [uri] = await this.pickImages(1);
+    return uri ?? null;
+  }
+
   async pickImages(maxImageCount: number): Promise<string[]> {
     await this.simulateCall();
     return this.queuedImageSelections.shift()?.slice(0, maxImageCount) ?? [];

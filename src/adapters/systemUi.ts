@@ -1,7 +1,7 @@
 import { toast } from 'burnt';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 
 import type { FilePicker, ShareSheet, Toaster } from '../platform/systemUi';
@@ -28,6 +28,11 @@ export function createFilePicker(): FilePicker {
         orderedSelection: true,
       });
       return assets?.map((asset) => asset.uri) ?? [];
+    },
+
+    async captureImage() {
+      const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
+      return assets?.[0]?.uri ?? null;
     },
   };
 }

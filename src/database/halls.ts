@@ -2,6 +2,7 @@ import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
 import type { Hall } from '../domain/show/hall';
+import { buildIdentityKey } from '../domain/show/identityKey';
 import { getEntities, observeQuery } from './queries';
 import { hallsTable } from './tables';
 import { createEntity } from './writers';
@@ -11,6 +12,16 @@ export async function getShowHalls(database: Database, showId: string): Promise<
   const halls = await getEntities(database, hallsTable, Q.where('show_id', showId));
   const collator = new Intl.Collator('en', { numeric: true });
   return halls.sort((first, second) => collator.compare(first.name, second.name));
+}
+
+/** Ignores case, character width and repeated spaces. */
+export async function getHallByName(
+  database: Database,
+  showId: string,
+  name: string,
+): Promise<Hall | null> {
+  const halls = await getShowHalls(database, showId);
+  return halls.find((hall) => buildIdentityKey(hall.name) === buildIdentityKey(name)) ?? null;
 }
 
 export function observeShowHalls(database: Database, showId: string): Observable<Hall[]> {

@@ -1,7 +1,7 @@
 import type { Database } from '@nozbe/watermelondb';
 
 import { assertNotAborted, forEachInChunks } from '../domain/pack/forEachInChunks';
-import type { ParseOptions } from '../domain/pack/pack';
+import type { ParseOptions, PlanWarning } from '../domain/pack/pack';
 import { type MergePlan, planMerge, type StagedContent } from '../domain/pack/planMerge';
 import { scaleProgress } from '../domain/pack/scaleProgress';
 import type { Show } from '../domain/show/show';
@@ -31,6 +31,7 @@ export interface MergeResult {
   readonly isReimport: boolean;
   readonly addedCount: number;
   readonly updatedCount: number;
+  readonly planWarnings: readonly PlanWarning[];
 }
 
 async function resolveShow(
@@ -109,7 +110,7 @@ export function commitPackImport(
       }),
       ...plan.addedHalls.map((hall) => prepareCreate(hallsTable, hall)),
       ...plan.updatedHalls.map((hall) => prepareUpdate(hallsTable, hall)),
-      ...plan.replacedPlanPaths.map(preparePendingDeletion),
+      ...plan.unusedPlanPaths.map(preparePendingDeletion),
       ...exhibitorOperations,
       ...otherOperations,
     ]);
@@ -118,6 +119,7 @@ export function commitPackImport(
       isReimport: exhibitors.length > 0,
       addedCount: plan.addedExhibitors.length,
       updatedCount: plan.updatedExhibitors.length,
+      planWarnings: plan.planWarnings,
     };
   });
 }

@@ -1,6 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import { MAX_PACK_MEGABYTES, MAX_PLAN_MEGABYTES, MAX_ROW_COUNT } from '../domain/pack/pack';
+import {
+  MAX_PACK_MEGABYTES,
+  MAX_PLAN_MEGABYTES,
+  MAX_PLAN_MEGAPIXELS,
+  MAX_ROW_COUNT,
+} from '../domain/pack/pack';
 import type { PackError } from '../domain/pack/PackError';
 
 /** Returns the cause, after a line with the position in the file when the error has one. */
@@ -9,6 +14,7 @@ export function describePackError(t: TFunction, { code, details }: PackError): s
     subject: details.subject,
     maxPackMegabytes: MAX_PACK_MEGABYTES,
     maxPlanMegabytes: MAX_PLAN_MEGABYTES,
+    maxPlanMegapixels: MAX_PLAN_MEGAPIXELS,
     maxRowCount: MAX_ROW_COUNT,
   });
   return details.position

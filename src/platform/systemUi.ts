@@ -5,6 +5,8 @@ export interface FilePicker {
   pickDocument(): Promise<ExternalFile | null>;
   /** Resolves with the chosen images' URIs; empty when the user cancels. */
   pickImages(maxImageCount: number): Promise<string[]>;
+  /** Opens the system camera, which needs the camera permission. Null when the user cancels. */
+  captureImage(): Promise<string | null>;
 }
 
 export interface ShareSheet {

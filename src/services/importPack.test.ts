@@ -93,7 +93,7 @@ test('a new plan replaces the previous file', async () => {
 
   const [hall] = await getShowHalls(database, showId);
   expect(hall.widthPx).toBe(1600);
-  expect(await listMediaPaths()).toEqual([hall.planImagePath]);
+  expect(await listMediaPaths()).toEqual([`${hall.planImagePath}/overview.webp`]);
 });
 
 test('a failed batch leaves no row or file', async () => {
@@ -130,7 +130,7 @@ test('a failed plan write keeps the stored plan', async () => {
   await expect(importContent(buildPackJson())).rejects.toThrow('ENOSPC');
 
   expect(await getShowHalls(database, showId)).toEqual(halls);
-  expect(await listMediaPaths()).toEqual([halls[0].planImagePath]);
+  expect(await listMediaPaths()).toEqual([`${halls[0].planImagePath}/overview.webp`]);
 });
 
 test('refuses an oversized file without reading it', async () => {

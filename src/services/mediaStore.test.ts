@@ -17,9 +17,9 @@ import { getEntities } from '../database/queries';
 import { ALL_TABLES } from '../database/schema';
 import { hallsTable } from '../database/tables';
 import { writeOperations } from '../database/writers';
-import { getPlanImagePath, getTemporaryPath, MEDIA_DIRECTORY } from '../domain/media/mediaPaths';
+import { getPlanDirectory, getTemporaryPath, MEDIA_DIRECTORY } from '../domain/media/mediaPaths';
 
-const PLAN_PATH = getPlanImagePath('staged', 'png');
+const PLAN_PATH = getPlanDirectory('staged');
 
 let context;
 let database;

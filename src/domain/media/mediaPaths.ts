@@ -23,9 +23,9 @@ export function getThumbnailPath(visitId: string, photoId: string): string {
   return `${getVisitDirectory(visitId)}/thumbnails/${photoId}.jpg`;
 }
 
-/** `fileId` is new for each image, so that a failed re-import cannot overwrite the current plan. */
-export function getPlanImagePath(fileId: string, extension: string): string {
-  return `${MEDIA_DIRECTORY}/plans/${fileId}.${extension}`;
+/** `planId` is new for each image, so that a failed re-import cannot overwrite the current plan. */
+export function getPlanDirectory(planId: string): string {
+  return `${MEDIA_DIRECTORY}/plans/${planId}`;
 }
 
 export function getTemporaryPath(fileName: string): string {

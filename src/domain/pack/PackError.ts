@@ -16,6 +16,7 @@ export type PackErrorCode =
   | 'invalidValue'
   | 'duplicateHall'
   | 'planTooLarge'
+  | 'planResolutionTooHigh'
   | 'invalidPlan'
   | 'noExhibitors';
 
@@ -28,7 +29,7 @@ export interface SourcePosition {
 /** Keys and indexes from the top level of a pack, such as `['exhibitors', 4, 'x']`. */
 export type PackPath = readonly (string | number)[];
 
-interface PackErrorDetails {
+export interface PackErrorDetails {
   readonly path?: PackPath;
   readonly position?: SourcePosition;
   /** The name of the invalid field or hall. */

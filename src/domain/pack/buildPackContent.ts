@@ -61,11 +61,8 @@ function findOrAddHall(hallIndex: HallIndex, reference: string): PackHall {
   return hall;
 }
 
-/** Returns null for coordinates that are incomplete or outside the hall's plan. */
-function getBoothPosition({ x, y }: ExhibitorRow, hall: PackHall | null): BoothPosition | null {
-  if (x === null || y === null || x < 0 || y < 0) return null;
-  if (hall?.plan && (x > hall.plan.widthPx || y > hall.plan.heightPx)) return null;
-  return { x, y, source: 'pack' };
+function getBoothPosition({ x, y }: ExhibitorRow): BoothPosition | null {
+  return x === null || y === null ? null : { x, y, source: 'pack' };
 }
 
 /** Some lists repeat an exhibitor's row once for each of its categories. */
@@ -117,7 +114,7 @@ export async function buildPackContent(
       localName: row.localName === name ? null : row.localName,
       boothCode: location.booth,
       hallName: hall?.name ?? null,
-      position: getBoothPosition(row, hall),
+      position: getBoothPosition(row),
       country: row.country,
       categories: row.categories,
       website: row.website,

@@ -1,8 +1,8 @@
 import { fromBase64any } from '@exodus/bytes/base64.js';
-import { imageDimensionsFromData } from 'image-dimensions';
 
-import { BYTES_PER_MEGABYTE, MAX_PLAN_MEGABYTES, type PlanImage } from './pack';
+import type { PlanImage } from './pack';
 import { PackError, type PackPath } from './PackError';
+import { validatePlanImage } from './validatePlanImage';
 
 const DATA_URI_PREFIX = /^data:[^,]*,/;
 
@@ -15,10 +15,5 @@ export function decodePlanImage(base64: string, hallName: string, path: PackPath
   } catch (cause) {
     throw new PackError('invalidPlan', errorDetails, { cause });
   }
-  if (bytes.length > MAX_PLAN_MEGABYTES * BYTES_PER_MEGABYTE) {
-    throw new PackError('planTooLarge', errorDetails);
-  }
-  const header = imageDimensionsFromData(bytes);
-  if (!header?.width || !header.height) throw new PackError('invalidPlan', errorDetails);
-  return { bytes, extension: header.type, widthPx: header.width, heightPx: header.height };
+  return validatePlanImage(bytes, errorDetails);
 }

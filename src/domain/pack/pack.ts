@@ -4,6 +4,8 @@ import type { ShowDetails } from '../show/showDetails';
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_PACK_MEGABYTES = 100;
 export const MAX_PLAN_MEGABYTES = 20;
+/** A plan is decoded whole while its tiles are written, at 4 bytes a pixel. */
+export const MAX_PLAN_MEGAPIXELS = 65;
 export const MAX_ROW_COUNT = 100_000;
 
 export interface ParseOptions {
@@ -17,6 +19,14 @@ export interface PlanImage {
   readonly extension: string;
   readonly widthPx: number;
   readonly heightPx: number;
+}
+
+/** A problem with a hall's plan or coordinates that does not prevent the import. */
+export interface PlanWarning {
+  readonly code: 'outsidePlan' | 'missingPlan' | 'manualPlanKept';
+  readonly hallName: string;
+  /** The number of exhibitors whose coordinates are affected. */
+  readonly count?: number;
 }
 
 export interface PackHall {

@@ -5,59 +5,32 @@ import type { Hall } from '../show/hall';
 import { buildIdentityKey } from '../show/identityKey';
 import { forEachInChunks } from './forEachInChunks';
 import { hasMoved, matchExhibitors } from './matchExhibitors';
-import type { PackExhibitor, ParseOptions } from './pack';
-
-/** A pack's hall whose plan image has been assigned a file. */
-export interface StagedHall {
-  readonly name: string;
-  readonly plan: Pick<Hall, 'planImagePath' | 'widthPx' | 'heightPx'> | null;
-}
+import type { PackExhibitor, ParseOptions, PlanWarning } from './pack';
+import {
+  planHallMerge,
+  scaleStoredPositions,
+  type ShowContent,
+  type StagedHall,
+} from './planHallMerge';
+import { createPositionValidator } from './planWarnings';
 
 export interface StagedContent {
   readonly halls: readonly StagedHall[];
   readonly exhibitors: readonly PackExhibitor[];
 }
 
-interface ShowContent {
-  readonly showId: string;
-  readonly halls: readonly Hall[];
-  readonly exhibitors: readonly Exhibitor[];
-}
-
 export interface MergePlan {
   readonly addedHalls: readonly Hall[];
   readonly updatedHalls: readonly Hall[];
-  readonly replacedPlanPaths: readonly string[];
+  readonly unusedPlanPaths: readonly string[];
+  readonly planWarnings: readonly PlanWarning[];
   readonly addedExhibitors: readonly Exhibitor[];
   readonly updatedExhibitors: readonly Exhibitor[];
 }
 
 type ListedFields = PackExhibitor & Pick<Exhibitor, 'hallId'>;
 
-const EMPTY_PLAN = { planImagePath: null, widthPx: 0, heightPx: 0, planSource: null };
 const INITIAL_USER_FIELDS = { note: '', isTarget: false, isVisited: false };
-
-function planHallMerge(
-  current: ShowContent,
-  importedHalls: readonly StagedHall[],
-  generateId: () => string,
-) {
-  const hallsByName = new Map(current.halls.map((hall) => [buildIdentityKey(hall.name), hall]));
-  const addedHalls: Hall[] = [];
-  const updatedHalls: Hall[] = [];
-  const replacedPlanPaths: string[] = [];
-  for (const { name, plan } of importedHalls) {
-    const storedHall = hallsByName.get(buildIdentityKey(name));
-    const planFields = plan ? { ...plan, planSource: 'pack' as const } : EMPTY_PLAN;
-    if (!storedHall) {
-      addedHalls.push({ id: generateId(), showId: current.showId, name, ...planFields });
-    } else if (plan) {
-      updatedHalls.push({ ...storedHall, ...planFields });
-      if (storedHall.planImagePath) replacedPlanPaths.push(storedHall.planImagePath);
-    }
-  }
-  return { addedHalls, updatedHalls, replacedPlanPaths };
-}
 
 function mergePosition(stored: Exhibitor, imported: ListedFields): Exhibitor['position'] {
   // Coordinates are valid only for their own booth, on the plan of their own hall.
@@ -96,21 +69,31 @@ export async function planMerge(
   generateId: () => string,
   options: ParseOptions = {},
 ): Promise<MergePlan> {
-  const hallPlan = planHallMerge(current, imported.halls, generateId);
+  const { conflictingHalls, ...hallPlan } = planHallMerge(current, imported.halls, generateId);
   const hallsByName = new Map(
-    [...current.halls, ...hallPlan.addedHalls].map((hall) => [buildIdentityKey(hall.name), hall]),
+    [...current.halls, ...hallPlan.updatedHalls, ...hallPlan.addedHalls].map((hall) => [
+      buildIdentityKey(hall.name),
+      hall,
+    ]),
   );
+  const { validatePosition, listWarnings } = createPositionValidator(conflictingHalls);
   const matches = await matchExhibitors(current.exhibitors, imported.exhibitors, options.signal);
   const addedExhibitors: Exhibitor[] = [];
-  const updatedExhibitors: Exhibitor[] = [];
+  const updatedExhibitors = scaleStoredPositions(current, hallPlan.updatedHalls);
 
   function planExhibitorWrite(exhibitor: PackExhibitor) {
     const hall = hallsByName.get(buildIdentityKey(exhibitor.hallName));
-    const fields = { ...exhibitor, hallId: hall?.id ?? null, hallName: hall?.name ?? null };
+    const fields = {
+      ...exhibitor,
+      hallId: hall?.id ?? null,
+      hallName: hall?.name ?? null,
+      position: validatePosition(exhibitor.position, hall),
+    };
     const stored = matches.get(exhibitor);
     if (stored) {
-      const merged = mergeExhibitor(stored, fields);
-      if (!isDeepEqual(merged, stored)) updatedExhibitors.push(merged);
+      const merged = mergeExhibitor(updatedExhibitors.get(stored.id) ?? stored, fields);
+      if (isDeepEqual(merged, stored)) updatedExhibitors.delete(stored.id);
+      else updatedExhibitors.set(stored.id, merged);
     } else {
       addedExhibitors.push({
         ...fields,
@@ -123,5 +106,10 @@ export async function planMerge(
   }
 
   await forEachInChunks(imported.exhibitors, planExhibitorWrite, options);
-  return { ...hallPlan, addedExhibitors, updatedExhibitors };
+  return {
+    ...hallPlan,
+    addedExhibitors,
+    updatedExhibitors: [...updatedExhibitors.values()],
+    planWarnings: listWarnings(),
+  };
 }

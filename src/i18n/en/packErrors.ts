@@ -23,7 +23,10 @@ export const packErrors = {
     duplicateHall: 'The hall “{{subject}}” has the same name or id as another hall.',
     planTooLarge:
       'The floor plan of “{{subject}}” is larger than the {{maxPlanMegabytes}} MB limit.',
-    invalidPlan: 'The floor plan of “{{subject}}” can’t be read. Use a PNG or JPEG picture.',
+    planResolutionTooHigh:
+      'The floor plan of “{{subject}}” has more than {{maxPlanMegapixels}} megapixels. Use a smaller picture.',
+    invalidPlan:
+      'The floor plan of “{{subject}}” can’t be read. Use a PNG or JPEG picture, or a screenshot of a PDF.',
     noExhibitors: 'The file lists no exhibitors. It needs at least one row with a company name.',
   },
 };

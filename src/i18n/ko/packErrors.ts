@@ -23,7 +23,10 @@ export const packErrors: KoreanCatalogue<typeof english> = {
     invalidValue: '‘{{subject}}’ 값이 없거나 형식이 맞지 않아요.',
     duplicateHall: '‘{{subject}}’의 이름이나 id가 다른 홀과 겹쳐요.',
     planTooLarge: '‘{{subject}}’ 배치도가 너무 커요. {{maxPlanMegabytes}}MB 이하로 줄여 주세요.',
-    invalidPlan: '‘{{subject}}’ 배치도를 읽을 수 없어요. PNG나 JPEG 이미지를 사용해 주세요.',
+    planResolutionTooHigh:
+      '‘{{subject}}’ 배치도의 해상도가 너무 높아요. {{maxPlanMegapixels}}메가픽셀 이하로 줄여 주세요.',
+    invalidPlan:
+      '‘{{subject}}’ 배치도를 읽을 수 없어요. PNG나 JPEG 이미지를 사용해 주세요. PDF는 화면을 캡처하면 돼요.',
     noExhibitors: '파일에 참가업체가 없어요. 업체명이 있는 행이 하나 이상 필요해요.',
   },
 };
