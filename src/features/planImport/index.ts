@@ -1,0 +1,2 @@
+export { PlanImportSheet } from './PlanImportSheet';
+export { useAddPlan } from './useAddPlan';
