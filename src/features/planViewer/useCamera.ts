@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
-import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import {
   adaptViewport,
@@ -67,7 +67,7 @@ export function useCamera(layout: PlanLayout, selectedPoint: Point | undefined) 
 
   function moveCamera(viewport: Viewport, durationMs = MOVE_DURATION_MS) {
     setCommittedViewport(viewport);
-    scheduleOnUI(camera.animateViewport, viewport, durationMs);
+    camera.animateViewport(viewport, durationMs);
   }
 
   const previousLayoutRef = useRef(layout);
