@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 /** Gives the mounted PlanViewer a size of 390 x 600. */
@@ -10,5 +11,7 @@ export async function layoutPlanViewer() {
 
 /** Taps the mounted PlanViewer at `viewPoint`. */
 export async function tapPlanViewer(viewPoint) {
-  await act(async () => fireGestureHandler(getByGestureTestId('plan-tap'), [viewPoint]));
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('plan-tap'), [{ ...viewPoint, state: State.ACTIVE }]),
+  );
 }

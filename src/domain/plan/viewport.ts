@@ -26,8 +26,8 @@ export interface PlanLayout {
 const FIT_MARGIN = 12;
 const REVEAL_MARGIN = 40;
 const MIN_UNCOVERED_HEIGHT = 2 * REVEAL_MARGIN;
-/** Shows a booth code that is 10 px high at 15 pt. */
-const LEGIBLE_SCALE = 1.5;
+/** Shows a booth code that is 7 px high at 14 pt. */
+const LEGIBLE_SCALE = 2;
 /** The least ratio of the maximum scale to the fit scale, which applies to small images. */
 const MIN_ZOOM_RANGE = 3;
 const DOUBLE_TAP_ZOOM_FACTOR = 2.5;

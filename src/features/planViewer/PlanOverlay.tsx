@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { filterByRegion, type PlanMarker } from '../../domain/plan/markers';
 import {
@@ -15,17 +15,18 @@ import { useTheme } from '../../ui';
 
 /** Points drawn beyond each edge of the view, which a drag reveals. */
 const OVERSCAN = 160;
-const MIN_DOT_DIAMETER = 1.5;
-const MAX_DOT_DIAMETER = 5;
-const DOT_SPACING_FRACTION = 0.2;
-const OUTLINE_RATIO = 1.4;
+const MIN_DOT_DIAMETER = 2;
+const MAX_DOT_DIAMETER = 7;
+const DOT_SPACING_FRACTION = 0.25;
 /** The overlay fades while a pinch scales it by these factors, so its dots never look resized. */
 const FADE_SCALE_RATIOS = [0.4, 0.7, 1.5, 2.2];
 const FADE_OPACITIES = [0, 1, 1, 0];
-const DOT_STYLES = [
-  { status: 'default', fill: 'borderStrong', outline: 'textOnFill', sizeRatio: 1 },
-  { status: 'visited', fill: 'success', outline: 'textOnFill', sizeRatio: 1.6 },
-  { status: 'target', fill: 'target', outline: 'textOnTarget', sizeRatio: 1.6 },
+/** In drawing order. A plain dot is translucent, because it lies on the printed booth code. */
+const DOT_LAYERS = [
+  { status: 'default', color: 'accentFill', sizeRatio: 1, opacity: 0.5 },
+  { status: 'visited', color: 'success', sizeRatio: 1.4, opacity: 1 },
+  { status: 'target', color: 'textOnTarget', sizeRatio: 1.8, opacity: 1 },
+  { status: 'target', color: 'target', sizeRatio: 1.3, opacity: 1 },
 ] as const;
 
 interface PlanOverlayProps {
@@ -79,21 +80,20 @@ export function PlanOverlay({
   return (
     <Animated.View aria-hidden style={[styles.overlay, frameStyle, fadeStyle]}>
       <Svg width={width} height={height} fill="none" strokeLinecap="round" strokeLinejoin="round">
-        {DOT_STYLES.map(({ status, fill, outline, sizeRatio }) => {
+        {DOT_LAYERS.map(({ status, color, sizeRatio, opacity }) => {
           // A very short segment with round caps is a dot of the stroke's width.
           const pathData = visibleDots
             .filter((dot) => dot.status === status)
             .map((dot) => `M${formatPoint(dot.position)}h0.01`)
             .join('');
           return pathData ? (
-            <G key={status}>
-              <Path
-                d={pathData}
-                stroke={colors[outline]}
-                strokeWidth={diameter * sizeRatio * OUTLINE_RATIO}
-              />
-              <Path d={pathData} stroke={colors[fill]} strokeWidth={diameter * sizeRatio} />
-            </G>
+            <Path
+              key={color}
+              d={pathData}
+              stroke={colors[color]}
+              strokeOpacity={opacity}
+              strokeWidth={diameter * sizeRatio}
+            />
           ) : null;
         })}
         {path.length > 1 && (

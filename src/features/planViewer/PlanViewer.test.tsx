@@ -48,9 +48,10 @@ test('renders only after a pan and pinch over 3,000 booths has ended', async () 
   // fireGestureHandler always completes a gesture, so the callbacks are called one by one.
   await act(async () => {
     pan.onBegin({});
+    pinch.onTouchesMove({ allTouches: [150, 240].map((x) => ({ x, y: 300 })) });
     pinch.onStart({});
     for (let frameIndex = 0; frameIndex < 30; frameIndex += 1) {
-      pinch.onChange({ focalX: 195, focalY: 300, scaleChange: 1.1 });
+      pinch.onChange({ scaleChange: 1.1 });
       pan.onChange({ changeX: 4, changeY: -3 });
       await new Promise(requestAnimationFrame);
     }

@@ -65,9 +65,10 @@ export function useCamera(layout: PlanLayout, selectedPoint: Point | undefined) 
     [liveViewport, finalViewport],
   );
 
-  function moveCamera(viewport: Viewport, durationMs = MOVE_DURATION_MS) {
+  function moveCamera(viewport: Viewport, isAnimated = true) {
     setCommittedViewport(viewport);
-    camera.animateViewport(viewport, durationMs);
+    if (isAnimated) camera.animateViewport(viewport, MOVE_DURATION_MS);
+    else camera.setViewport(viewport);
   }
 
   const previousLayoutRef = useRef(layout);
@@ -76,7 +77,7 @@ export function useCamera(layout: PlanLayout, selectedPoint: Point | undefined) 
     previousLayoutRef.current = layout;
     const isResized = previousLayout.viewSize !== layout.viewSize;
     const viewport = adaptViewport(committedViewport, previousLayout, layout, selectedPoint);
-    moveCamera(viewport, isResized ? 0 : MOVE_DURATION_MS);
+    moveCamera(viewport, !isResized);
   });
   useEffect(() => adaptCamera(), [layout, selectedPoint?.x, selectedPoint?.y]);
 

@@ -17,6 +17,7 @@ const INERTIA_PROJECTION_SECONDS = INERTIA_DURATION_MS / 1000 / 3;
 /** Pan with inertia and pinch, on the UI thread. The viewport is committed after both have ended. */
 export function usePanZoomGesture(camera: Camera, layout: PlanLayout) {
   const isMotionReduced = useReducedMotion();
+  const focalPoint = useSharedValue({ x: 0, y: 0 });
   const isTouching = useSharedValue(false);
   const pinchPhase = useSharedValue<'idle' | 'active' | 'ended'>('idle');
 
@@ -63,9 +64,13 @@ export function usePanZoomGesture(camera: Camera, layout: PlanLayout) {
       .onStart(() => {
         pinchPhase.set('active');
       })
-      .onChange(({ focalX, focalY, scaleChange }) => {
-        const focalPoint = { x: focalX, y: focalY };
-        setViewport(zoomViewport(liveViewport.get(), focalPoint, scaleChange, layout));
+      // Unlike focalX and focalY, touch coordinates are relative to the view on every platform.
+      .onTouchesMove(({ allTouches: [first, second] }) => {
+        if (!first || !second) return;
+        focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+      })
+      .onChange(({ scaleChange }) => {
+        setViewport(zoomViewport(liveViewport.get(), focalPoint.get(), scaleChange, layout));
       })
       .onEnd(() => {
         pinchPhase.set('ended');
@@ -73,5 +78,5 @@ export function usePanZoomGesture(camera: Camera, layout: PlanLayout) {
       });
 
     return Gesture.Simultaneous(pan, pinch);
-  }, [camera, layout, isMotionReduced, isTouching, pinchPhase]);
+  }, [camera, layout, isMotionReduced, focalPoint, isTouching, pinchPhase]);
 }
