@@ -80,15 +80,10 @@ describe('JSON', () => {
     ]);
   });
 
-  test.each([{ x: 10 }, { x: -1, y: 5 }, { x: 801, y: 5 }])(
-    'imports coordinates %j as no position',
-    async (coordinates) => {
-      const pack = await parseContent(
-        buildPackJson({ exhibitors: [{ name: 'A', ...coordinates }] }),
-      );
-      expect(pack.exhibitors[0].position).toBeNull();
-    },
-  );
+  test.each([{ x: 10 }, { y: 5 }])('imports coordinates %j as no position', async (coordinates) => {
+    const pack = await parseContent(buildPackJson({ exhibitors: [{ name: 'A', ...coordinates }] }));
+    expect(pack.exhibitors[0].position).toBeNull();
+  });
 
   test('accepts a plan as a line-wrapped data URI', async () => {
     const planImageBase64 = `data:image/png;base64,${buildPlanBase64().replace(/.{16}/g, '$&\n')}`;

@@ -1,7 +1,4 @@
-export interface PathPoint {
-  readonly x: number;
-  readonly y: number;
-}
+import type { Point } from './viewport';
 
 /** Bounds the 2-opt passes, each of which examines about half of the squared point count. */
 const MAX_EXAMINED_SEGMENT_COUNT = 250_000;
@@ -9,19 +6,19 @@ const MAX_EXAMINED_SEGMENT_COUNT = 250_000;
 const MIN_GAIN = 1e-6;
 
 /** Returns 0 for an absent point, because the ends of an open path have no edge. */
-export function measureEdge(first?: PathPoint | null, second?: PathPoint | null): number {
+export function measureEdge(first?: Point | null, second?: Point | null): number {
   if (!first || !second) return 0;
   const deltaX = first.x - second.x;
   const deltaY = first.y - second.y;
   return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
-function buildNearestNeighborPath<Point extends PathPoint>(
-  points: readonly Point[],
-  start: PathPoint | null,
-): Point[] {
+function buildNearestNeighborPath<Stop extends Point>(
+  points: readonly Stop[],
+  start: Point | null,
+): Stop[] {
   const remainingPoints = [...points];
-  const path: Point[] = [];
+  const path: Stop[] = [];
   while (remainingPoints.length > 0) {
     const currentPoint = path.at(-1) ?? start;
     let nearestIndex = 0;
@@ -38,7 +35,7 @@ function buildNearestNeighborPath<Point extends PathPoint>(
 }
 
 /** One 2-opt pass: reverses each segment whose reversal shortens `path`. Returns true if any did. */
-function reverseSegments(path: PathPoint[], start: PathPoint | null): boolean {
+function reverseSegments(path: Point[], start: Point | null): boolean {
   let isImproved = false;
   for (let firstIndex = 0; firstIndex < path.length - 1; firstIndex++) {
     const previous = firstIndex === 0 ? start : path[firstIndex - 1];
@@ -61,10 +58,10 @@ function reverseSegments(path: PathPoint[], start: PathPoint | null): boolean {
  * Orders `points` along a short open path of straight lines, by nearest neighbour and 2-opt. With
  * no `start`, the path may begin at any point.
  */
-export function findShortPath<Point extends PathPoint>(
-  points: readonly Point[],
-  start: PathPoint | null,
-): Point[] {
+export function findShortPath<Stop extends Point>(
+  points: readonly Stop[],
+  start: Point | null,
+): Stop[] {
   const path = buildNearestNeighborPath(points, start);
   const maxPassCount = Math.floor(MAX_EXAMINED_SEGMENT_COUNT / (path.length ** 2 / 2));
   for (let passIndex = 0; passIndex < maxPassCount; passIndex++) {

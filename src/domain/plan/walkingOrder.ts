@@ -1,9 +1,10 @@
 import type { Exhibitor } from '../exhibitor/exhibitor';
-import { findShortPath, type PathPoint } from './findShortPath';
+import { findShortPath } from './findShortPath';
+import type { Point } from './viewport';
 
 interface Target {
   readonly boothCode: string;
-  readonly position: PathPoint | null;
+  readonly position: Point | null;
 }
 
 export interface HallWalk {
@@ -31,10 +32,10 @@ function sortNaturally<Item>(items: readonly Item[], getKey: (item: Item) => str
  */
 export function orderTargets<Item extends Target>(
   targets: readonly Item[],
-  start: PathPoint | null,
+  start: Point | null,
 ): Item[] {
   const sortedTargets = sortNaturally(targets, ({ boothCode }) => boothCode);
-  const stops = new Map<string, PathPoint & { targets: Item[] }>();
+  const stops = new Map<string, Point & { targets: Item[] }>();
   for (const target of sortedTargets) {
     if (!target.position) continue;
     const { x, y } = target.position;

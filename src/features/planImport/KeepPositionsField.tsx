@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { observePositionCount } from '../../database/hallPlans';
 import { useQuery } from '../../hooks';
@@ -19,10 +19,16 @@ export function KeepPositionsField({ hallId, ...checkboxProps }: KeepPositionsFi
 
   return (
     <View>
-      <Checkbox label={t('planImport.keepPositions', { count })} {...checkboxProps} />
+      <Checkbox
+        label={t('planImport.keepPositions', { count })}
+        style={styles.checkbox}
+        {...checkboxProps}
+      />
       <Text variant="footnote" color="textSecondary">
         {t('planImport.keepPositionsHint')}
       </Text>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ checkbox: { paddingHorizontal: 0 } });

@@ -21,7 +21,9 @@ async function openSheet(hallFields?) {
 }
 
 function waitUntilClosed() {
-  return waitFor(() => expect(screen.queryAllByText('Take a photo').length).toBe(0));
+  return waitFor(() =>
+    expect(screen.queryAllByText(/^(Take a photo|Preparing the plan…)$/).length).toBe(0),
+  );
 }
 
 test('adds a photo as the plan of an existing hall', async () => {

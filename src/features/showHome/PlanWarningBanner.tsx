@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PlanWarning } from '../../domain/pack/pack';
 import { Banner } from '../../ui';
+import { formatHallName } from '../exhibitors';
 
 const MAX_VISIBLE_WARNING_COUNT = 5;
 
@@ -16,7 +17,9 @@ export function PlanWarningBanner({ warnings, onDismiss }: PlanWarningBannerProp
 
   const lines: string[] = warnings
     .slice(0, MAX_VISIBLE_WARNING_COUNT)
-    .map(({ code, hallName, count }) => t(`showHome.planWarnings.${code}`, { hallName, count }));
+    .map(({ code, hallName, count }) =>
+      t(`showHome.planWarnings.${code}`, { hallName: formatHallName(t, hallName), count }),
+    );
   const omittedCount = warnings.length - lines.length;
   if (omittedCount > 0) lines.push(t('showHome.planWarnings.more', { count: omittedCount }));
 

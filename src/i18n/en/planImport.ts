@@ -14,7 +14,7 @@ export const planImport = {
   keepPositions_other: 'Keep {{count, number}} booth positions',
   keepPositionsHint: 'Positions line up only if the picture is framed like the original plan.',
   sources: {
-    camera: { title: 'Take a photo', hint: 'The board at the entrance or a printed guide' },
+    camera: { title: 'Take a photo', hint: 'A signboard or a printed guide' },
     photos: { title: 'Choose from photos', hint: 'A screenshot or a saved picture' },
     files: { title: 'Choose a file', hint: 'A PNG or JPEG from the organiser' },
   },
