@@ -5,7 +5,6 @@ import type { Hall } from '../domain/show/hall';
 import { buildIdentityKey } from '../domain/show/identityKey';
 import { getEntities, observeQuery } from './queries';
 import { hallsTable } from './tables';
-import { createEntity } from './writers';
 
 /** Sorted by name, with "Hall 2" before "Hall 10". */
 export async function getShowHalls(database: Database, showId: string): Promise<Hall[]> {
@@ -26,8 +25,4 @@ export async function getHallByName(
 
 export function observeShowHalls(database: Database, showId: string): Observable<Hall[]> {
   return observeQuery(database, [hallsTable], () => getShowHalls(database, showId));
-}
-
-export function createHall(database: Database, fields: Omit<Hall, 'id'>): Promise<Hall> {
-  return createEntity(database, hallsTable, fields);
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestContext } from '../../../test/createTestContext';
 import { buildPlanBase64, enqueuePackFile } from '../../../test/factories/packs';
@@ -17,7 +17,7 @@ async function openSheet(hallFields?) {
   ]);
   const params = { showId, hallId };
   await renderApp(context, { name: 'FloorPlan', params }, { name: 'PlanImport', params });
-  return { platform, getHalls: () => getShowHalls(database, showId) };
+  return { platform, getHalls: () => act(() => getShowHalls(database, showId)) };
 }
 
 function waitUntilClosed() {
