@@ -1,6 +1,7 @@
 import type { BoothPosition, Exhibitor } from '../exhibitor/exhibitor';
 import type { Hall } from '../show/hall';
 import { buildIdentityKey } from '../show/identityKey';
+import { isInsidePlan } from './planPositions';
 
 /** The exhibitors that share one position on a plan. */
 export interface Booth {
@@ -16,9 +17,7 @@ export function getBoothId({ id, position, boothCode }: Exhibitor): string {
 
 /** Returns null when the exhibitor has no position, or one outside the plan of `hall`. */
 export function getPlanPosition({ position, hallId }: Exhibitor, hall: Hall): BoothPosition | null {
-  if (!position || hallId !== hall.id) return null;
-  const { x, y } = position;
-  return x >= 0 && y >= 0 && x <= hall.widthPx && y <= hall.heightPx ? position : null;
+  return position && hallId === hall.id && isInsidePlan(position, hall) ? position : null;
 }
 
 export function groupIntoBooths(exhibitors: readonly Exhibitor[], hall: Hall): Booth[] {

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { HallWalk } from '../../domain/plan/walkingOrder';
 import {
   getBoothStatus,
   getPlanPosition,
@@ -10,6 +9,7 @@ import {
 } from '../../domain/plan/booths';
 import type { PlanMarker } from '../../domain/plan/markers';
 import type { Point } from '../../domain/plan/viewport';
+import type { HallWalk } from '../../domain/plan/walkingOrder';
 import type { Hall } from '../../domain/show/hall';
 import { joinDetails, type I18n } from '../../i18n';
 

@@ -17,7 +17,7 @@ export const floorPlan = {
   order: {
     title: 'Walking order',
     stop: 'Stop {{orderNumber}}',
-    byDistance: 'A suggested order, not directions',
+    byDistance: 'An order, not directions',
     byBoothCode: 'In booth number order',
     expand: 'All {{targetCount, number}}',
     collapse: 'Next only',
