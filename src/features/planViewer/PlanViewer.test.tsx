@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createTestContext } from '../../../test/createTestContext';
 import { buildHall } from '../../../test/factories/entities';
@@ -61,6 +61,17 @@ test('renders only after a pan and pinch over 3,000 booths has ended', async () 
 
   await act(async () => pan.onFinalize({}, true));
   expect(onRender).toHaveBeenCalled();
+});
+
+test('continues a pan in the direction of its release velocity', async () => {
+  await renderViewer(buildMarkerGrid(12));
+
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('plan-pan'), [{ translationX: 0, velocityX: 800 }]),
+  );
+
+  expect(screen.getByRole('button', { name: 'Booth 0' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Booth 3' })).toBeNull();
 });
 
 test('mounts as many views for 3,000 booths as for 300', async () => {
