@@ -61,11 +61,7 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
           <Stack.Screen name="Visit" component={VisitScreen} />
           <Stack.Screen name="Visits" component={VisitsScreen} />
           <Stack.Screen name="VisitReview" component={VisitReviewScreen} />
-          <Stack.Screen
-            name="FloorPlan"
-            component={FloorPlanScreen}
-            options={{ fullScreenGestureEnabled: false }}
-          />
+          <Stack.Screen name="FloorPlan" component={FloorPlanScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
 

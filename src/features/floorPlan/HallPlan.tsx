@@ -46,6 +46,7 @@ export function HallPlan({
   const [isOrderVisible, setIsOrderVisible] = useState(walk.targets.length > 0);
   const [isOrderExpanded, setIsOrderExpanded] = useState(false);
   const [draftPosition, setDraftPosition] = useState<Point | null>(null);
+  const [failedPlanPath, setFailedPlanPath] = useState<string | null>(null);
   const { viewerRef, isLoading, booths, selectedBooth, selectBooth } = useBoothSelection(
     hall,
     exhibitorId,
@@ -115,6 +116,13 @@ export function HallPlan({
 
   return (
     <>
+      {failedPlanPath === hall.planImagePath && (
+        <Banner
+          tone="danger"
+          message={t('floorPlan.unreadablePlan', { hall: formatHallName(t, hall.name) })}
+          style={styles.banner}
+        />
+      )}
       {booths.length === 0 && !exhibitor && (
         <Banner
           message={t('floorPlan.position.noneInHall', { hall: formatHallName(t, hall.name) })}
@@ -132,6 +140,7 @@ export function HallPlan({
           insets={{ top: CONTROLS_HEIGHT, bottom: Math.max(sheetHeight, safeAreaInsets.bottom) }}
           onMarkerPress={isSettingPosition ? undefined : selectBooth}
           onPlanPress={handlePlanPress}
+          onImageError={() => setFailedPlanPath(hall.planImagePath)}
         />
         <PlanControls
           isOrderVisible={isOrderVisible}

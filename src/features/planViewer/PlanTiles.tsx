@@ -10,10 +10,11 @@ interface PlanTilesProps {
   hall: Hall;
   region: Rectangle;
   scale: number;
+  onError?: () => void;
 }
 
 /** The overview of the whole plan, under sharper tiles of `region`. */
-export function PlanTiles({ hall, region, scale }: PlanTilesProps) {
+export function PlanTiles({ hall, region, scale, onError }: PlanTilesProps) {
   const { fileSystem } = useServices().platform;
   return selectVisibleTiles(hall, region, scale * PixelRatio.get()).map((tile) => (
     <Image
@@ -25,6 +26,7 @@ export function PlanTiles({ hall, region, scale }: PlanTilesProps) {
       allowDownscaling={false}
       // A cache would retain the bitmaps of unmounted tiles.
       cachePolicy="none"
+      onError={onError}
       style={[
         styles.tile,
         { left: tile.x, top: tile.y, width: tile.widthPx, height: tile.heightPx },

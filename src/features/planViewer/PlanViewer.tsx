@@ -47,6 +47,8 @@ interface PlanViewerProps {
   onMarkerPress?: (markerId: string) => void;
   /** Receives a tap that picks no marker. `planPoint` is null outside the image. */
   onPlanPress: (planPoint: Point | null) => void;
+  /** Called when a stored image of the plan cannot be decoded. */
+  onImageError?: () => void;
 }
 
 /** A hall's plan with its booths. Gestures run on the UI thread, and React renders after they end. */
@@ -59,6 +61,7 @@ export function PlanViewer({
   insets,
   onMarkerPress,
   onPlanPress,
+  onImageError,
 }: PlanViewerProps) {
   const styles = useStyles();
   const { layout, isMeasured, handleLayout } = usePlanLayout(hall, insets);
@@ -98,7 +101,7 @@ export function PlanViewer({
         style={[styles.viewer, !isMeasured && styles.hidden]}
       >
         <PlanLayer planSize={layout.planSize} liveViewport={liveViewport}>
-          <PlanTiles hall={hall} region={region} scale={scale} />
+          <PlanTiles hall={hall} region={region} scale={scale} onError={onImageError} />
           <PlanOverlay
             dots={dots}
             path={path}

@@ -6,6 +6,7 @@ export const floorPlan = {
   fit: 'Show the whole hall',
   addPlan: 'Add floor plan',
   changePlan: 'Replace or remove this plan',
+  unreadablePlan: 'The plan of {{hall}} can’t be shown. Replace it from the menu at the top.',
   remaining: '{{targetCount, number}} left',
   booth: {
     title: 'Booth {{code}}',
