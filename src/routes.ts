@@ -19,6 +19,7 @@ export type RouteParameters = {
   Visits: { showId: string };
   VisitReview: { visitId: string };
   Camera: { visitId: string };
+  VisitCompany: { visitId: string };
   Report: { showId: string };
   /** `showId` is the show from which the import started. */
   Import: { file: ExternalFile; showId?: string };

@@ -82,6 +82,7 @@ export const visitsTable = defineTable<Visit>({
   fields: {
     showId: 'string',
     exhibitorId: 'string?',
+    companyName: 'string',
     template: 'json',
     status: 'string',
     startedAt: 'number',

@@ -84,6 +84,7 @@ export function startVisit(database: Database, fields: NewVisit): Promise<Visit>
       id: generateId(),
       status: 'active',
       finishedAt: null,
+      companyName: '',
       notes: '',
       completedCheckpointIds: [],
       summary: null,

@@ -72,6 +72,7 @@ export function buildVisit(overrides: Partial<Visit> = {}): Visit {
     id: generateId(),
     showId: 'show',
     exhibitorId: 'exhibitor',
+    companyName: '',
     template: null,
     status,
     startedAt,

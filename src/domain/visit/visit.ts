@@ -8,6 +8,8 @@ export interface Visit {
   readonly showId: string;
   /** Null for a quick visit that has not been matched to an exhibitor. */
   readonly exhibitorId: string | null;
+  /** The name typed for a quick visit; unused once exhibitorId is set. */
+  readonly companyName: string;
   /** A snapshot, so that editing a template never changes a past visit. */
   readonly template: Template | null;
   readonly status: 'active' | 'finished';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CompanyReport } from '../../domain/report/tripReport';
-import { joinDetails } from '../../i18n';
+import { getCompanyName, joinDetails } from '../../i18n';
 import { BoothBadge, Card, Rating, spacing, Text } from '../../ui';
 
 export function CompanyCard({ company }: { company: CompanyReport }) {
@@ -26,7 +26,7 @@ export function CompanyCard({ company }: { company: CompanyReport }) {
         <BoothBadge hall={exhibitor?.hallName} booth={exhibitor?.boothCode} status="visited" />
         <View style={styles.title}>
           <Text variant="headline" numberOfLines={2}>
-            {exhibitor?.name ?? t('report.unnamedCompany')}
+            {getCompanyName(latestRecord, t)}
           </Text>
           {rating !== null && <Rating value={rating} label={t('report.ratingLabel', { rating })} />}
         </View>

@@ -11,6 +11,7 @@ export const common = {
   ok: 'OK',
   retry: 'Retry',
   save: 'Save',
+  unnamedCompany: 'Unnamed company',
   startDate: 'First day',
   endDate: 'Last day',
   actionFailed: {

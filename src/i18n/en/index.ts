@@ -12,7 +12,9 @@ import { recovery } from './recovery';
 import { report } from './report';
 import { showHome } from './showHome';
 import { shows } from './shows';
+import { templates } from './templates';
 import { visit } from './visit';
+import { visitCompany } from './visitCompany';
 import { visitReview } from './visitReview';
 import { visits } from './visits';
 
@@ -31,7 +33,9 @@ export const en = {
   report,
   showHome,
   shows,
+  templates,
   visit,
+  visitCompany,
   visitReview,
   visits,
 };

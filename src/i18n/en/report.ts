@@ -34,7 +34,6 @@ export const report = {
     openFollowUpCount: 'Open follow-ups',
   },
   ratingLabel: 'Rated {{rating}} of 5',
-  unnamedCompany: 'Unnamed company',
   documentTitle: '{{showName}} trip report',
   sections: { overview: 'Overview', visits: 'Visits', companies: 'Companies' },
   fields: {

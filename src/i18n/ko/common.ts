@@ -14,6 +14,7 @@ export const common: KoreanCatalogue<typeof english> = {
   ok: '확인',
   retry: '다시 시도',
   save: '저장',
+  unnamedCompany: '이름 없는 업체',
   startDate: '시작일',
   endDate: '종료일',
   actionFailed: {

@@ -36,7 +36,6 @@ export const report: KoreanCatalogue<typeof english> = {
     openFollowUpCount: '남은 후속 조치',
   },
   ratingLabel: '5점 만점에 {{rating}}점',
-  unnamedCompany: '이름 없는 업체',
   documentTitle: '{{showName}} 출장 보고서',
   sections: { overview: '출장 개요', visits: '주요 일정', companies: '업체별 상담 내용' },
   fields: {

@@ -10,6 +10,7 @@ import type { VisitRecord } from '../../domain/visit/visitRecord';
 import {
   formatDate,
   formatDateRange,
+  getCompanyName,
   getInterfaceLanguage,
   type I18n,
   joinDetails,
@@ -61,7 +62,7 @@ function buildVisitBlocks(record: VisitRecord, i18n: I18n): ReportBlock[] {
 }
 
 function buildCompanyBlocks(
-  { exhibitor, records, rating }: CompanyReport,
+  { exhibitor, records, latestRecord, rating }: CompanyReport,
   i18n: I18n,
 ): ReportBlock[] {
   const profile = joinDetails([
@@ -74,7 +75,7 @@ function buildCompanyBlocks(
     exhibitor?.website,
   ]);
   return [
-    { type: 'heading', level: 3, text: exhibitor?.name ?? i18n.t('report.unnamedCompany') },
+    { type: 'heading', level: 3, text: getCompanyName(latestRecord, i18n.t) },
     ...records.flatMap((record, index): ReportBlock[] => {
       const visitStart = formatVisitStart(record, i18n).join(' ');
       return [
@@ -91,7 +92,7 @@ function buildScheduleTable({ records }: TripReport, i18n: I18n): ReportBlock {
     header: SCHEDULE_FIELDS.map((field) => i18n.t(`report.fields.${field}`)),
     rows: records.map((record) => [
       ...formatVisitStart(record, i18n),
-      record.exhibitor?.name ?? i18n.t('report.unnamedCompany'),
+      getCompanyName(record, i18n.t),
       joinDetails([record.exhibitor?.hallName, record.exhibitor?.boothCode]),
       formatRating(record.visit.rating),
     ]),

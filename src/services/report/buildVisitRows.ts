@@ -2,7 +2,7 @@ import type { CellValue } from '../../domain/report/renderCsv';
 import { getVisitDate, type TripReport } from '../../domain/report/tripReport';
 import { getLocalTime, MS_PER_MINUTE } from '../../domain/time/time';
 import type { VisitRecord } from '../../domain/visit/visitRecord';
-import type { I18n } from '../../i18n';
+import { getCompanyName, type I18n } from '../../i18n';
 
 type Column = [header: string, getValue: (record: VisitRecord) => CellValue | undefined];
 
@@ -20,7 +20,7 @@ export function buildVisitRows({ records }: TripReport, { t }: I18n): CellValue[
       ({ visit }) =>
         visit.finishedAt && Math.ceil((visit.finishedAt - visit.startedAt) / MS_PER_MINUTE),
     ],
-    [t('report.fields.company'), ({ exhibitor }) => exhibitor?.name ?? t('report.unnamedCompany')],
+    [t('report.fields.company'), (record) => getCompanyName(record, t)],
     [t('report.fields.hall'), ({ exhibitor }) => exhibitor?.hallName],
     [t('report.fields.booth'), ({ exhibitor }) => exhibitor?.boothCode],
     [t('report.fields.country'), ({ exhibitor }) => exhibitor?.country],

@@ -1,0 +1,4 @@
+import type { visitCompany as english } from '../en/visitCompany';
+import type { KoreanCatalogue } from './KoreanCatalogue';
+
+export const visitCompany: KoreanCatalogue<typeof english> = {};
