@@ -15,7 +15,7 @@ import { ReportScreen } from './features/report';
 import { ShowFormSheet } from './features/showForm';
 import { ShowHomeScreen } from './features/showHome';
 import { ShowsScreen } from './features/shows';
-import { VisitScreen } from './features/visit';
+import { VisitQuestionScreen, VisitScreen } from './features/visit';
 import { VisitReviewScreen } from './features/visitReview';
 import { VisitsScreen } from './features/visits';
 import { useServices } from './hooks';
@@ -67,6 +67,7 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
 
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom', headerShown: false }}>
             <Stack.Screen name="Camera" component={CameraScreen} />
+            <Stack.Screen name="VisitQuestion" component={VisitQuestionScreen} />
           </Stack.Group>
 
           <Stack.Group

@@ -16,6 +16,7 @@ export type RouteParameters = {
     isSearching?: boolean;
   };
   Visit: { visitId: string };
+  VisitQuestion: { visitId: string; questionId: string };
   Visits: { showId: string };
   VisitReview: { visitId: string };
   Camera: { visitId: string };

@@ -9,7 +9,8 @@ import { getActiveVisit } from './visits';
 
 /** Omits the fields edited during a visit, so that typing a note does not notify observers. */
 interface ActiveVisitSummary extends Pick<Visit, 'id' | 'exhibitorId' | 'startedAt'> {
-  readonly exhibitorName: string | null;
+  /** Null for a quick visit that has no name yet. */
+  readonly companyName: string | null;
 }
 
 export async function getActiveVisitSummary(
@@ -19,7 +20,12 @@ export async function getActiveVisitSummary(
   if (!visit) return null;
   const { id, exhibitorId, startedAt } = visit;
   const exhibitor = exhibitorId ? await getExhibitor(database, exhibitorId) : null;
-  return { id, exhibitorId, startedAt, exhibitorName: exhibitor?.name ?? null };
+  return {
+    id,
+    exhibitorId,
+    startedAt,
+    companyName: exhibitor?.name ?? (visit.companyName.trim() || null),
+  };
 }
 
 export function observeActiveVisitSummary(

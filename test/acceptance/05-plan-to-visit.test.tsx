@@ -15,5 +15,5 @@ test('Start visit on a booth marker opens the visit with its elapsed time', asyn
 
   expect(await screen.findByRole('button', { name: 'Finish visit' })).toBeOnTheScreen();
   expect(screen.getByRole('timer')).toHaveTextContent('00:00');
-  expect(await getActiveVisitSummary(database)).toMatchObject({ exhibitorName: 'Minami Motors' });
+  expect(await getActiveVisitSummary(database)).toMatchObject({ companyName: 'Minami Motors' });
 });

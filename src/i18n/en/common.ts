@@ -6,6 +6,7 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',
+  flip: 'Flip',
   loading: 'Loading',
   more: 'More',
   ok: 'OK',

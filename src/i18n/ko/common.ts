@@ -9,6 +9,7 @@ export const common: KoreanCatalogue<typeof english> = {
   delete: '삭제',
   done: '완료',
   edit: '수정',
+  flip: '뒤집기',
   loading: '불러오는 중',
   more: '더 보기',
   ok: '확인',
