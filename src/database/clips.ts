@@ -14,6 +14,8 @@ export type NewClip = Pick<
   'visitId' | 'question' | 'kind' | 'sourceLanguage' | 'targetLanguage' | 'recordedAt'
 >;
 
+export type ClipText = Partial<Pick<Clip, 'transcript' | 'translation'>>;
+
 export function getClip(database: Database, id: string): Promise<Clip | null> {
   return getEntity(database, clipsTable, id);
 }
@@ -56,6 +58,21 @@ export function createClip(database: Database, fields: NewClip): Promise<Clip> {
     status: 'recording',
     errorCode: null,
   });
+}
+
+/** Saves a user's edit. The status becomes `done`, so the queue discards any pending result. */
+export function saveClipText(database: Database, id: string, text: ClipText): Promise<void> {
+  return updateClip(database, id, { ...text, status: 'done', errorCode: null });
+}
+
+/** Applies `changes` only if `predicate` holds for the row under the writer lock. */
+export function updateClipIf(
+  database: Database,
+  id: string,
+  predicate: (clip: Clip) => boolean,
+  changes: Partial<Omit<Clip, 'id'>>,
+): Promise<void> {
+  return updateClip(database, id, (clip) => (predicate(clip) ? changes : {}));
 }
 
 export function updateClip(database: Database, id: string, changes: Changes<Clip>): Promise<void> {

@@ -7,7 +7,13 @@ import { openWavWriter } from './wavFile';
 
 export const STALL_TIMEOUT_MS = 3 * MS_PER_SECOND;
 
-/** `microphoneStalled` includes a phone call, which the microphone does not report. */
+/** Exceeds the delay of the silent input warning, so that the warning precedes the stop. */
+export const MAX_DIGITAL_SILENCE_MS = 8 * MS_PER_SECOND;
+
+/**
+ * `microphoneStalled` includes a phone call, which the microphone does not report: iOS stops
+ * delivering buffers, and Android delivers buffers of zeros.
+ */
 export type InterruptionReason =
   'durationLimit' | 'background' | 'microphoneStalled' | 'writeFailed';
 
@@ -29,6 +35,7 @@ export async function startAudioCapture(
 ): Promise<AudioCapture> {
   const writer = openWavWriter(platform.fileSystem, audioPath, MAX_CLIP_DURATION_MS);
   let isWritable = true;
+  let lastSignalMs = 0;
   let stream: MicrophoneStream | undefined;
   let stallTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -50,6 +57,9 @@ export async function startAudioCapture(
       const durationMs = writer.appendBuffer(buffer);
       listener.onLevel(calculateLevel(buffer.samples), durationMs);
       if (durationMs >= MAX_CLIP_DURATION_MS) interruptCapture('durationLimit');
+      if (buffer.samples.some((sample) => sample !== 0)) lastSignalMs = durationMs;
+      if (durationMs - lastSignalMs >= MAX_DIGITAL_SILENCE_MS)
+        interruptCapture('microphoneStalled');
     } catch (error) {
       platform.logger.logError(`Failed to append PCM to ${audioPath}`, error);
       interruptCapture('writeFailed');

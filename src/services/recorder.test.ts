@@ -7,7 +7,7 @@ import { createTestVisit } from '../../test/factories/records';
 import { getVisitClips } from '../database/clips';
 import { isInputSilent, MAX_CLIP_DURATION_MS } from '../domain/audio/recordingMeter';
 import { MEDIA_DIRECTORY } from '../domain/media/mediaPaths';
-import { STALL_TIMEOUT_MS } from './audioCapture';
+import { MAX_DIGITAL_SILENCE_MS, STALL_TIMEOUT_MS } from './audioCapture';
 
 async function createRecorderContext() {
   const context = await createTestContext();
@@ -105,11 +105,16 @@ test.each([
   ['background', 1000, ({ platform }) => platform.appLifecycle.emitState('background')],
   ['microphoneStalled', 1000, () => jest.advanceTimersByTime(STALL_TIMEOUT_MS)],
   [
+    'microphoneStalled',
+    1000 + MAX_DIGITAL_SILENCE_MS,
+    ({ microphone }) => microphone.emitSilence(60_000),
+  ],
+  [
     'durationLimit',
     MAX_CLIP_DURATION_MS,
-    ({ microphone }) => microphone.emitSilence(MAX_CLIP_DURATION_MS),
+    ({ microphone }) => microphone.emitAudio(MAX_CLIP_DURATION_MS),
   ],
-])('saves the clip so far on %s', async (reason, expectedMs, interruptRecording) => {
+])('saves the clip so far on %s after %i ms', async (reason, expectedMs, interruptRecording) => {
   const context = await createRecorderContext();
   jest.useFakeTimers({ advanceTimers: true });
   await context.startRecording();

@@ -1,7 +1,7 @@
 import { defer, firstValueFrom, timeout } from 'rxjs';
 
-import { updateClip } from '../database/clips';
-import type { Clip } from '../domain/clip/clip';
+import { observeClip, updateClipIf } from '../database/clips';
+import { type Clip, isClipTranscribing } from '../domain/clip/clip';
 import { LanguageError } from '../domain/language/LanguageError';
 import { MS_PER_SECOND } from '../domain/time/time';
 import type { Services } from './Services';
@@ -25,8 +25,9 @@ function getFailureChanges(
 }
 
 /**
- * Transcribes and translates `clip`, storing the outcome in its row. An existing transcript is
- * kept, so that a retry repeats only the step that failed. `controller` is aborted on a timeout.
+ * Transcribes and translates a `transcribing` clip, storing the outcome in its row. An existing
+ * transcript is kept, so that a retry repeats only the step that failed. An edit, a requeue or a
+ * deletion discards the outcome and, like a timeout, aborts `controller`.
  */
 export async function transcribeClip(
   { database, platform }: Pick<Services, 'database' | 'platform'>,
@@ -34,6 +35,10 @@ export async function transcribeClip(
   controller: AbortController,
 ): Promise<void> {
   const { id, sourceLanguage, targetLanguage } = clip;
+
+  function saveOutcome(changes: Partial<Clip>): Promise<void> {
+    return updateClipIf(database, id, isClipTranscribing, changes);
+  }
 
   function runWithTimeout<Result>(runStep: () => Promise<Result>): Promise<Result> {
     return firstValueFrom(defer(runStep).pipe(timeout(calculateTimeoutMs(clip.durationMs))));
@@ -45,7 +50,7 @@ export async function transcribeClip(
       platform.transcriber.transcribe(audioUri, sourceLanguage, controller.signal),
     );
     const transcript = text.trim();
-    await updateClip(database, id, { transcript, segments });
+    await saveOutcome({ transcript, segments });
     return transcript;
   }
 
@@ -57,15 +62,22 @@ export async function transcribeClip(
     return text;
   }
 
-  await updateClip(database, id, { status: 'transcribing' });
+  const cancellation = observeClip(database, id).subscribe({
+    next: (currentClip) => {
+      if (!currentClip || !isClipTranscribing(currentClip)) controller.abort();
+    },
+    error: (error: unknown) => platform.logger.logError(`Failed to observe clip ${id}`, error),
+  });
   try {
     const translation = await translateTranscript(clip.transcript || (await saveTranscript()));
-    await updateClip(database, id, { translation, status: 'done' });
+    await saveOutcome({ translation, status: 'done' });
   } catch (error) {
     const changes = getFailureChanges(error, controller.signal);
     controller.abort();
     if (changes.status === 'failed')
       platform.logger.logError(`Failed to process clip ${id}`, error);
-    await updateClip(database, id, changes);
+    await saveOutcome(changes);
+  } finally {
+    cancellation.unsubscribe();
   }
 }

@@ -1,9 +1,12 @@
-import { getClipsByStatus, updateClip } from '../database/clips';
-import type { Clip } from '../domain/clip/clip';
+import { getClip, getClipsByStatus, updateClip, updateClipIf } from '../database/clips';
+import { type Clip, isClipBlocked, isClipPending, isClipTranscribing } from '../domain/clip/clip';
+import type { Language } from '../domain/language/language';
 import type { Unsubscribe } from '../platform/device';
 import { refreshSummary } from './refreshSummary';
 import type { Services } from './Services';
 import { transcribeClip } from './transcribeClip';
+
+const QUEUED_FIELDS = { status: 'recorded', errorCode: null } as const;
 
 /**
  * Processes one clip at a time, oldest first. The clips table is the queue: a `recorded` clip is
@@ -16,7 +19,10 @@ export interface TranscriptionQueue {
   stopQueue(): Promise<void>;
   /** Resolves when no clip is pending. Never rejects. */
   processPendingClips(): Promise<void>;
+  /** Translates the clip again, after transcribing it if it has no transcript. */
   retryClip(clipId: string): Promise<void>;
+  /** Discards the transcript and the translation, edits included, and requeues the clip. */
+  retranscribeClip(clipId: string, sourceLanguage: Language): Promise<void>;
   /** Requeues the blocked clips. It also runs whenever the app returns to the foreground. */
   resumeBlockedClips(): Promise<void>;
 }
@@ -34,16 +40,24 @@ export function createTranscriptionQueue(
     platform.logger.logError('The transcription queue failed to access the database', error);
   }
 
+  /** A clip that is still `transcribing` here was left by a process kill or a failed write. */
   async function getNextClip(): Promise<Clip | undefined> {
-    const clips = await getClipsByStatus(database, 'recorded');
-    return clips.find((clip) => clip.errorCode === null);
+    const clips = await getClipsByStatus(database, 'recorded', 'transcribing');
+    return clips.find(isClipPending);
+  }
+
+  async function processClip(clipId: string) {
+    controller = new AbortController();
+    await updateClipIf(database, clipId, isClipPending, { status: 'transcribing' });
+    const clip = await getClip(database, clipId);
+    if (!clip || !isClipTranscribing(clip)) return;
+    await transcribeClip(dependencies, clip, controller);
+    await refreshSummary(dependencies, clip.visitId).catch(logQueueError);
   }
 
   async function drainQueue() {
     for (let clip = await getNextClip(); clip && !isStopped; clip = await getNextClip()) {
-      controller = new AbortController();
-      await transcribeClip(dependencies, clip, controller);
-      await refreshSummary(dependencies, clip.visitId);
+      await processClip(clip.id);
     }
   }
 
@@ -52,35 +66,32 @@ export function createTranscriptionQueue(
     return lastRun;
   }
 
-  async function requeueClips(clips: readonly Pick<Clip, 'id'>[]) {
-    for (const { id } of clips) {
-      await updateClip(database, id, { status: 'recorded', errorCode: null });
-    }
+  async function requeueClip(clipId: string, changes: Partial<Clip> = {}) {
+    await updateClip(database, clipId, { ...changes, ...QUEUED_FIELDS });
     void processPendingClips();
   }
 
-  async function getBlockedClips(): Promise<Clip[]> {
-    const clips = await getClipsByStatus(database, 'recorded');
-    return clips.filter((clip) => clip.errorCode !== null);
-  }
-
   async function resumeBlockedClips() {
-    await requeueClips(await getBlockedClips());
+    const clips = await getClipsByStatus(database, 'recorded');
+    for (const { id } of clips.filter(isClipBlocked)) {
+      await updateClipIf(database, id, isClipBlocked, QUEUED_FIELDS);
+    }
+    void processPendingClips();
   }
 
   return {
     processPendingClips,
     resumeBlockedClips,
-    retryClip: (id) => requeueClips([{ id }]),
+    retryClip: (clipId) => requeueClip(clipId),
+    retranscribeClip: (clipId, sourceLanguage) =>
+      requeueClip(clipId, { sourceLanguage, transcript: '', segments: [], translation: '' }),
     async startQueue() {
       isStopped = false;
       removeLifecycleListener = platform.appLifecycle.addListener((appState) => {
         if (appState === 'foreground') resumeBlockedClips().catch(logQueueError);
       });
-      const interruptedClips = await getClipsByStatus(database, 'transcribing');
-      const clips = [...interruptedClips, ...(await getBlockedClips())];
       // A full disk must not prevent the launch.
-      await requeueClips(clips).catch(logQueueError);
+      await resumeBlockedClips().catch(logQueueError);
     },
     async stopQueue() {
       isStopped = true;

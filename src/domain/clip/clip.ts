@@ -43,3 +43,17 @@ export interface Clip {
   readonly errorCode: ClipErrorCode | null;
   readonly recordedAt: Timestamp;
 }
+
+export function isClipTranscribing(clip: Clip): boolean {
+  return clip.status === 'transcribing';
+}
+
+/** True while the transcription queue is processing the clip or is due to. */
+export function isClipPending(clip: Clip): boolean {
+  return isClipTranscribing(clip) || (clip.status === 'recorded' && clip.errorCode === null);
+}
+
+/** True while the clip waits for a language model or a permission. */
+export function isClipBlocked(clip: Clip): boolean {
+  return clip.status === 'recorded' && clip.errorCode !== null;
+}

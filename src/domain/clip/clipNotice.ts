@@ -6,6 +6,7 @@ export type ClipNotice =
   | 'transcribing'
   | 'translating'
   | 'noSpeech'
+  | 'notTranslated'
   | 'speechModelMissing'
   | 'translationModelMissing'
   | 'speechDenied'
@@ -14,12 +15,16 @@ export type ClipNotice =
   | 'transcriptionFailed'
   | 'translationFailed';
 
+function getCompletedNotice(clip: Clip): ClipNotice | null {
+  if (clip.translation !== '') return null;
+  if (clip.transcript === '') return 'noSpeech';
+  return clip.sourceLanguage === clip.targetLanguage ? null : 'notTranslated';
+}
+
 /** Returns null when the clip has its transcript and needs nothing more. */
-export function getClipNotice(
-  clip: Pick<Clip, 'status' | 'errorCode' | 'transcript'>,
-): ClipNotice | null {
+export function getClipNotice(clip: Clip): ClipNotice | null {
   const hasTranscript = clip.transcript !== '';
-  if (clip.status === 'done') return hasTranscript ? null : 'noSpeech';
+  if (clip.status === 'done') return getCompletedNotice(clip);
   if (clip.status === 'transcribing') return hasTranscript ? 'translating' : 'transcribing';
 
   switch (clip.errorCode) {

@@ -64,8 +64,28 @@ test('recording stops playback and disables it', async () => {
 test('deletes the audio file after confirmation', async () => {
   const { fileSystem } = await renderRecordedClip();
 
+  await pressButton('Recording options');
   await pressButton('Delete recording');
   await pressButton('Delete');
 
   await waitFor(async () => expect(await fileSystem.listFiles(MEDIA_DIRECTORY)).toEqual([]));
+});
+
+test('a tap on a sentence plays from its start', async () => {
+  const { audioPlayer } = await renderRecordedClip(({ transcriber }) =>
+    transcriber.enqueueTranscript('起订量五十台。交期四周。'),
+  );
+
+  fireEvent.press(await screen.findByRole('link', { name: '交期四周。' }));
+
+  await waitFor(() => expect(audioPlayer.currentRequest).toMatchObject({ startMs: 3000 }));
+});
+
+test('a clip with no speech can be transcribed in another language', async () => {
+  await renderRecordedClip(({ transcriber }) => transcriber.enqueueTranscript(''));
+
+  await pressButton('Try another language');
+  await pressButton('Japanese');
+
+  expect(await screen.findByText(SUPPLIER_ANSWERS.productRange.ja)).toBeOnTheScreen();
 });

@@ -1,71 +1,77 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Clip } from '../../domain/clip/clip';
+import { type Clip, isClipPending } from '../../domain/clip/clip';
 import { getClipNotice } from '../../domain/clip/clipNotice';
-import { useExclusiveAction, useServices } from '../../hooks';
-import { formatDuration } from '../../i18n';
 import { Card, Icon, Pressable, spacing, Text } from '../../ui';
 import { ClipNoticeView } from './ClipNoticeView';
 import { ClipPlayer } from './ClipPlayer';
+import { ClipTextEditor } from './ClipTextEditor';
+import { ClipTranscript } from './ClipTranscript';
+import { useClipMenu } from './useClipMenu';
 
-/** An inset panel for use inside a Card. */
-export function ClipCard({ clip }: { clip: Clip }) {
-  const { t } = useTranslation();
-  const { platform, mediaStore } = useServices();
+interface ClipCardProps {
+  clip: Clip;
+  /** Adds a button that opens the transcript and the translation for editing. */
+  isEditable?: boolean;
+}
+
+function ClipContent({ clip }: { clip: Clip }) {
   const notice = getClipNotice(clip);
-
-  const [confirmDeletion] = useExclusiveAction(async () => {
-    const isConfirmed = await platform.dialogs.requestConfirmation({
-      title: t('clips.delete.title', { duration: formatDuration(clip.durationMs) }),
-      message: t('clips.delete.message'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await mediaStore.deleteClip(clip.id);
-  });
-
   return (
-    <Card variant="inset" style={styles.card}>
-      <View style={styles.controls}>
-        <ClipPlayer clip={clip} />
-        <Pressable
-          aria-label={t('clips.delete.label')}
-          onPress={confirmDeletion}
-          style={styles.deleteButton}
-        >
-          <Icon icon={Trash2} size={18} color="textSecondary" />
-        </Pressable>
-      </View>
+    <>
       {clip.translation !== '' && (
         <Text selectable language={clip.targetLanguage}>
           {clip.translation}
         </Text>
       )}
-      {clip.transcript !== '' && (
-        <Text
-          selectable
-          language={clip.sourceLanguage}
-          variant={clip.translation ? 'footnote' : 'body'}
-          color={clip.translation ? 'textSecondary' : 'textPrimary'}
-        >
-          {clip.transcript}
-        </Text>
-      )}
+      {clip.transcript !== '' && <ClipTranscript clip={clip} />}
       {notice && <ClipNoticeView clip={clip} notice={notice} />}
+    </>
+  );
+}
+
+/** An inset panel for use inside a Card. */
+export function ClipCard({ clip, isEditable = false }: ClipCardProps) {
+  const { t } = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  const openMenu = useClipMenu(clip);
+
+  return (
+    <Card variant="inset" style={styles.card}>
+      <View style={[styles.controls, !isEditing && styles.controlsWithMenu]}>
+        <ClipPlayer clip={clip} />
+        {isEditable && !isEditing && (
+          <Pressable
+            aria-label={t('clips.edit.label')}
+            disabled={isClipPending(clip)}
+            onPress={() => setIsEditing(true)}
+            style={styles.button}
+          >
+            <Icon icon={Pencil} size={18} color="textSecondary" />
+          </Pressable>
+        )}
+        {!isEditing && (
+          <Pressable aria-label={t('clips.options')} onPress={openMenu} style={styles.button}>
+            <Icon icon={Ellipsis} size={20} color="textSecondary" />
+          </Pressable>
+        )}
+      </View>
+      {isEditing ? (
+        <ClipTextEditor clip={clip} onClose={() => setIsEditing(false)} />
+      ) : (
+        <ClipContent clip={clip} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.sm },
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginLeft: -spacing.xs,
-    marginRight: -spacing.md,
-  },
-  deleteButton: { alignItems: 'center', justifyContent: 'center' },
+  controls: { flexDirection: 'row', alignItems: 'center', marginLeft: -spacing.xs },
+  controlsWithMenu: { marginRight: -spacing.md },
+  button: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,22 +1,24 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
+import Languages from 'lucide-react-native/icons/languages';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Clip } from '../../domain/clip/clip';
+import { type Clip, isClipPending } from '../../domain/clip/clip';
 import type { ClipNotice } from '../../domain/clip/clipNotice';
 import { useAction, useExclusiveAction, useServices } from '../../hooks';
 import { downloadClipModels } from '../../services/downloadClipModels';
 import { Button, Icon, Skeleton, spacing, Text } from '../../ui';
+import { useRetranscription } from './useRetranscription';
 
-type Recovery = 'retry' | 'download' | 'openSettings';
-
-const PENDING_NOTICES: readonly ClipNotice[] = ['waiting', 'transcribing', 'translating'];
+type Recovery = 'retry' | 'translate' | 'changeLanguage' | 'download' | 'openSettings';
 
 const RECOVERIES: Partial<Record<ClipNotice, Recovery>> = {
+  noSpeech: 'changeLanguage',
+  notTranslated: 'translate',
   transcriptionFailed: 'retry',
   translationFailed: 'retry',
   speechModelMissing: 'download',
@@ -28,6 +30,7 @@ function RecoveryButton({ clip, recovery }: { clip: Clip; recovery: Recovery }) 
   const { t } = useTranslation();
   const services = useServices();
   const retryClip = useAction(() => services.transcriptionQueue.retryClip(clip.id));
+  const [changeLanguage] = useExclusiveAction(useRetranscription(clip));
   const openSettings = useAction(() => services.platform.permissions.openSystemSettings());
   const [downloadModels, isDownloading] = useExclusiveAction(async () => {
     const outcome = await downloadClipModels(services, clip);
@@ -37,6 +40,8 @@ function RecoveryButton({ clip, recovery }: { clip: Clip; recovery: Recovery }) 
 
   const buttonProps = {
     retry: { label: t('common.retry'), icon: RotateCw, onPress: retryClip },
+    translate: { label: t('clips.translate'), icon: Languages, onPress: retryClip },
+    changeLanguage: { label: t('clips.changeLanguage'), icon: Languages, onPress: changeLanguage },
     download: { label: t('clips.download.label'), icon: Download, onPress: downloadModels },
     openSettings: { label: t('clips.openSettings'), icon: Settings, onPress: openSettings },
   }[recovery];
@@ -53,7 +58,7 @@ function RecoveryButton({ clip, recovery }: { clip: Clip; recovery: Recovery }) 
 
 export function ClipNoticeView({ clip, notice }: { clip: Clip; notice: ClipNotice }) {
   const { t } = useTranslation();
-  const isPending = PENDING_NOTICES.includes(notice);
+  const isPending = isClipPending(clip);
   const recovery = RECOVERIES[notice];
   const hasFailed = clip.status === 'failed';
   const color = hasFailed ? 'danger' : 'textSecondary';

@@ -10,15 +10,15 @@ import { useObservableSelector, useServices } from '../../hooks';
 import { formatDuration } from '../../i18n';
 import { IconButton, spacing, Text } from '../../ui';
 import { SeekBar } from './SeekBar';
+import { useClipPlayback } from './useClipPlayback';
 
 export function ClipPlayer({ clip }: { clip: Clip }) {
   const { t } = useTranslation();
-  const { platform, playback, recorder } = useServices();
+  const { playback } = useServices();
+  const { playClip, isRecording } = useClipPlayback(clip);
   const clipPlayback = useObservableSelector(playback.state, (state) =>
     state?.clipId === clip.id ? state : null,
   );
-  // Playback would take the audio session away from the microphone.
-  const isRecording = useObservableSelector(recorder.state, ({ status }) => status === 'recording');
   const isPlaying = clipPlayback?.isPlaying ?? false;
 
   useFocusEffect(
@@ -28,13 +28,6 @@ export function ClipPlayer({ clip }: { clip: Clip }) {
       };
     }, [playback, clip.id]),
   );
-
-  function playClip(startMs?: number) {
-    playback.playClip(clip, startMs).catch((error: unknown) => {
-      platform.logger.logError(`Failed to play clip ${clip.id}`, error);
-      platform.toaster.showToast(t('clips.playbackFailed'), 'error');
-    });
-  }
 
   return (
     <View style={styles.player}>
