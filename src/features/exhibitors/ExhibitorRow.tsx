@@ -10,8 +10,8 @@ import { detectScriptLanguage } from '../../domain/language/detectScriptLanguage
 import { selectListedCategories } from '../../domain/search/selectListedCategories';
 import { joinDetails } from '../../i18n';
 import { Icon, Pressable } from '../../ui';
+import { HighlightedText } from '../search';
 import { ExhibitorBoothBadge } from './ExhibitorBoothBadge';
-import { HighlightedText } from './HighlightedText';
 import { rowStyles } from './rowStyles';
 import { TargetToggle } from './TargetToggle';
 

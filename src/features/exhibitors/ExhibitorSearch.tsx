@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,13 +7,12 @@ import { MAX_QUERY_LENGTH, type SearchRequest } from '../../domain/search/search
 import { useQuery } from '../../hooks';
 import { createThemedStyles, Screen, SCREEN_MARGIN, SearchField, spacing } from '../../ui';
 import { ActiveVisitBar } from '../activeVisit';
+import { usePagedRequest } from '../search';
 import { ExhibitorList } from './ExhibitorList';
 import { ExhibitorSkeleton } from './ExhibitorSkeleton';
 import { FilterChips } from './FilterChips';
 
 const INITIAL_LIMIT = 60;
-/** Each load reads from the first row, so geometric growth keeps the total rows read linear. */
-const LIMIT_GROWTH_FACTOR = 2;
 
 interface ExhibitorSearchProps {
   showId: string;
@@ -26,7 +24,7 @@ interface ExhibitorSearchProps {
 export function ExhibitorSearch({ showId, isSearchFocused, onSelect }: ExhibitorSearchProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [request, setRequest] = useState<SearchRequest>({
+  const { request, updateRequest, loadNextPage } = usePagedRequest<SearchRequest>({
     showId,
     query: '',
     filter: 'all',
@@ -34,11 +32,6 @@ export function ExhibitorSearch({ showId, isSearchFocused, onSelect }: Exhibitor
     limit: INITIAL_LIMIT,
   });
   const result = useQuery(observeExhibitorSearch, request);
-
-  /** Returns to the first page unless `changes` sets `limit`. */
-  function updateRequest(changes: Partial<SearchRequest>) {
-    setRequest((current) => ({ ...current, limit: INITIAL_LIMIT, ...changes }));
-  }
 
   return (
     <Screen footer={<ActiveVisitBar />} style={styles.screen}>
@@ -59,7 +52,7 @@ export function ExhibitorSearch({ showId, isSearchFocused, onSelect }: Exhibitor
         <ExhibitorList
           result={result}
           onSelect={onSelect}
-          onLoadMore={() => updateRequest({ limit: result.request.limit * LIMIT_GROWTH_FACTOR })}
+          onLoadMore={() => loadNextPage(result.request)}
           onClearFilters={() => updateRequest({ filter: 'all', hallId: null })}
         />
       ) : (

@@ -1,0 +1,3 @@
+export { HighlightedText } from './HighlightedText';
+export { SearchResultList } from './SearchResultList';
+export { usePagedRequest } from './usePagedRequest';
