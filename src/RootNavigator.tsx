@@ -16,6 +16,7 @@ import { ShowFormSheet } from './features/showForm';
 import { ShowHomeScreen } from './features/showHome';
 import { ShowsScreen } from './features/shows';
 import { VisitQuestionScreen, VisitScreen } from './features/visit';
+import { VisitCompanyScreen } from './features/visitCompany';
 import { VisitReviewScreen } from './features/visitReview';
 import { VisitsScreen } from './features/visits';
 import { useServices } from './hooks';
@@ -61,6 +62,7 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
           <Stack.Screen name="Visit" component={VisitScreen} />
           <Stack.Screen name="Visits" component={VisitsScreen} />
           <Stack.Screen name="VisitReview" component={VisitReviewScreen} />
+          <Stack.Screen name="VisitCompany" component={VisitCompanyScreen} />
           <Stack.Screen name="FloorPlan" component={FloorPlanScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
