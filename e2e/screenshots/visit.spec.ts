@@ -23,7 +23,7 @@ registerScreenshots('visit-answered', { scenario: 'activeVisit', screen: 'Visit'
 registerScreenshots('visit-long-name', { scenario: 'longNames', screen: 'Visit' });
 registerScreenshots('visit-recording', { ...NEW_VISIT, runSteps: startRecording });
 
-registerScreenshots('visit-notes', {
+registerScreenshots('visit-note-menu', {
   scenario: 'activeVisit',
   screen: 'Visit',
   runSteps: (page, t) =>
@@ -32,7 +32,7 @@ registerScreenshots('visit-notes', {
 
 registerScreenshots('visit-template-picker', {
   ...NEW_VISIT,
-  runSteps: (page, t) => page.getByRole('button', { name: t('visit.template.title') }).click(),
+  runSteps: (page, t) => page.getByRole('button', { name: t('templates.picker.title') }).click(),
 });
 
 registerScreenshots('visit-interrupted', {
@@ -69,5 +69,41 @@ registerScreenshots('visit-denied-low-storage', {
   configureFakes: ({ platform }) => {
     platform.permissions.setStatus('microphone', 'denied');
     platform.fileSystem.freeByteCount = 300_000_000;
+  },
+});
+
+async function openQuestion(page) {
+  await page.getByRole('button', { name: /？/ }).first().click();
+}
+
+registerScreenshots('visit-question', { ...NEW_VISIT, runSteps: openQuestion });
+
+registerScreenshots('visit-question-flipped', {
+  ...NEW_VISIT,
+  runSteps: async (page, t) => {
+    await openQuestion(page);
+    await page.getByRole('button', { name: t('common.flip') }).click();
+    await startRecording(page, t);
+  },
+});
+
+registerScreenshots('visit-discard', {
+  scenario: 'activeVisit',
+  screen: 'Visit',
+  runSteps: async (page, t) => {
+    await page.getByRole('button', { name: t('visit.menu') }).click();
+    await page.getByText(t('visit.discard.action')).click();
+  },
+});
+
+registerScreenshots('visit-quick-entry', { scenario: 'imported', screen: 'ShowHome' });
+registerScreenshots('visit-quick-entry-active', { scenario: 'activeVisit', screen: 'ShowHome' });
+
+registerScreenshots('visit-quick', {
+  scenario: 'imported',
+  screen: 'ShowHome',
+  runSteps: async (page, t) => {
+    await page.getByRole('button', { name: t('activeVisit.quickVisit') }).click();
+    await expect(page.getByText(t('visit.company.prompt'))).toBeVisible();
   },
 });

@@ -26,3 +26,12 @@ test('is 0 with no checkpoint and no question', () => {
 
   expect(calculateVisitProgress(visit, [], []).fraction).toBe(0);
 });
+
+test('counts answered questions when the template has no checkpoint', () => {
+  const questions = template.questions.slice(0, 4);
+  const visit = { template: { ...template, checkpoints: [] }, completedCheckpointIds: [] };
+
+  expect(calculateVisitProgress(visit, questions, [{ question: questions[0] }]).fraction).toBe(
+    0.25,
+  );
+});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { observeActiveVisitSummary } from '../../database/activeVisitSummary';
-import { useObservableSelector, useQuery, useServices } from '../../hooks';
+import { useObservableValue, useQuery, useServices } from '../../hooks';
 import {
   BottomBar,
   createThemedStyles,
@@ -29,21 +29,23 @@ export function ActiveVisitBar({ isEmbedded = false }: ActiveVisitBarProps) {
   const navigation = useNavigation();
   const activeVisit = useQuery(observeActiveVisitSummary);
   const { recorder } = useServices();
-  const isRecording = useObservableSelector(recorder.state, ({ status }) => status === 'recording');
+  const recorderState = useObservableValue(recorder.state);
   if (!activeVisit) return null;
 
-  const name = activeVisit.exhibitorName ?? t('activeVisit.unnamed');
+  const name = activeVisit.companyName ?? t('common.unnamedCompany');
+  const status =
+    recorderState.status !== 'idle' && recorderState.request.visitId === activeVisit.id
+      ? recorderState.status
+      : 'idle';
   const button = (
     <Pressable
-      aria-label={t(isRecording ? 'activeVisit.resumeWhileRecording' : 'activeVisit.resume', {
-        name,
-      })}
+      aria-label={t(`activeVisit.resume.${status}`, { name })}
       onPress={() => navigation.navigate('Visit', { visitId: activeVisit.id })}
-      style={[styles.button, isRecording && styles.recording]}
+      style={[styles.button, status === 'recording' && styles.recording]}
     >
       <View style={styles.text}>
         <Text variant="caption" color="textOnFill">
-          {t(isRecording ? 'visit.recording.title' : 'activeVisit.inProgress')}
+          {t(`activeVisit.status.${status}`)}
         </Text>
         <Text variant="headline" color="textOnFill" numberOfLines={1}>
           {name}

@@ -5,20 +5,24 @@ import { getActiveVisitSummary } from '../../database/activeVisitSummary';
 import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
 import { useExclusiveAction, useServices } from '../../hooks';
 import { finishVisit } from '../../services/finishVisit';
-import { startExhibitorVisit } from '../../services/startVisit';
+import { startExhibitorVisit, startQuickVisit } from '../../services/startVisit';
+
+/** A show without an exhibitor is the subject of a quick visit. */
+type VisitSubject = Exhibitor | { readonly showId: string };
 
 /**
  * Returns `[startVisit, isPending]`. `startVisit` opens the exhibitor's active visit or starts a
- * new one. It asks for confirmation before finishing an active visit to another exhibitor.
+ * new one. It asks for confirmation before finishing any other active visit.
  */
 export function useStartVisit() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
 
-  return useExclusiveAction(async (exhibitor: Exhibitor) => {
+  return useExclusiveAction(async (subject: VisitSubject) => {
+    const exhibitor = 'id' in subject ? subject : null;
     const activeVisit = await getActiveVisitSummary(services.database);
-    if (activeVisit?.exhibitorId === exhibitor.id) {
+    if (exhibitor && activeVisit?.exhibitorId === exhibitor.id) {
       navigation.navigate('Visit', { visitId: activeVisit.id });
       return;
     }
@@ -26,7 +30,7 @@ export function useStartVisit() {
       const isConfirmed = await services.platform.dialogs.requestConfirmation({
         title: t('activeVisit.finishPrompt.title'),
         message: t('activeVisit.finishPrompt.message', {
-          currentName: activeVisit.exhibitorName ?? t('activeVisit.unnamed'),
+          currentName: activeVisit.companyName ?? t('common.unnamedCompany'),
         }),
         confirmLabel: t('activeVisit.finishPrompt.confirm'),
         cancelLabel: t('activeVisit.finishPrompt.cancel'),
@@ -34,7 +38,9 @@ export function useStartVisit() {
       if (!isConfirmed) return;
       await finishVisit(services, activeVisit.id);
     }
-    const visit = await startExhibitorVisit(services, exhibitor);
+    const visit = exhibitor
+      ? await startExhibitorVisit(services, exhibitor)
+      : await startQuickVisit(services, subject.showId);
     navigation.navigate('Visit', { visitId: visit.id });
   });
 }

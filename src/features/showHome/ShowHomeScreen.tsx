@@ -11,7 +11,7 @@ import { observeWalkingOrder } from '../../database/walkingOrder';
 import { useQuery } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { Banner, IconButton, ListGroup, radii, ScrollScreen, Skeleton } from '../../ui';
-import { ActiveVisitBar } from '../activeVisit';
+import { QuickVisitBar } from '../activeVisit';
 import { useShowMenu } from '../shows';
 import { LanguageRow } from './LanguageRow';
 import { LaterTargets } from './LaterTargets';
@@ -71,7 +71,7 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
     .filter((target) => target.id !== activeVisit?.exhibitorId);
 
   return (
-    <ScrollScreen footer={<ActiveVisitBar />}>
+    <ScrollScreen footer={<QuickVisitBar showId={showId} />}>
       <ShowHeading show={summary.show} />
       {skippedRowCount > 0 && (
         <Banner

@@ -16,6 +16,7 @@ export function ProgressHeader({ startedAt, progress }: ProgressHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { doneCount, totalCount, fraction } = progress;
+  const percent = Math.round(fraction * 100);
   return (
     <View style={styles.header}>
       <View style={styles.elapsedTime}>
@@ -24,7 +25,7 @@ export function ProgressHeader({ startedAt, progress }: ProgressHeaderProps) {
       </View>
       <ProgressBar progress={fraction} label={t('visit.progressLabel')} style={styles.bar} />
       <Text variant="caption" color="textSecondary" isTabular>
-        {t('visit.progress', { doneCount, totalCount, percent: Math.round(fraction * 100) })}
+        {totalCount > 0 ? t('visit.progress', { doneCount, totalCount, percent }) : `${percent}%`}
       </Text>
     </View>
   );

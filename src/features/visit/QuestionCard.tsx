@@ -1,4 +1,5 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,16 @@ import type { Clip } from '../../domain/clip/clip';
 import { getLocalizedText, type Language } from '../../domain/language/language';
 import type { Question } from '../../domain/template/template';
 import { useInterfaceLanguage } from '../../i18n';
-import { Button, Card, createThemedStyles, Icon, MIN_TOUCH_SIZE, spacing, Text } from '../../ui';
+import {
+  Button,
+  Card,
+  createThemedStyles,
+  Icon,
+  MIN_TOUCH_SIZE,
+  Pressable,
+  spacing,
+  Text,
+} from '../../ui';
 import { ClipList } from './ClipList';
 import type { VisitRecording } from './useVisitRecording';
 
@@ -18,6 +28,7 @@ interface QuestionCardProps {
   counterpartLanguage: Language;
   answers: readonly Clip[];
   recording: VisitRecording;
+  onOpen: () => void;
 }
 
 export function QuestionCard({
@@ -25,6 +36,7 @@ export function QuestionCard({
   counterpartLanguage,
   answers,
   recording,
+  onOpen,
 }: QuestionCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -39,16 +51,23 @@ export function QuestionCard({
     <Card
       style={[styles.card, isAnswered && styles.answeredCard, isRecording && styles.recordingCard]}
     >
-      <View style={styles.question}>
-        <Text role="heading" variant="headline" language={interfaceLanguage}>
-          {text}
-        </Text>
-        {counterpartText !== text && (
-          <Text color="textSecondary" language={counterpartLanguage}>
-            {counterpartText}
+      <Pressable
+        accessibilityHint={t('visit.question.open')}
+        onPress={onOpen}
+        style={styles.question}
+      >
+        <View style={styles.texts}>
+          <Text variant="headline" language={interfaceLanguage}>
+            {text}
           </Text>
-        )}
-      </View>
+          {counterpartText !== text && (
+            <Text color="textSecondary" language={counterpartLanguage}>
+              {counterpartText}
+            </Text>
+          )}
+        </View>
+        <Icon icon={Maximize2} size={18} color="textSecondary" />
+      </Pressable>
       <ClipList clips={answers} />
       {isRecording ? (
         <View style={styles.recordingStatus}>
@@ -80,7 +99,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   answeredCard: { paddingBottom: spacing.xxs },
   recordingCard: { borderColor: colors.danger },
-  question: { gap: spacing.xs, marginBottom: spacing.md },
+  question: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.md },
+  texts: { flex: 1, gap: spacing.xs },
   // As tall as the button that it replaces, so that the list does not shift under the finger.
   recordingStatus: {
     minHeight: MIN_TOUCH_SIZE,

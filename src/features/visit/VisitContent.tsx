@@ -1,4 +1,5 @@
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useNavigation } from '@react-navigation/native';
+import Mic from 'lucide-react-native/icons/mic';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
@@ -7,17 +8,17 @@ import { calculateVisitProgress } from '../../domain/visit/visitProgress';
 import { listVisitQuestions } from '../../domain/visit/visitQuestions';
 import type { VisitRecord } from '../../domain/visit/visitRecord';
 import { Banner, Card, ScrollScreen, SectionHeader } from '../../ui';
-import { PermissionBanner } from '../permissions';
 import { PhotoStrip } from '../photos';
 import { CheckpointSection } from './CheckpointSection';
 import { ClipList } from './ClipList';
-import { LowStorageBanner } from './LowStorageBanner';
 import { NotesSection } from './NotesSection';
 import { ProgressHeader } from './ProgressHeader';
 import { QuestionCard } from './QuestionCard';
+import { RecordingFooter } from './RecordingFooter';
 import { useVisitRecording } from './useVisitRecording';
-import { VisitFooter } from './VisitFooter';
+import { VisitNotices } from './VisitNotices';
 import { VisitOptions } from './VisitOptions';
+import { VisitToolbar } from './VisitToolbar';
 
 interface VisitContentProps {
   record: VisitRecord;
@@ -26,37 +27,38 @@ interface VisitContentProps {
 }
 
 export function VisitContent({ record, isFinishing, onFinish }: VisitContentProps) {
-  const { visit, exhibitor } = record;
+  const { visit } = record;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const recording = useVisitRecording(visit);
   const notesInputRef = useRef<TextInput>(null);
 
   const clips = record.clips.filter((clip) => clip.status !== 'recording');
-  const questions = listVisitQuestions(visit.template, clips);
+  const questions = listVisitQuestions(visit.template, record.clips);
   const progress = calculateVisitProgress(visit, questions, clips);
   const freeAnswers = clips.filter((clip) => clip.kind === 'answer' && !clip.question);
   const memos = clips.filter((clip) => clip.kind === 'memo');
-  const exhibitorNote = exhibitor?.note.trim();
 
   return (
     <ScrollScreen
       header={<ProgressHeader startedAt={visit.startedAt} progress={progress} />}
       footer={
-        <VisitFooter
-          visitId={visit.id}
-          recording={recording}
-          isFinishing={isFinishing}
-          onFinish={onFinish}
-          onEditNotes={() => notesInputRef.current?.focus()}
-        />
+        <RecordingFooter visitId={visit.id} recording={recording}>
+          <VisitToolbar
+            visitId={visit.id}
+            recording={recording}
+            isFinishing={isFinishing}
+            onFinish={onFinish}
+            onEditNotes={() => notesInputRef.current?.focus()}
+          />
+        </RecordingFooter>
       }
     >
       <VisitOptions visit={visit} />
-      {recording.isMicrophoneDenied && <PermissionBanner kind="microphone" />}
-      <LowStorageBanner mediaCount={clips.length + record.photos.length} />
-      {exhibitorNote ? (
-        <Banner icon={NotebookPen} title={t('exhibitors.note.title')} message={exhibitorNote} />
-      ) : null}
+      <VisitNotices record={record} recording={recording} />
+      {questions.length === 0 && freeAnswers.length === 0 && (
+        <Banner icon={Mic} message={t('visit.noQuestions')} />
+      )}
       {questions.map((question) => (
         <QuestionCard
           key={question.id}
@@ -64,6 +66,9 @@ export function VisitContent({ record, isFinishing, onFinish }: VisitContentProp
           counterpartLanguage={visit.counterpartLanguage}
           answers={clips.filter((clip) => clip.question?.id === question.id)}
           recording={recording}
+          onOpen={() =>
+            navigation.navigate('VisitQuestion', { visitId: visit.id, questionId: question.id })
+          }
         />
       ))}
       {freeAnswers.length > 0 && (

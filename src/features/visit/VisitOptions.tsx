@@ -5,30 +5,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { updateVisit } from '../../database/visits';
 import { getLocalizedText, LANGUAGES } from '../../domain/language/language';
-import { BUILT_IN_TEMPLATES } from '../../domain/template/builtInTemplates';
 import type { Visit } from '../../domain/visit/visit';
 import { useExclusiveAction, useServices } from '../../hooks';
 import { useInterfaceLanguage } from '../../i18n';
 import { Chip, spacing } from '../../ui';
 import { useOptionPicker } from '../optionPicker';
+import { useTemplatePicker } from '../templates';
 
 export function VisitOptions({ visit }: { visit: Visit }) {
   const { t } = useTranslation();
   const { database } = useServices();
   const interfaceLanguage = useInterfaceLanguage();
   const pickOption = useOptionPicker();
+  const pickTemplate = useTemplatePicker();
 
   const [changeTemplate] = useExclusiveAction(async () => {
-    const templateId = await pickOption({
-      title: t('visit.template.title'),
-      selectedValue: visit.template?.id,
-      options: BUILT_IN_TEMPLATES.map(({ id, title }) => ({
-        value: id,
-        label: getLocalizedText(title, interfaceLanguage),
-      })),
-    });
-    const template = BUILT_IN_TEMPLATES.find(({ id }) => id === templateId);
-    if (template) await updateVisit(database, visit.id, { template });
+    const template = await pickTemplate(visit.template);
+    if (template !== undefined) await updateVisit(database, visit.id, { template });
   });
 
   const [changeLanguage] = useExclusiveAction(async () => {
@@ -41,8 +34,8 @@ export function VisitOptions({ visit }: { visit: Visit }) {
   });
 
   const templateName = visit.template
-    ? getLocalizedText(visit.template.title, interfaceLanguage)
-    : t('visit.template.none');
+    ? getLocalizedText(templates.picker.title, interfaceLanguage)
+    : t('templates.picker.none');
   const languageName = t(`common.languages.${visit.counterpartLanguage}`);
   return (
     <View style={styles.row}>

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { observeVisitRecord } from '../../database/visitRecords';
 import { useExclusiveAction, useQuery, useServices } from '../../hooks';
+import { getCompanyName } from '../../i18n';
 import type { ScreenProps } from '../../routes';
 import { finishVisit } from '../../services/finishVisit';
 import { radii, ScrollScreen, Skeleton, useTheme } from '../../ui';
 import { VisitContent } from './VisitContent';
+import { VisitMenuButton } from './VisitMenuButton';
 
 const SKELETON_CARD_KEYS = [1, 2, 3];
 
@@ -28,11 +30,15 @@ export function VisitScreen({ navigation, route }: ScreenProps<'Visit'>) {
   const { colors } = useTheme();
   const services = useServices();
   const record = useQuery(observeVisitRecord, visitId);
-  const title = record ? (record.exhibitor?.name ?? t('visit.title')) : '';
+  const title = record ? getCompanyName(record, t) : '';
 
   useLayoutEffect(() => {
-    navigation.setOptions({ title, headerStyle: { backgroundColor: colors.surface } });
-  }, [navigation, title, colors]);
+    navigation.setOptions({
+      title,
+      headerStyle: { backgroundColor: colors.surface },
+      headerRight: () => <VisitMenuButton visitId={visitId} title={title} />,
+    });
+  }, [navigation, visitId, title, colors]);
 
   const [finishAndReview, isFinishing] = useExclusiveAction(async () => {
     await finishVisit(services, visitId);

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import type { Visit } from '../../domain/visit/visit';
 import { useExclusiveAction, useObservableSelector, useServices } from '../../hooks';
@@ -12,6 +13,7 @@ export interface VisitRecording {
   /** Null unless the recorder is recording, or was interrupted in, this visit. */
   readonly state: Exclude<RecorderState, { status: 'idle' }> | null;
   readonly isMicrophoneDenied: boolean;
+  readonly isSpeechDenied: boolean;
   /** Saves the clip in progress, if any, so that moving to the next question takes one tap. */
   readonly startRecording: (subject: RecordingSubject) => void;
 }
@@ -21,12 +23,14 @@ export function useVisitRecording(visit: Visit): VisitRecording {
   const { platform, recorder } = useServices();
   const interfaceLanguage = useInterfaceLanguage();
   const microphone = usePermission('microphone');
+  const speech = usePermission('speech');
   const state = useObservableSelector(recorder.state, (current) =>
     current.status !== 'idle' && current.request.visitId === visit.id ? current : null,
   );
 
   const [startRecording] = useExclusiveAction(async ({ kind, question }: RecordingSubject) => {
     if (!(await microphone.requestPermission())) return;
+    Keyboard.dismiss();
     await recorder.stopRecording();
     try {
       await recorder.startRecording({
@@ -46,5 +50,10 @@ export function useVisitRecording(visit: Visit): VisitRecording {
     }
   });
 
-  return { state, isMicrophoneDenied: microphone.status === 'denied', startRecording };
+  return {
+    state,
+    isMicrophoneDenied: microphone.status === 'denied',
+    isSpeechDenied: speech.status === 'denied',
+    startRecording,
+  };
 }

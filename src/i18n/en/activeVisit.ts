@@ -1,9 +1,13 @@
 export const activeVisit = {
-  inProgress: 'Visit in progress',
-  unnamed: 'Unnamed company',
   start: 'Start visit',
-  resume: 'Resume visit: {{name}}',
-  resumeWhileRecording: 'Recording. Resume visit: {{name}}',
+  quickVisit: 'Quick visit',
+  quickVisitHint: 'Starts now. You can name the company later.',
+  status: { idle: 'Visit in progress', recording: 'Recording', interrupted: 'Recording stopped' },
+  resume: {
+    idle: 'Resume visit: {{name}}',
+    recording: 'Recording. Resume visit: {{name}}',
+    interrupted: 'Recording stopped. Resume visit: {{name}}',
+  },
   finishPrompt: {
     title: 'Finish your current visit?',
     message:

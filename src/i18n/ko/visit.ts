@@ -2,10 +2,29 @@ import type { visit as english } from '../en/visit';
 import type { KoreanCatalogue } from './KoreanCatalogue';
 
 export const visit: KoreanCatalogue<typeof english> = {
-  title: '방문',
+  menu: '방문 메뉴',
+  company: {
+    prompt: '어느 업체인가요?',
+    hint: '명함만 찍어 두고 나중에 정해도 돼요.',
+    change: '업체 지정·변경',
+  },
+  discard: {
+    action: '방문 기록 버리기',
+    title: '이 방문 기록을 버릴까요?',
+    message: '방문 기록과 메모가 삭제되고 되돌릴 수 없어요.',
+    confirm: '버리기',
+    cancel: '방문 계속하기',
+    done: '방문 기록을 버렸어요',
+  },
+  question: {
+    open: '질문을 전체 화면으로 보여 줘요',
+    position: '질문 {{number}} / {{totalCount}}',
+    previous: '이전 질문',
+    next: '다음 질문',
+  },
+  noQuestions: '아래 녹음 버튼으로 대화를 기록하거나, 템플릿을 골라 질문을 불러오세요.',
   progressLabel: '방문 진행률',
   progress: '{{totalCount}}개 중 {{doneCount}}개 · {{percent}}%',
-  template: { title: '질문 템플릿', none: '템플릿 없음' },
   language: { title: '상대방 언어' },
   recordAnswer: '답변 녹음',
   recordAgain: '추가 녹음',
@@ -14,7 +33,13 @@ export const visit: KoreanCatalogue<typeof english> = {
   recordMemo: '음성 메모',
   checkpoints: '체크포인트',
   photos: '사진',
-  notes: { title: '메모', placeholder: '보여 준 가격, 인상, 기억할 내용을 적어 두세요' },
+  notes: {
+    title: '메모',
+    add: '메모 남기기',
+    type: '직접 입력',
+    memoDescription: '한국어로 말하면 글로 바꿔 드려요',
+    placeholder: '보여 준 가격, 인상, 기억할 내용을 적어 두세요',
+  },
   toolbar: { record: '녹음', photo: '사진', note: '메모' },
   finish: '방문 마치기',
   recording: {

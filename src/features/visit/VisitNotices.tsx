@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import BuildingComplex from 'lucide-react-native/icons/building-complex';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useTranslation } from 'react-i18next';
+
+import type { VisitRecord } from '../../domain/visit/visitRecord';
+import { Banner, ListGroup, ListRow } from '../../ui';
+import { PermissionBanner } from '../permissions';
+import { LowStorageBanner } from './LowStorageBanner';
+import type { VisitRecording } from './useVisitRecording';
+
+interface VisitNoticesProps {
+  record: VisitRecord;
+  recording: VisitRecording;
+}
+
+export function VisitNotices({ record, recording }: VisitNoticesProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { visit, exhibitor, clips, photos } = record;
+  const { isMicrophoneDenied, isSpeechDenied } = recording;
+  const exhibitorNote = exhibitor?.note.trim();
+  const isUnnamed = !exhibitor && visit.companyName.trim() === '';
+
+  return (
+    <>
+      {isMicrophoneDenied && <PermissionBanner kind="microphone" />}
+      {isSpeechDenied && !isMicrophoneDenied && <PermissionBanner kind="speech" />}
+      <LowStorageBanner mediaCount={clips.length + photos.length} />
+      {exhibitorNote ? (
+        <Banner icon={NotebookPen} title={t('exhibitors.note.title')} message={exhibitorNote} />
+      ) : null}
+      {isUnnamed && (
+        <ListGroup>
+          <ListRow
+            icon={BuildingComplex}
+            title={t('visit.company.prompt')}
+            subtitle={t('visit.company.hint')}
+            onPress={() => navigation.navigate('VisitCompany', { visitId: visit.id })}
+          />
+        </ListGroup>
+      )}
+    </>
+  );
+}

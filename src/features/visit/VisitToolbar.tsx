@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import Mic from 'lucide-react-native/icons/mic';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAction } from '../../hooks';
+import { Button, IconButton, spacing } from '../../ui';
+import { useOptionPicker } from '../optionPicker';
+import type { VisitRecording } from './useVisitRecording';
+
+interface VisitToolbarProps {
+  visitId: string;
+  recording: VisitRecording;
+  isFinishing: boolean;
+  onFinish: () => void;
+  onEditNotes: () => void;
+}
+
+export function VisitToolbar({
+  visitId,
+  recording,
+  isFinishing,
+  onFinish,
+  onEditNotes,
+}: VisitToolbarProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const pickOption = useOptionPicker();
+  const { isMicrophoneDenied, startRecording } = recording;
+
+  const openNoteMenu = useAction(async () => {
+    const kind = await pickOption({
+      title: t('visit.notes.add'),
+      options: [
+        {
+          value: 'memo',
+          label: t('visit.recordMemo'),
+          description: t('visit.notes.memoDescription'),
+          icon: Mic,
+        },
+        { value: 'text', label: t('visit.notes.type'), icon: Pencil },
+      ],
+    });
+    if (kind === 'memo') startRecording({ kind, question: null });
+    if (kind === 'text') onEditNotes();
+  });
+
+  const tools = [
+    {
+      icon: Mic,
+      label: t('visit.toolbar.record'),
+      disabled: isMicrophoneDenied,
+      onPress: () => startRecording({ kind: 'answer', question: null }),
+    },
+    {
+      icon: Camera,
+      label: t('visit.toolbar.photo'),
+      onPress: () => navigation.navigate('Camera', { visitId }),
+    },
+    {
+      icon: Pencil,
+      label: t('visit.toolbar.note'),
+      onPress: isMicrophoneDenied ? onEditNotes : openNoteMenu,
+    },
+  ];
+  return (
+    <View style={styles.toolbar}>
+      {tools.map((tool) => (
+        <IconButton key={tool.label} caption={tool.label} style={styles.tool} {...tool} />
+      ))}
+      <Button
+        label={t('visit.finish')}
+        isLoading={isFinishing}
+        onPress={onFinish}
+        style={styles.finishButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', marginLeft: -spacing.xs },
+  tool: { minWidth: 60 },
+  finishButton: { flex: 1, marginLeft: spacing.md },
+});
