@@ -8,7 +8,7 @@ import type { Services } from './Services';
 const POLL_INTERVAL_MS = MS_PER_SECOND;
 
 /** Resolves with false when the model is still missing after the download has ended. */
-async function installModel(
+export async function installModel(
   getStatus: () => Promise<ModelStatus>,
   downloadModel: () => Promise<void>,
 ): Promise<boolean> {
