@@ -5,6 +5,12 @@ import type { InterpreterTurn } from '../domain/interpreter/interpreterTurn';
 import type { Photo } from '../domain/photo/photo';
 import type { Phrase } from '../domain/phrase/phrase';
 import { buildSearchKeys, type SearchKeys } from '../domain/search/searchKeys';
+import {
+  buildSearchText,
+  listClipTexts,
+  listFollowUpTexts,
+  listVisitTexts,
+} from '../domain/search/visitSearch';
 import type { Settings } from '../domain/settings/settings';
 import type { Hall } from '../domain/show/hall';
 import type { Show } from '../domain/show/show';
@@ -13,6 +19,13 @@ import type { Visit } from '../domain/visit/visit';
 import { defineTable, type Entity } from './defineTable';
 
 // Every value exported from this module is a table of the schema. A change needs a migration.
+
+function deriveSearchText<T>(listTexts: (entity: T) => readonly { text: string }[]) {
+  return {
+    names: ['searchText'] as const,
+    deriveValues: (entity: T) => ({ searchText: buildSearchText(listTexts(entity)) }),
+  };
+}
 
 export const showsTable = defineTable<Show>({
   name: 'shows',
@@ -77,7 +90,7 @@ export const templatesTable = defineTable<Template>({
   },
 });
 
-export const visitsTable = defineTable<Visit>({
+export const visitsTable = defineTable<Visit, 'searchText'>({
   name: 'visits',
   fields: {
     showId: 'string',
@@ -96,9 +109,13 @@ export const visitsTable = defineTable<Visit>({
     rating: 'number?',
   },
   indexedFields: ['showId', 'exhibitorId', 'status'],
+  derivedFields: deriveSearchText((visit: Visit) => [
+    { text: visit.companyName },
+    ...listVisitTexts(visit),
+  ]),
 });
 
-export const clipsTable = defineTable<Clip>({
+export const clipsTable = defineTable<Clip, 'searchText'>({
   name: 'clips',
   fields: {
     visitId: 'string',
@@ -117,6 +134,7 @@ export const clipsTable = defineTable<Clip>({
     recordedAt: 'number',
   },
   indexedFields: ['visitId', 'status'],
+  derivedFields: deriveSearchText(listClipTexts),
 });
 
 export const photosTable = defineTable<Photo>({
@@ -133,7 +151,7 @@ export const photosTable = defineTable<Photo>({
   indexedFields: ['visitId'],
 });
 
-export const followUpsTable = defineTable<FollowUp>({
+export const followUpsTable = defineTable<FollowUp, 'searchText'>({
   name: 'follow_ups',
   fields: {
     visitId: 'string',
@@ -145,6 +163,7 @@ export const followUpsTable = defineTable<FollowUp>({
     createdAt: 'number',
   },
   indexedFields: ['visitId'],
+  derivedFields: deriveSearchText(listFollowUpTexts),
 });
 
 export const phrasesTable = defineTable<Phrase>({

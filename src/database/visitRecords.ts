@@ -5,7 +5,13 @@ import type { VisitRecord } from '../domain/visit/visitRecord';
 import { getEntities, observeQuery } from './queries';
 import { clipsTable, exhibitorsTable, followUpsTable, photosTable, visitsTable } from './tables';
 
-const RECORD_TABLES = [visitsTable, exhibitorsTable, clipsTable, photosTable, followUpsTable];
+export const RECORD_TABLES = [
+  visitsTable,
+  exhibitorsTable,
+  clipsTable,
+  photosTable,
+  followUpsTable,
+];
 
 function groupByVisitId<T extends { readonly visitId: string }>(entities: readonly T[]) {
   const groups = new Map<string, T[]>();
@@ -17,8 +23,11 @@ function groupByVisitId<T extends { readonly visitId: string }>(entities: readon
   return groups;
 }
 
-/** Runs five queries, regardless of how many visits match `visitClause`. */
-async function getVisitRecords(database: Database, visitClause: Q.Clause): Promise<VisitRecord[]> {
+/** Oldest first. Runs five queries, regardless of how many visits match `visitClause`. */
+export async function getVisitRecords(
+  database: Database,
+  visitClause: Q.Clause,
+): Promise<VisitRecord[]> {
   const visits = await getEntities(database, visitsTable, visitClause, Q.sortBy('started_at'));
   const exhibitorIds = visits.map(({ exhibitorId }) => exhibitorId).filter((id) => id !== null);
   const childClause = Q.where('visit_id', Q.oneOf(visits.map(({ id }) => id)));

@@ -1,19 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { detectScriptLanguage } from '../../domain/language/detectScriptLanguage';
+import { findExcerpt } from '../../domain/search/findExcerpt';
 import { getLocalTime } from '../../domain/time/time';
 import type { VisitRecord } from '../../domain/visit/visitRecord';
-import { joinDetails } from '../../i18n';
+import { getCompanyName, joinDetails } from '../../i18n';
 import { Badge, BoothBadge, Card, Rating, spacing, Text } from '../../ui';
 import { PhotoThumbnail } from '../photos';
+import { HighlightedText } from '../search';
 import { formatVisitDuration } from './formatVisitDuration';
+import { MatchExcerpt } from './MatchExcerpt';
 
-export function VisitCard({ record }: { record: VisitRecord }) {
+interface VisitCardProps {
+  record: VisitRecord;
+  terms: readonly string[];
+}
+
+export const VisitCard = memo(function VisitCard({ record, terms }: VisitCardProps) {
   const { visit, exhibitor, clips, photos, followUps } = record;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const name = getCompanyName(record, t);
+  const excerpt = findExcerpt(record, terms);
   const isActive = visit.status === 'active';
   const coverPhoto = photos.find(({ kind }) => kind === 'product') ?? photos[0];
   const openFollowUpCount = followUps.filter(({ isDone }) => !isDone).length;
@@ -31,9 +43,13 @@ export function VisitCard({ record }: { record: VisitRecord }) {
           status={isActive ? 'default' : 'visited'}
         />
         <View style={styles.title}>
-          <Text variant="headline" numberOfLines={2}>
-            {exhibitor?.name ?? t('visits.unnamed')}
-          </Text>
+          <HighlightedText
+            text={name}
+            terms={terms}
+            language={detectScriptLanguage(name)}
+            variant="headline"
+            numberOfLines={2}
+          />
           <Text variant="footnote" color="textSecondary">
             {joinDetails([
               getLocalTime(visit.startedAt, visit.utcOffsetMinutes),
@@ -44,7 +60,8 @@ export function VisitCard({ record }: { record: VisitRecord }) {
         </View>
         {coverPhoto && <PhotoThumbnail photo={coverPhoto} size={48} />}
       </View>
-      {visit.summary?.text ? (
+      {excerpt && <MatchExcerpt excerpt={excerpt} terms={terms} />}
+      {!excerpt && visit.summary?.text ? (
         <Text variant="footnote" numberOfLines={2}>
           {visit.summary.text}
         </Text>
@@ -68,7 +85,7 @@ export function VisitCard({ record }: { record: VisitRecord }) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginBottom: spacing.sm },

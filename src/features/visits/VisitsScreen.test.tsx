@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestContext } from '../../../test/createTestContext';
 import { createTestShow, createTestVisit } from '../../../test/factories/records';
@@ -44,4 +44,25 @@ test('resumes an active visit', async () => {
   await pressButton(/In progress/);
 
   expect(await screen.findByRole('button', { name: 'Finish visit' })).toBeOnTheScreen();
+});
+
+test('shows only the matching visits, with an excerpt and its source', async () => {
+  await renderVisits({ notes: 'Supports EtherCAT' }, { exhibitorId: null, companyName: 'Acme' });
+  await screen.findByText('Acme');
+
+  fireEvent.changeText(screen.getByLabelText('Search visits'), 'ethercat');
+
+  expect(await screen.findByText('Supports EtherCAT')).toBeOnTheScreen();
+  expect(screen.getByText('In your notes')).toBeOnTheScreen();
+  expect(screen.queryByText('Acme')).not.toBeOnTheScreen();
+});
+
+test('clearing a search without results lists the visits again', async () => {
+  await renderVisits({ exhibitorId: null, companyName: 'Acme' });
+  fireEvent.changeText(await screen.findByLabelText('Search visits'), 'zebra');
+  await screen.findByText('No visits match “zebra”');
+
+  await pressButton('Clear search');
+
+  expect(await screen.findByText('Acme')).toBeOnTheScreen();
 });

@@ -1,14 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { switchMap, timer } from 'rxjs';
 
-import { observeShowVisitRecords } from '../../database/visitRecords';
-import type { VisitRecord } from '../../domain/visit/visitRecord';
+import type { Database } from '../../database/createDatabase';
+import { observeVisitSearch } from '../../database/visitSearch';
+import { MAX_QUERY_LENGTH } from '../../domain/search/search';
+import type { VisitSearchRequest } from '../../domain/search/visitSearch';
 import { useQuery } from '../../hooks';
-import { formatDate, useInterfaceLanguage } from '../../i18n';
 import type { ScreenProps } from '../../routes';
 import {
   EmptyState,
@@ -16,14 +16,23 @@ import {
   Screen,
   SCREEN_MARGIN,
   ScrollScreen,
-  SectionHeader,
+  SearchField,
   Skeleton,
   spacing,
-  Text,
 } from '../../ui';
 import { ActiveVisitBar } from '../activeVisit';
-import { buildVisitListItems } from './buildVisitListItems';
-import { VisitCard } from './VisitCard';
+import { usePagedRequest } from '../search';
+import { VisitList } from './VisitList';
+
+const INITIAL_LIMIT = 20;
+/** Skips the intermediate text of Hangul and pinyin composition, which matches nothing. */
+const SEARCH_DEBOUNCE_MS = 200;
+
+/** useQuery unsubscribes when `request` changes, which cancels the pending search. */
+function observeDebouncedSearch(database: Database, request: VisitSearchRequest) {
+  const results = observeVisitSearch(database, request);
+  return request.query === '' ? results : timer(SEARCH_DEBOUNCE_MS).pipe(switchMap(() => results));
+}
 
 function VisitListSkeleton() {
   const { t } = useTranslation();
@@ -36,45 +45,19 @@ function VisitListSkeleton() {
   );
 }
 
-function VisitList({ records }: { records: readonly VisitRecord[] }) {
-  const { t } = useTranslation();
-  const language = useInterfaceLanguage();
-  const insets = useSafeAreaInsets();
-  return (
-    <FlashList
-      data={buildVisitListItems(records)}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      contentContainerStyle={{
-        paddingHorizontal: SCREEN_MARGIN,
-        paddingBottom: insets.bottom + spacing.sm,
-      }}
-      renderItem={({ item }) =>
-        item.type === 'visit' ? (
-          <VisitCard record={item.record} />
-        ) : (
-          <SectionHeader
-            title={formatDate(item.date, language, 'monthDayWeekday')}
-            trailing={
-              <Text variant="footnote" color="textSecondary">
-                {t('visits.visitCount', { count: item.visitCount })}
-              </Text>
-            }
-          />
-        )
-      }
-    />
-  );
-}
-
 export function VisitsScreen({ navigation, route }: ScreenProps<'Visits'>) {
   const { showId } = route.params;
   const { t } = useTranslation();
-  const records = useQuery(observeShowVisitRecords, showId);
+  const { request, updateRequest, loadNextPage } = usePagedRequest({
+    showId,
+    query: '',
+    limit: INITIAL_LIMIT,
+  });
+  const result = useQuery(observeDebouncedSearch, request);
 
   useLayoutEffect(() => navigation.setOptions({ title: t('visits.title') }), [navigation, t]);
 
-  if (records?.length === 0) {
+  if (result?.records.length === 0 && result.request.query === '') {
     return (
       <ScrollScreen footer={<ActiveVisitBar />}>
         <EmptyState
@@ -91,9 +74,25 @@ export function VisitsScreen({ navigation, route }: ScreenProps<'Visits'>) {
   }
   return (
     <Screen footer={<ActiveVisitBar />}>
-      {records ? <VisitList records={records} /> : <VisitListSkeleton />}
+      <View style={styles.search}>
+        <SearchField
+          label={t('visits.search.label')}
+          placeholder={t('visits.search.placeholder')}
+          clearLabel={t('visits.search.clear')}
+          maxLength={MAX_QUERY_LENGTH}
+          onChangeText={(query) => updateRequest({ query })}
+        />
+      </View>
+      {result ? (
+        <VisitList result={result} onLoadMore={() => loadNextPage(result.request)} />
+      ) : (
+        <VisitListSkeleton />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { gap: spacing.sm, padding: SCREEN_MARGIN } });
+const styles = StyleSheet.create({
+  search: { paddingVertical: spacing.xs, paddingHorizontal: SCREEN_MARGIN },
+  skeleton: { gap: spacing.sm, padding: SCREEN_MARGIN },
+});

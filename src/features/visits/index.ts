@@ -1,2 +1,3 @@
+export { DeletedVisit } from './DeletedVisit';
 export { formatVisitDuration } from './formatVisitDuration';
 export { VisitsScreen } from './VisitsScreen';

@@ -1,0 +1,54 @@
+import type { Clip } from '../clip/clip';
+import type { FollowUp } from '../followUp/followUp';
+import type { IsoDate } from '../time/time';
+import type { Visit } from '../visit/visit';
+import type { VisitRecord } from '../visit/visitRecord';
+import { normalizeSearchText } from './normalizeText';
+
+export interface VisitSearchRequest {
+  readonly showId: string;
+  readonly query: string;
+  /** Maximum number of visits whose clips, photos and follow-ups are loaded. */
+  readonly limit: number;
+}
+
+export interface VisitSearchResult {
+  readonly request: VisitSearchRequest;
+  /** The normalized words of `request.query`. */
+  readonly terms: readonly string[];
+  /** Newest first. */
+  readonly records: readonly VisitRecord[];
+  /** Matches on each local date of the venue, regardless of `request.limit`. */
+  readonly matchCountsByDate: Readonly<Record<IsoDate, number>>;
+  readonly hasNextPage: boolean;
+}
+
+export interface SearchableText {
+  readonly source: 'notes' | 'summary' | 'keyPoint' | 'followUp' | 'translation' | 'transcript';
+  readonly text: string;
+}
+
+export function listVisitTexts({ notes, summary }: Visit): SearchableText[] {
+  const keyPoints = summary?.keyPoints ?? [];
+  return [
+    { source: 'notes', text: notes },
+    ...keyPoints.map<SearchableText>(({ text }) => ({ source: 'keyPoint', text })),
+    { source: 'summary', text: summary?.text ?? '' },
+  ];
+}
+
+export function listClipTexts({ translation, transcript }: Clip): SearchableText[] {
+  return [
+    { source: 'translation', text: translation },
+    { source: 'transcript', text: transcript },
+  ];
+}
+
+export function listFollowUpTexts({ text }: FollowUp): SearchableText[] {
+  return [{ source: 'followUp', text }];
+}
+
+/** A normalized word contains no space, so it cannot match across two of `texts`. */
+export function buildSearchText(texts: readonly Pick<SearchableText, 'text'>[]): string {
+  return texts.map(({ text }) => normalizeSearchText(text)).join(' ');
+}
