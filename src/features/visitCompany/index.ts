@@ -1,0 +1,1 @@
+export { VisitCompanyScreen } from './VisitCompanyScreen';
