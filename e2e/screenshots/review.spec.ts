@@ -13,6 +13,51 @@ registerScreenshots('visits-empty', { scenario: 'imported', screen: 'Visits' });
 registerScreenshots('visits-list', { scenario: 'trip', screen: 'Visits' });
 registerScreenshots('visits-long-names', { scenario: 'longNames', screen: 'Visits' });
 
+registerScreenshots('visits-search', {
+  scenario: 'trip',
+  screen: 'Visits',
+  runSteps: (page, t) => page.getByLabel(t('visits.search.label')).fill('50'),
+});
+
+registerScreenshots('visits-no-results', {
+  scenario: 'trip',
+  screen: 'Visits',
+  runSteps: (page, t) => page.getByLabel(t('visits.search.label')).fill('hydraulics'),
+});
+
+registerScreenshots('company-targets', { scenario: 'trip', screen: 'VisitCompany' });
+
+registerScreenshots('company-search', {
+  scenario: 'trip',
+  screen: 'VisitCompany',
+  runSteps: (page, t) => page.getByLabel(t('visitCompany.search.label')).fill('Motion'),
+});
+
+registerScreenshots('review-recording', {
+  scenario: 'trip',
+  screen: 'VisitReview',
+  runSteps: async (page, t) => {
+    await scrollToHeading(page, t('visitReview.clips'));
+    await page.getByRole('button', { name: t('visitReview.record.memo') }).click();
+    await expect(page.getByRole('button', { name: t('visit.recording.stop') })).toBeEnabled();
+  },
+});
+
+registerScreenshots('review-questions', {
+  scenario: 'trip',
+  screen: 'VisitReview',
+  runSteps: (page, t) => page.getByRole('button', { name: t('visitReview.record.answer') }).click(),
+});
+
+registerScreenshots('review-deletion', {
+  scenario: 'trip',
+  screen: 'VisitReview',
+  runSteps: async (page, t) => {
+    await page.getByRole('button', { name: t('visitReview.menu.label') }).click();
+    await page.getByRole('button', { name: t('visitReview.menu.delete') }).click();
+  },
+});
+
 registerScreenshots('review-summary', { scenario: 'trip', screen: 'VisitReview' });
 
 registerScreenshots('review-media', {

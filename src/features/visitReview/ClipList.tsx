@@ -22,7 +22,7 @@ export function ClipList({ clips }: { clips: readonly Clip[] }) {
                 ? getLocalizedText(clip.question.text, language)
                 : t(`visitReview.clipKinds.${clip.kind}`)}
             </Text>
-            <ClipCard clip={clip} />
+            <ClipCard clip={clip} isEditable />
           </Card>
         ))}
       </View>

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { getLocalDate, getLocalTime } from '../../domain/time/time';
 import type { VisitRecord } from '../../domain/visit/visitRecord';
-import { formatDate, joinDetails, useInterfaceLanguage } from '../../i18n';
+import { formatDate, getCompanyName, joinDetails, useInterfaceLanguage } from '../../i18n';
 import { BoothBadge, spacing, Text } from '../../ui';
 import { formatVisitDuration } from '../visits';
+import { formatMediaCounts } from './formatMediaCounts';
 
 export function ReviewHeader({ record }: { record: VisitRecord }) {
-  const { visit, exhibitor, clips, photos } = record;
+  const { visit, exhibitor } = record;
   const { t } = useTranslation();
   const language = useInterfaceLanguage();
   const date = formatDate(
@@ -21,7 +22,7 @@ export function ReviewHeader({ record }: { record: VisitRecord }) {
       <BoothBadge hall={exhibitor?.hallName} booth={exhibitor?.boothCode} status="visited" />
       <View style={styles.text}>
         <Text role="heading" variant="title" numberOfLines={3}>
-          {exhibitor?.name ?? t('visits.unnamed')}
+          {getCompanyName(record, t)}
         </Text>
         <Text variant="footnote" color="textSecondary">
           {joinDetails([
@@ -30,8 +31,7 @@ export function ReviewHeader({ record }: { record: VisitRecord }) {
               time: getLocalTime(visit.startedAt, visit.utcOffsetMinutes),
             }),
             formatVisitDuration(t, visit),
-            clips.length > 0 && t('visits.clipCount', { count: clips.length }),
-            photos.length > 0 && t('photos.photoCount', { count: photos.length }),
+            ...formatMediaCounts(t, record),
           ])}
         </Text>
       </View>

@@ -4,6 +4,7 @@ import { createTestContext } from '../../../test/createTestContext';
 import { createTestClip } from '../../../test/factories/records';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { recordClip, startRecording } from '../../../test/renderVisitScreen';
 import { getVisitRecord } from '../../database/visitRecords';
 import { finishVisit } from '../../services/finishVisit';
 
@@ -116,4 +117,51 @@ test('explains that a visit no longer exists', async () => {
   await renderApp(undefined, { name: 'VisitReview', params: { visitId: 'unknown' } });
 
   expect(await screen.findByText('This visit was deleted')).toBeOnTheScreen();
+});
+
+test('records a memo in the interface language', async () => {
+  const { platform, expectRecord } = await renderReview();
+
+  await recordClip(platform, 'Voice memo');
+
+  await expectRecord({
+    visit: { status: 'finished' },
+    clips: expect.arrayContaining([
+      expect.objectContaining({ kind: 'memo', sourceLanguage: 'en', status: 'done' }),
+    ]),
+  });
+});
+
+test('records a further answer to the chosen question', async () => {
+  const question = { id: 'warranty', text: { en: 'How long is the cover?' }, termKinds: [] };
+  const { platform, expectRecord } = await renderReview({ question });
+
+  await pressButton('Record answer');
+  await pressButton('How long is the cover?');
+
+  await waitFor(() => expect(platform.microphone.isStreaming).toBe(true));
+  await expectRecord({ clips: [{ question }, { question }] });
+});
+
+test('opening the exhibitor saves the clip in progress', async () => {
+  const { platform, expectRecord } = await renderReview();
+  await startRecording(platform, 'Voice memo');
+
+  await pressButton('Visit options');
+  await pressButton('Exhibitor details');
+
+  await expectRecord({ clips: [{ status: 'done' }, { status: 'done' }] });
+  expect(platform.microphone.isStreaming).toBe(false);
+});
+
+test('deletes the visit after a confirmation that names its contents', async () => {
+  const { database, clip } = await renderReview();
+
+  await pressButton('Visit options');
+  await pressButton('Delete visit');
+  expect(await screen.findByText(/deletes its 1 clip, summary/)).toBeOnTheScreen();
+  await pressButton('Delete');
+
+  await screen.findByText('Visit deleted');
+  expect(await getVisitRecord(database, clip.visitId)).toBeNull();
 });

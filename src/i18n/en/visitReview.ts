@@ -30,6 +30,25 @@ export const visitReview = {
   notesPlaceholder: 'Anything else worth remembering',
   clips: 'Clips',
   clipKinds: { answer: 'Conversation', memo: 'My memo' },
+  record: {
+    memo: 'Voice memo',
+    answer: 'Record answer',
+    questionTitle: 'Which question is it for?',
+    noQuestion: 'No particular question',
+  },
+  menu: {
+    label: 'Visit options',
+    company: 'Change company',
+    exhibitor: 'Exhibitor details',
+    delete: 'Delete visit',
+  },
+  deletion: {
+    title: 'Delete the visit to “{{name}}”?',
+    message: 'This deletes its summary, notes and follow-ups from this phone. You can’t undo it.',
+    messageWithMedia:
+      'This deletes its {{media}}, summary, notes and follow-ups from this phone. You can’t undo it.',
+    done: 'Visit deleted',
+  },
   notFound: {
     title: 'This visit was deleted',
     message: 'Its clips, photos and notes are no longer on this phone.',

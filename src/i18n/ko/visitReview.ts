@@ -30,6 +30,25 @@ export const visitReview: KoreanCatalogue<typeof english> = {
   notesPlaceholder: '더 기억해 둘 내용을 적어 보세요',
   clips: '녹음',
   clipKinds: { answer: '대화', memo: '내 음성 메모' },
+  record: {
+    memo: '음성 메모',
+    answer: '답변 녹음',
+    questionTitle: '어떤 질문의 답변인가요?',
+    noQuestion: '질문 없이 녹음',
+  },
+  menu: {
+    label: '방문 메뉴',
+    company: '업체 변경',
+    exhibitor: '업체 정보 보기',
+    delete: '방문 삭제',
+  },
+  deletion: {
+    title: '‘{{name}}’ 방문을 삭제할까요?',
+    message: '요약, 메모, 후속 조치가 이 휴대폰에서 삭제돼요. 되돌릴 수 없어요.',
+    messageWithMedia:
+      '{{media}}, 요약, 메모, 후속 조치가 이 휴대폰에서 삭제돼요. 되돌릴 수 없어요.',
+    done: '방문을 삭제했어요',
+  },
   notFound: {
     title: '삭제된 방문이에요',
     message: '이 방문의 녹음과 사진, 메모는 남아 있지 않아요.',

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import BuildingComplex from 'lucide-react-native/icons/building-complex';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Store from 'lucide-react-native/icons/store';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+
+import type { VisitRecord } from '../../domain/visit/visitRecord';
+import { useExclusiveAction, useServices } from '../../hooks';
+import { getCompanyName } from '../../i18n';
+import { deleteVisit } from '../../services/deleteVisit';
+import { stopVisitRecording } from '../../services/stopVisitRecording';
+import { IconButton } from '../../ui';
+import { useOptionPicker } from '../optionPicker';
+import { formatMediaCounts } from './formatMediaCounts';
+
+export function ReviewMenuButton({ record }: { record: VisitRecord }) {
+  const { id: visitId, exhibitorId } = record.visit;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const pickOption = useOptionPicker();
+  const services = useServices();
+  const name = getCompanyName(record, t);
+
+  async function confirmAndDeleteVisit() {
+    const media = formatMediaCounts(t, record).join(', ');
+    const isConfirmed = await services.platform.dialogs.requestConfirmation({
+      title: t('visitReview.deletion.title', { name }),
+      message: media
+        ? t('visitReview.deletion.messageWithMedia', { media })
+        : t('visitReview.deletion.message'),
+      confirmLabel: t('common.delete'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    // Closing first prevents the screen from flashing its deleted state.
+    navigation.goBack();
+    await deleteVisit(services, visitId);
+    services.platform.toaster.showToast(t('visitReview.deletion.done'), 'neutral');
+  }
+
+  const [openMenu] = useExclusiveAction(async () => {
+    const options = [
+      { value: 'exhibitor', label: t('visitReview.menu.exhibitor'), icon: Store },
+      { value: 'company', label: t('visitReview.menu.company'), icon: BuildingComplex },
+      { value: 'delete', label: t('visitReview.menu.delete'), icon: Trash, isDestructive: true },
+    ] as const;
+    const action = await pickOption({
+      title: name,
+      options: options.filter(({ value }) => value !== 'exhibitor' || exhibitorId !== null),
+    });
+    if (action === 'exhibitor' && exhibitorId !== null) {
+      await stopVisitRecording(services, visitId);
+      navigation.navigate('ExhibitorDetail', { exhibitorId });
+    }
+    if (action === 'company') navigation.navigate('VisitCompany', { visitId });
+    if (action === 'delete') await confirmAndDeleteVisit();
+  });
+
+  return <IconButton icon={Ellipsis} label={t('visitReview.menu.label')} onPress={openMenu} />;
+}
