@@ -36,3 +36,26 @@ test('maps every keyword to its own industry', () => {
     ).toEqual([]);
   }
 });
+
+describe('with custom templates', () => {
+  const customTemplate = { ...selectTemplate(['Robots']), id: 'first', isBuiltIn: false };
+
+  test('selects the first one for the industry', () => {
+    const templates = [customTemplate, { ...customTemplate, id: 'second' }];
+
+    expect(selectTemplate(['机器人'], templates).id).toBe('first');
+  });
+
+  test.each([{ industry: null }, { industry: 'general' }, { questions: [], checkpoints: [] }])(
+    'skips one with %j',
+    (fields) => {
+      expect(selectTemplate(['Robots'], [{ ...customTemplate, ...fields }]).isBuiltIn).toBe(true);
+    },
+  );
+
+  test('omits blank checkpoints', () => {
+    const template = { ...customTemplate, checkpoints: [{ id: 'blank', label: { en: '' } }] };
+
+    expect(selectTemplate(['Robots'], [template]).checkpoints).toEqual([]);
+  });
+});

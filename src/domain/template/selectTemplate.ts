@@ -2,6 +2,7 @@ import { normalizeWords } from '../search/normalizeText';
 import { getBuiltInTemplate } from './builtInTemplates';
 import { EXCLUDED_WORDS, INDUSTRY_KEYWORDS } from './industryKeywords';
 import { INDUSTRIES, type Industry, type Template } from './template';
+import { createTemplateSnapshot } from './templateEdits';
 
 const EXCLUDED_WORD_PATTERN = new RegExp(EXCLUDED_WORDS.join('|'), 'g');
 
@@ -26,7 +27,18 @@ function findIndustry(category: string): Industry | null {
   return matchedIndustry;
 }
 
-/** Returns the template of the first category that names an industry, or the general template. */
-export function selectTemplate(categories: readonly string[]): Template {
-  return getBuiltInTemplate(categories.map(findIndustry).find(Boolean) ?? 'general');
+/**
+ * Returns the template of the first category that names an industry, or the general template.
+ * The first non-empty entry of `customTemplates` for that industry overrides the built-in one.
+ */
+export function selectTemplate(
+  categories: readonly string[],
+  customTemplates: readonly Template[] = [],
+): Template {
+  const industry = categories.map(findIndustry).find(Boolean) ?? 'general';
+  const customTemplate = customTemplates
+    .filter((template) => template.industry === industry)
+    .map(createTemplateSnapshot)
+    .find(({ questions, checkpoints }) => questions.length + checkpoints.length > 0);
+  return customTemplate ?? getBuiltInTemplate(industry);
 }

@@ -30,10 +30,16 @@ export interface Checkpoint {
 
 export interface Template {
   readonly id: string;
-  readonly industry: Industry;
+  /** The industry for which the template is preselected. Null means never. */
+  readonly industry: Industry | null;
   readonly title: LocalizedText;
   readonly questions: readonly Question[];
   readonly checkpoints: readonly Checkpoint[];
   /** Built-in templates are constants; only the user's templates are database rows. */
   readonly isBuiltIn: boolean;
+}
+
+export interface CustomTemplate extends Template {
+  /** Ascending order in lists and in preselection. */
+  readonly sortIndex: number;
 }

@@ -59,6 +59,7 @@ export const BATTERIES_TEMPLATE: Template = {
     },
     COMMON_QUESTIONS.priceAndMoq,
     COMMON_QUESTIONS.leadTime,
+    COMMON_QUESTIONS.samples,
     COMMON_QUESTIONS.warranty,
   ],
   checkpoints: [

@@ -11,7 +11,7 @@ export const MACHINING_TEMPLATE: Template = {
       id: 'machining.tolerance',
       text: {
         en: 'What tolerance do you hold routinely, and in which materials?',
-        ko: '평소 가공 공차는 얼마이고, 어떤 소재를 다루나요?',
+        ko: '통상 가공 공차는 얼마이고, 어떤 소재를 다루나요?',
         zh: '常规能做到多少公差？主要加工哪些材料？',
         ja: '通常の加工公差と、対応できる材質を教えてください。',
       },
@@ -60,6 +60,7 @@ export const MACHINING_TEMPLATE: Template = {
     COMMON_QUESTIONS.priceAndMoq,
     COMMON_QUESTIONS.leadTime,
     COMMON_QUESTIONS.certificates,
+    COMMON_QUESTIONS.paymentAndDelivery,
   ],
   checkpoints: [
     ...COMMON_CHECKPOINTS,

@@ -31,9 +31,9 @@ export const MOULDING_TEMPLATE: Template = {
       id: 'moulding.cavities',
       text: {
         en: 'How many cavities, and which runner, do you recommend?',
-        ko: '캐비티 수와 러너 방식은 어떻게 추천하시나요?',
+        ko: '추천하시는 캐비티 수와 러너 방식은 무엇인가요?',
         zh: '建议一出几？用热流道还是冷流道？',
-        ja: '取り数とランナー方式は何がおすすめですか。',
+        ja: '推奨する取り数とランナー方式を教えてください。',
       },
       termKinds: [],
     },

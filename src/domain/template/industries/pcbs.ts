@@ -60,6 +60,7 @@ export const PCBS_TEMPLATE: Template = {
     COMMON_QUESTIONS.priceAndMoq,
     COMMON_QUESTIONS.leadTime,
     COMMON_QUESTIONS.certificates,
+    COMMON_QUESTIONS.paymentAndDelivery,
   ],
   checkpoints: [
     ...COMMON_CHECKPOINTS,

@@ -59,6 +59,7 @@ export const ROBOTS_TEMPLATE: Template = {
     },
     COMMON_QUESTIONS.leadTime,
     COMMON_QUESTIONS.certificates,
+    COMMON_QUESTIONS.paymentAndDelivery,
     COMMON_QUESTIONS.warranty,
   ],
   checkpoints: [

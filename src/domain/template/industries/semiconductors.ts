@@ -11,7 +11,7 @@ export const SEMICONDUCTORS_TEMPLATE: Template = {
       id: 'semiconductors.channel',
       text: {
         en: 'Are you the maker, an authorised distributor or a broker?',
-        ko: '제조사인가요, 공식 대리점인가요, 유통 업체인가요?',
+        ko: '제조사인가요, 공식 대리점인가요, 독립 유통사인가요?',
         zh: '你们是原厂、授权代理还是贸易商？',
         ja: 'メーカー、正規代理店、独立系商社のどれにあたりますか。',
       },
@@ -32,7 +32,7 @@ export const SEMICONDUCTORS_TEMPLATE: Template = {
       text: {
         en: 'Where is it fabricated and packaged? Which grade is it?',
         ko: '웨이퍼 생산과 패키징은 어디서 하나요? 등급은 무엇인가요?',
-        zh: '在哪里流片和封装？是消费级、工业级还是车规级？',
+        zh: '晶圆制造和封装在哪里做？是消费级、工业级还是车规级？',
         ja: '前工程と後工程はどこで行っていますか。グレードも教えてください。',
       },
       termKinds: [],
@@ -51,6 +51,7 @@ export const SEMICONDUCTORS_TEMPLATE: Template = {
     COMMON_QUESTIONS.leadTime,
     COMMON_QUESTIONS.samples,
     COMMON_QUESTIONS.certificates,
+    COMMON_QUESTIONS.paymentAndDelivery,
   ],
   checkpoints: [
     ...COMMON_CHECKPOINTS,

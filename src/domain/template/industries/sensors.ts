@@ -51,6 +51,7 @@ export const SENSORS_TEMPLATE: Template = {
     COMMON_QUESTIONS.leadTime,
     COMMON_QUESTIONS.samples,
     COMMON_QUESTIONS.certificates,
+    COMMON_QUESTIONS.paymentAndDelivery,
   ],
   checkpoints: [
     ...COMMON_CHECKPOINTS,

@@ -1,0 +1,44 @@
+import Languages from 'lucide-react-native/icons/languages';
+import { useTranslation } from 'react-i18next';
+
+import { LANGUAGES } from '../../domain/language/language';
+import { Banner, Button, TextField } from '../../ui';
+import { describeMissingLanguages } from './describeMissingLanguages';
+import type { useQuestionDraft } from './useQuestionDraft';
+
+export function TranslationFields({ editor }: { editor: ReturnType<typeof useQuestionDraft> }) {
+  const { t } = useTranslation();
+  const { draft, pendingLanguages } = editor;
+  const failure = pendingLanguages.length > 0 ? editor.failure : null;
+  const needsDownload = failure === 'modelMissing' || failure === 'offline';
+  return (
+    <>
+      {failure && (
+        <Banner
+          tone="warning"
+          title={describeMissingLanguages(pendingLanguages, t)}
+          message={t(`templates.translation.${failure}`)}
+        />
+      )}
+      <Button
+        variant="secondary"
+        size="small"
+        icon={Languages}
+        label={t(needsDownload ? 'templates.translation.download' : 'templates.question.translate')}
+        disabled={pendingLanguages.length === 0}
+        isLoading={editor.isTranslating}
+        onPress={() => editor.translateDraft(needsDownload)}
+      />
+      {LANGUAGES.filter((language) => language !== draft.sourceLanguage).map((language) => (
+        <TextField
+          key={`${language}:${draft.revisions[language] ?? 0}`}
+          multiline
+          submitBehavior="blurAndSubmit"
+          label={t(`common.languages.${language}`)}
+          defaultValue={draft.text[language]}
+          onChangeText={(value) => editor.setText(language, value)}
+        />
+      ))}
+    </>
+  );
+}

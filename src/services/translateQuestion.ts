@@ -1,0 +1,57 @@
+import { defer, firstValueFrom, timeout } from 'rxjs';
+
+import type { Language } from '../domain/language/language';
+import { LanguageError } from '../domain/language/LanguageError';
+import { MS_PER_SECOND } from '../domain/time/time';
+import { installModel } from './downloadClipModels';
+import type { Services } from './Services';
+
+const TRANSLATION_TIMEOUT_MS = 10 * MS_PER_SECOND;
+
+export type TranslationFailure = 'modelMissing' | 'offline' | 'unsupported' | 'failed';
+
+interface TranslationRequest {
+  readonly text: string;
+  readonly sourceLanguage: Language;
+  readonly targetLanguages: readonly Language[];
+  readonly shouldDownloadModels?: boolean;
+}
+
+function classifyError(error: unknown): TranslationFailure {
+  const code = error instanceof LanguageError ? error.code : null;
+  return code === 'modelMissing' || code === 'unsupported' ? code : 'failed';
+}
+
+/** Translates into each language independently. `failure` is that of the first failed language. */
+export async function translateQuestion(
+  { platform: { translator, network, logger } }: Pick<Services, 'platform'>,
+  { text, sourceLanguage, targetLanguages, shouldDownloadModels }: TranslationRequest,
+) {
+  const translations: Partial<Record<Language, string>> = {};
+  const isDownloadBlocked = shouldDownloadModels && !(await network.isOnline());
+  let failure: TranslationFailure | null = isDownloadBlocked ? 'offline' : null;
+
+  for (const language of targetLanguages) {
+    try {
+      if (shouldDownloadModels && !isDownloadBlocked) {
+        await installModel(
+          () => translator.getModelStatus(sourceLanguage, language),
+          () => translator.downloadModel(sourceLanguage, language),
+        );
+      }
+      const request = defer(() => translator.translate(text, sourceLanguage, language));
+      const result = await firstValueFrom(request.pipe(timeout(TRANSLATION_TIMEOUT_MS)));
+      translations[language] = result.text;
+    } catch (error) {
+      const errorCode = classifyError(error);
+      failure ??= errorCode;
+      if (errorCode === 'failed') {
+        logger.logError(
+          `Failed to translate a question from ${sourceLanguage} to ${language}`,
+          error,
+        );
+      }
+    }
+  }
+  return { translations, failure };
+}
