@@ -9,12 +9,13 @@ import { ExhibitorDetailScreen, ExhibitorsScreen } from './features/exhibitors';
 import { FloorPlanScreen } from './features/floorPlan';
 import { OptionPickerProvider, OptionPickerSheet } from './features/optionPicker';
 import { ImportScreen } from './features/packImport';
-import { CameraScreen } from './features/photos';
+import { CameraScreen, PhotoViewerScreen } from './features/photos';
 import { PlanImportSheet } from './features/planImport';
 import { ReportScreen } from './features/report';
 import { ShowFormSheet } from './features/showForm';
 import { ShowHomeScreen } from './features/showHome';
 import { ShowsScreen } from './features/shows';
+import { QuestionFormSheet, TemplateEditorScreen, TemplatesScreen } from './features/templates';
 import { VisitQuestionScreen, VisitScreen } from './features/visit';
 import { VisitCompanyScreen } from './features/visitCompany';
 import { VisitReviewScreen } from './features/visitReview';
@@ -65,9 +66,16 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
           <Stack.Screen name="VisitCompany" component={VisitCompanyScreen} />
           <Stack.Screen name="FloorPlan" component={FloorPlanScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
+          <Stack.Screen name="Templates" component={TemplatesScreen} />
+          <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
 
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom', headerShown: false }}>
+            <Stack.Screen
+              name="PhotoViewer"
+              component={PhotoViewerScreen}
+              options={{ gestureEnabled: false }}
+            />
             <Stack.Screen name="Camera" component={CameraScreen} />
             <Stack.Screen name="VisitQuestion" component={VisitQuestionScreen} />
           </Stack.Group>
@@ -78,6 +86,7 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
           >
             <Stack.Screen name="PlanImport" component={PlanImportSheet} />
             <Stack.Screen name="OptionPicker" component={OptionPickerSheet} />
+            <Stack.Screen name="QuestionForm" component={QuestionFormSheet} />
             <Stack.Screen name="ShowForm" component={ShowFormSheet} />
             <Stack.Screen name="ExhibitorForm" component={ExhibitorFormSheet} />
           </Stack.Group>

@@ -21,6 +21,10 @@ export type RouteParameters = {
   VisitReview: { visitId: string };
   Camera: { visitId: string };
   VisitCompany: { visitId: string };
+  /** Without `photoId` the viewer opens the newest photo. */
+  PhotoViewer: { visitId: string; photoId?: string };
+  Templates: undefined;
+  TemplateEditor: { templateId: string };
   Report: { showId: string };
   /** `showId` is the show from which the import started. */
   Import: { file: ExternalFile; showId?: string };
@@ -28,6 +32,8 @@ export type RouteParameters = {
   // Sheets
   PlanImport: { showId: string; hallId?: string };
   OptionPicker: undefined;
+  /** Without `questionId` the form adds a question. */
+  QuestionForm: { templateId: string; questionId?: string };
   /** Without `showId` the form creates a show. */
   ShowForm: { showId?: string };
   /** Edits `exhibitorId`, or adds an exhibitor to `showId` with `name` prefilled. */

@@ -13,13 +13,11 @@ import { MOVE_DURATION_MS, type Camera } from './useCamera';
 const DOUBLE_TAP_TIMEOUT_MS = 220;
 const MAX_TAP_DISTANCE = 32;
 
-/** A double tap zooms. A single tap calls `onTap` on the JavaScript thread. */
-export function createTapGesture(
+export function createDoubleTapGesture(
   { liveViewport, animateViewport, commitViewport }: Camera,
   layout: PlanLayout,
-  onTap: (planPoint: Point, scale: number) => void,
 ) {
-  const doubleTap = Gesture.Tap()
+  return Gesture.Tap()
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_TIMEOUT_MS)
     .maxDistance(MAX_TAP_DISTANCE)
@@ -27,7 +25,15 @@ export function createTapGesture(
       animateViewport(getDoubleTapViewport(liveViewport.get(), { x, y }, layout), MOVE_DURATION_MS);
       commitViewport();
     });
+}
 
+/** A double tap zooms. A single tap calls `onTap` on the JavaScript thread. */
+export function createTapGesture(
+  camera: Camera,
+  layout: PlanLayout,
+  onTap: (planPoint: Point, scale: number) => void,
+) {
+  const { liveViewport } = camera;
   const singleTap = Gesture.Tap()
     .withTestId('plan-tap')
     .maxDistance(MAX_TAP_DISTANCE)
@@ -36,5 +42,5 @@ export function createTapGesture(
       scheduleOnRN(onTap, convertToPlanPoint({ x, y }, viewport), viewport.scale);
     });
 
-  return Gesture.Exclusive(doubleTap, singleTap);
+  return Gesture.Exclusive(createDoubleTapGesture(camera, layout), singleTap);
 }

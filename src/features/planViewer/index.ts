@@ -1,1 +1,2 @@
 export { PlanViewer, type PlanViewerHandle } from './PlanViewer';
+export { ZoomableView } from './ZoomableView';

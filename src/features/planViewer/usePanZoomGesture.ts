@@ -15,7 +15,7 @@ const INERTIA_DURATION_MS = 600;
 const INERTIA_PROJECTION_SECONDS = INERTIA_DURATION_MS / 1000 / 3;
 
 /** Pan with inertia and pinch, on the UI thread. The viewport is committed after both have ended. */
-export function usePanZoomGesture(camera: Camera, layout: PlanLayout) {
+export function usePanZoomGesture(camera: Camera, layout: PlanLayout, isPanEnabled = true) {
   const isMotionReduced = useReducedMotion();
   const focalPoint = useSharedValue({ x: 0, y: 0 });
   const isTouching = useSharedValue(false);
@@ -37,6 +37,7 @@ export function usePanZoomGesture(camera: Camera, layout: PlanLayout) {
 
     const pan = Gesture.Pan()
       .withTestId('plan-pan')
+      .enabled(isPanEnabled)
       .averageTouches(true)
       .onBegin(() => {
         isTouching.set(true);
@@ -78,5 +79,5 @@ export function usePanZoomGesture(camera: Camera, layout: PlanLayout) {
       });
 
     return Gesture.Simultaneous(pan, pinch);
-  }, [camera, layout, isMotionReduced, focalPoint, isTouching, pinchPhase]);
+  }, [camera, layout, isPanEnabled, isMotionReduced, focalPoint, isTouching, pinchPhase]);
 }

@@ -5,7 +5,10 @@ import type { PlanLayout, Size } from '../../domain/plan/viewport';
 import type { Hall } from '../../domain/show/hall';
 
 /** Measures the view. Until `isMeasured`, the window size is the estimate of its size. */
-export function usePlanLayout({ widthPx, heightPx }: Hall, { top, bottom }: PlanLayout['insets']) {
+export function usePlanLayout(
+  { widthPx, heightPx }: Pick<Hall, 'widthPx' | 'heightPx'>,
+  { top, bottom }: PlanLayout['insets'],
+) {
   const windowSize = useWindowDimensions();
   const [measuredSize, setMeasuredSize] = useState<Size | null>(null);
   const viewSize = measuredSize ?? windowSize;
