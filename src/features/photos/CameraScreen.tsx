@@ -1,9 +1,8 @@
-import { StatusBar } from 'expo-status-bar';
+import { useIsFocused } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PhotoKind } from '../../domain/photo/photo';
 import { useAction, useExclusiveAction, useServices } from '../../hooks';
@@ -20,6 +19,7 @@ import {
 } from '../../ui';
 import { PermissionBanner, usePermission } from '../permissions';
 import { LatestPhoto } from './LatestPhoto';
+import { MediaScreen } from './MediaScreen';
 import { PhotoKindSelector } from './PhotoKindSelector';
 import { useSavePhotos } from './useSavePhotos';
 
@@ -37,13 +37,16 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
   const { visitId } = route.params;
   const { t } = useTranslation();
   const { haptics, views } = useServices().platform;
-  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const styles = useStyles();
   const cameraRef = useRef<CameraHandle>(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
   const [kind, setKind] = useState<PhotoKind>('booth');
   const { isGranted, isRefused } = useCameraAccess();
   const { savePhotos, importPhotos, isImporting } = useSavePhotos(visitId, kind);
+
+  // The preview unmounts while the viewer covers it, which releases the camera.
+  useEffect(() => navigation.addListener('blur', () => setIsCameraReady(false)), [navigation]);
 
   const [takePhoto, isCapturing] = useExclusiveAction(async () => {
     if (!cameraRef.current) return;
@@ -54,12 +57,9 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
   });
 
   return (
-    <View
-      style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.lg }]}
-    >
-      <StatusBar style="light" />
+    <MediaScreen>
       <View style={styles.preview}>
-        {isGranted && (
+        {isGranted && isFocused && (
           <views.CameraPreview ref={cameraRef} onReady={() => setIsCameraReady(true)} />
         )}
         {isRefused && (
@@ -67,7 +67,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
             <PermissionBanner kind="camera" />
           </View>
         )}
-        <LatestPhoto visitId={visitId} />
+        <LatestPhoto visitId={visitId} disabled={isCapturing} />
       </View>
       <PhotoKindSelector value={kind} onChange={setKind} />
       <View style={styles.controls}>
@@ -93,12 +93,11 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
           </Text>
         </Pressable>
       </View>
-    </View>
+    </MediaScreen>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { flex: 1, gap: spacing.md, backgroundColor: colors.mediaBackground },
   preview: {
     flex: 1,
     overflow: 'hidden',

@@ -88,7 +88,8 @@ test("changes a photo's kind", async () => {
   await importImages(platform);
 
   await pressButton('Photo 1: Other');
-  fireEvent.press(await screen.findByText('Product'));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Product' }));
+  await pressButton('Close');
 
   expect(await screen.findByRole('button', { name: 'Photo 1: Product' })).toBeOnTheScreen();
 });
@@ -99,8 +100,44 @@ test("deletes a photo's files after confirmation", async () => {
 
   await pressButton('Photo 1: Other');
   expect(await platform.fileSystem.listFiles('media')).toHaveLength(2);
-  fireEvent.press(await screen.findByText('Delete photo'));
+  await pressButton('Delete photo');
   await pressButton('Delete');
 
   await waitFor(async () => expect(await platform.fileSystem.listFiles('media')).toEqual([]));
+  expect(await screen.findByRole('button', { name: 'Open camera' })).toBeOnTheScreen();
+});
+
+test('opens the viewer at the pressed photo and pages to the next', async () => {
+  const { platform } = await renderPhotoStrip();
+  await importImages(platform, Array(3).fill(PICTURE_URIS.booth));
+
+  await pressButton('Photo 2: Other');
+  await screen.findByText('2 of 3');
+  await pressButton('Next photo');
+
+  expect(await screen.findByText('3 of 3')).toBeOnTheScreen();
+});
+
+test('shows the following photo after a deletion', async () => {
+  const { platform } = await renderPhotoStrip();
+  await importImages(platform, Array(3).fill(PICTURE_URIS.booth));
+
+  await pressButton('Photo 2: Other');
+  await screen.findByText('2 of 3');
+  await pressButton('Delete photo');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
+});
+
+test('takes another photo after checking the last one in the viewer', async () => {
+  await renderPhotoStrip();
+  await openCamera();
+  await takePhoto();
+
+  await pressButton('1 photo');
+  await pressButton('Close');
+  await takePhoto();
+
+  expect(await screen.findByRole('button', { name: '2 photos' })).toBeOnTheScreen();
 });

@@ -18,7 +18,6 @@ import {
 } from '../../ui';
 import { PermissionBanner, usePermission } from '../permissions';
 import { PhotoThumbnail } from './PhotoThumbnail';
-import { usePhotoMenu } from './usePhotoMenu';
 import { useSavePhotos } from './useSavePhotos';
 
 const TILE_SIZE = 96;
@@ -26,12 +25,14 @@ const TILE_SIZE = 96;
 function PhotoTile({ photo, photoNumber }: { photo: Photo; photoNumber: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const openPhotoMenu = usePhotoMenu();
+  const navigation = useNavigation();
   const kind = t(`photos.kinds.${photo.kind}`);
   return (
     <Pressable
       aria-label={t('photos.photoLabel', { number: photoNumber, kind })}
-      onPress={() => openPhotoMenu(photo)}
+      onPress={() =>
+        navigation.navigate('PhotoViewer', { visitId: photo.visitId, photoId: photo.id })
+      }
     >
       <PhotoThumbnail photo={photo} size={TILE_SIZE} borderRadius={radii.button} />
       <View style={styles.kindTag}>

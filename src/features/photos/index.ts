@@ -1,3 +1,4 @@
 export { CameraScreen } from './CameraScreen';
 export { PhotoStrip } from './PhotoStrip';
 export { PhotoThumbnail } from './PhotoThumbnail';
+export { PhotoViewerScreen } from './PhotoViewerScreen';

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PhotoKind } from '../../domain/photo/photo';
@@ -9,9 +10,10 @@ const MAX_IMPORT_IMAGE_COUNT = 20;
 export function useSavePhotos(visitId: string, kind: PhotoKind) {
   const { t } = useTranslation();
   const { mediaStore, platform } = useServices();
+  const previousBatchRef = useRef<Promise<unknown>>(Promise.resolve());
 
-  /** Saves sequentially, so that only one full-size image is decoded at a time. */
-  async function savePhotos(sourceUris: readonly string[]) {
+  /** Resolves with the number of images that could not be saved. */
+  async function saveBatch(sourceUris: readonly string[]) {
     let failureCount = 0;
     for (const sourceUri of sourceUris) {
       try {
@@ -21,6 +23,14 @@ export function useSavePhotos(visitId: string, kind: PhotoKind) {
         failureCount += 1;
       }
     }
+    return failureCount;
+  }
+
+  /** Saves sequentially, also across calls, so that one full-size image is decoded at a time. */
+  async function savePhotos(sourceUris: readonly string[]) {
+    const batch = previousBatchRef.current.then(() => saveBatch(sourceUris));
+    previousBatchRef.current = batch;
+    const failureCount = await batch;
     if (failureCount === 0) return;
     await platform.dialogs.showAlert({
       title: t('photos.saveFailed.title', { count: failureCount }),

@@ -9,6 +9,7 @@ export const photos = {
   photoLabel: 'Photo {{number}}: {{kind}}',
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
+  viewer: { position: '{{number}} of {{total}}', previous: 'Previous photo', next: 'Next photo' },
   deletePhoto: 'Delete photo',
   deleteConfirmation: {
     title: 'Delete this photo?',

@@ -11,6 +11,7 @@ export const photos: KoreanCatalogue<typeof english> = {
   kinds: { booth: '부스', card: '명함', product: '제품', other: '기타' },
   photoLabel: '사진 {{number}}: {{kind}}',
   photoCount_other: '사진 {{count}}장',
+  viewer: { position: '{{number}} / {{total}}', previous: '이전 사진', next: '다음 사진' },
   deletePhoto: '사진 삭제',
   deleteConfirmation: {
     title: '이 사진을 삭제할까요?',

@@ -1,0 +1,81 @@
+import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { observeVisitPhotos, updatePhoto } from '../../database/photos';
+import type { PhotoKind } from '../../domain/photo/photo';
+import { clampNumber } from '../../domain/plan/viewport';
+import { useAction, useExclusiveAction, useQuery, useServices } from '../../hooks';
+import type { ScreenProps } from '../../routes';
+import { IconButton, spacing } from '../../ui';
+import { MediaScreen } from './MediaScreen';
+import { PhotoKindSelector } from './PhotoKindSelector';
+import { PhotoPager } from './PhotoPager';
+
+export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>) {
+  const { visitId, photoId } = route.params;
+  const { t } = useTranslation();
+  const { database, mediaStore, platform } = useServices();
+  const loadedPhotos = useQuery(observeVisitPhotos, visitId);
+  const [pageIndex, setPageIndex] = useState<number | null>(null);
+
+  const photos = loadedPhotos ?? [];
+  const initialIndex = photoId ? photos.findIndex(({ id }) => id === photoId) : photos.length - 1;
+  const currentIndex = clampNumber(pageIndex ?? initialIndex, 0, photos.length - 1);
+  const photo = photos[currentIndex];
+
+  const isEmpty = loadedPhotos?.length === 0;
+  useEffect(() => {
+    if (isEmpty) navigation.goBack();
+  }, [isEmpty, navigation]);
+
+  const changeKind = useAction((id: string, kind: PhotoKind) =>
+    updatePhoto(database, id, { kind }),
+  );
+
+  const [confirmDeletion] = useExclusiveAction(async (id: string) => {
+    // After the deletion, `photoId` may no longer determine an index.
+    setPageIndex(currentIndex);
+    const isConfirmed = await platform.dialogs.requestConfirmation({
+      title: t('photos.deleteConfirmation.title'),
+      message: t('photos.deleteConfirmation.message'),
+      confirmLabel: t('common.delete'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await mediaStore.deletePhoto(id);
+  });
+
+  return (
+    <MediaScreen>
+      <View style={styles.header}>
+        <IconButton
+          icon={X}
+          color="textOnInverse"
+          label={t('common.close')}
+          onPress={() => navigation.goBack()}
+        />
+        {photo && (
+          <IconButton
+            icon={Trash}
+            color="textOnInverse"
+            label={t('photos.deletePhoto')}
+            onPress={() => confirmDeletion(photo.id)}
+          />
+        )}
+      </View>
+      {photo && (
+        <>
+          <PhotoPager photos={photos} currentIndex={currentIndex} onIndexChange={setPageIndex} />
+          <PhotoKindSelector value={photo.kind} onChange={(kind) => changeKind(photo.id, kind)} />
+        </>
+      )}
+    </MediaScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.sm },
+});
