@@ -1,12 +1,12 @@
 import type { Services } from './Services';
+import { stopVisitRecording } from './stopVisitRecording';
 
 /** Deletes the visit with its clips, photos and files, after closing any open audio file. */
 export async function deleteVisit(
-  { mediaStore, playback, recorder }: Pick<Services, 'mediaStore' | 'playback' | 'recorder'>,
+  services: Pick<Services, 'mediaStore' | 'playback' | 'recorder'>,
   visitId: string,
 ): Promise<void> {
-  const state = recorder.state.value;
-  if (state.status !== 'idle' && state.request.visitId === visitId) await recorder.stopRecording();
-  playback.stopPlayback();
-  await mediaStore.deleteVisit(visitId);
+  await stopVisitRecording(services, visitId);
+  services.playback.stopPlayback();
+  await services.mediaStore.deleteVisit(visitId);
 }

@@ -34,7 +34,7 @@ export function VisitOptions({ visit }: { visit: Visit }) {
   });
 
   const templateName = visit.template
-    ? getLocalizedText(templates.picker.title, interfaceLanguage)
+    ? getLocalizedText(visit.template.title, interfaceLanguage)
     : t('templates.picker.none');
   const languageName = t(`common.languages.${visit.counterpartLanguage}`);
   return (
@@ -43,7 +43,7 @@ export function VisitOptions({ visit }: { visit: Visit }) {
         isDropdown
         icon={ClipboardList}
         label={templateName}
-        aria-label={`${t('visit.template.title')}: ${templateName}`}
+        aria-label={`${t('templates.picker.title')}: ${templateName}`}
         onPress={changeTemplate}
       />
       <Chip
