@@ -24,6 +24,7 @@ export interface CaptureListener {
 }
 
 export interface AudioCapture {
+  /** Logs a failure to release the stream or the file, so that the clip is still finalized. */
   stopCapture(): void;
 }
 
@@ -75,8 +76,13 @@ export async function startAudioCapture(
     clearTimeout(stallTimer);
     removeLifecycleListener();
     platform.device.setKeepAwake(false);
-    stream?.stop();
-    writer.closeFile();
+    for (const releaseResource of [() => stream?.stop(), () => writer.closeFile()]) {
+      try {
+        releaseResource();
+      } catch (error) {
+        platform.logger.logError(`Failed to release the stream or file of ${audioPath}`, error);
+      }
+    }
   }
 
   try {

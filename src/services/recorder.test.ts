@@ -145,6 +145,37 @@ test('keeps the audio written before the disk filled', async () => {
   expect(await readDurations(context, context.visitId)).toEqual([{ rowMs: 1500, fileMs: 1500 }]);
 });
 
+test('finalizes the clip in the foreground after disk space is freed', async () => {
+  const context = await createRecorderContext();
+  const { fileSystem, appLifecycle } = context.platform;
+  await context.startRecording();
+  context.microphone.emitAudio(700);
+  fileSystem.writeError = new Error('ENOSPC');
+  await context.recorder.stopRecording();
+
+  fileSystem.writeError = null;
+  appLifecycle.emitState('foreground');
+
+  await waitForExpect(async () =>
+    expect(await readDurations(context, context.visitId)).toEqual([{ rowMs: 700, fileMs: 700 }]),
+  );
+});
+
+test('saves the clip when the microphone fails to stop', async () => {
+  const context = await createRecorderContext();
+  const startStream = jest.spyOn(context.microphone, 'startStream');
+  await context.startRecording();
+  context.microphone.emitAudio(400);
+  const stream = await startStream.mock.results[0].value;
+  stream.stop = () => {
+    throw new Error('The audio session is inactive');
+  };
+
+  await context.recorder.stopRecording();
+
+  expect(await readDurations(context, context.visitId)).toEqual([{ rowMs: 400, fileMs: 400 }]);
+});
+
 test('stops and leaves no file when the visit is deleted', async () => {
   const { services, platform, visitId, microphone, startRecording } = await createRecorderContext();
   await startRecording();

@@ -26,7 +26,10 @@ export interface Recorder {
   startRecording(request: RecordingRequest): Promise<void>;
   /** Resolves once the clip, if any, is saved and queued. It also clears an interruption. */
   stopRecording(): Promise<void>;
-  /** Repairs the clips that were being recorded when the process ended. Call it at launch. */
+  /**
+   * Repairs the clips that a process kill or a full disk left unfinalized. Call it once, at launch.
+   * It runs again whenever the app returns to the foreground, since the user may have freed space.
+   */
   recoverClips(): Promise<void>;
 }
 
@@ -104,13 +107,22 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     state.next({ status: 'recording', request });
   }
 
+  function finalizeClipsIfIdle(): Promise<void> {
+    return enqueueCommand(async () => {
+      if (!session) await finalizeClips(dependencies);
+    }).catch((error: unknown) => platform.logger.logError('Failed to recover clips', error));
+  }
+
   return {
     state,
     meter,
     startRecording: (request) => enqueueCommand(() => openSession(request)),
     stopRecording: () => enqueueCommand(() => closeSession({ status: 'idle' })),
-    async recoverClips() {
-      await finalizeClips(dependencies);
+    recoverClips() {
+      platform.appLifecycle.addListener((appState) => {
+        if (appState === 'foreground') void finalizeClipsIfIdle();
+      });
+      return finalizeClipsIfIdle();
     },
   };
 }
