@@ -14,7 +14,7 @@ import {
 import type { Settings } from '../domain/settings/settings';
 import type { Hall } from '../domain/show/hall';
 import type { Show } from '../domain/show/show';
-import type { Template } from '../domain/template/template';
+import type { CustomTemplate } from '../domain/template/template';
 import type { Visit } from '../domain/visit/visit';
 import { defineTable, type Entity } from './defineTable';
 
@@ -79,14 +79,15 @@ export const exhibitorsTable = defineTable<Exhibitor, keyof SearchKeys>({
   },
 });
 
-export const templatesTable = defineTable<Template>({
+export const templatesTable = defineTable<CustomTemplate>({
   name: 'templates',
   fields: {
-    industry: 'string',
+    industry: 'string?',
     title: 'json',
     questions: 'json',
     checkpoints: 'json',
     isBuiltIn: 'boolean',
+    sortIndex: 'number',
   },
 });
 
