@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Photo } from '../../domain/photo/photo';
+import type { Size } from '../../domain/plan/viewport';
 import { useServices } from '../../hooks';
 import { ZoomableView } from '../planViewer';
 
@@ -12,10 +13,11 @@ const IMAGE_PIXELS_PER_POINT = 3;
 interface PhotoPageProps {
   photo: Photo;
   index: number;
+  size: Size;
   onZoomChange: (isZoomed: boolean) => void;
 }
 
-export function PhotoPage({ photo, index, onZoomChange }: PhotoPageProps) {
+export function PhotoPage({ photo, index, size, onZoomChange }: PhotoPageProps) {
   const { t } = useTranslation();
   const { fileSystem } = useServices().platform;
   const kind = t(`photos.kinds.${photo.kind}`);
@@ -24,7 +26,7 @@ export function PhotoPage({ photo, index, onZoomChange }: PhotoPageProps) {
     height: photo.heightPx / IMAGE_PIXELS_PER_POINT,
   };
   return (
-    <ZoomableView contentSize={contentSize} onZoomChange={onZoomChange}>
+    <ZoomableView contentSize={contentSize} viewSize={size} onZoomChange={onZoomChange}>
       <Image
         accessible
         accessibilityLabel={t('photos.photoLabel', { number: index + 1, kind })}

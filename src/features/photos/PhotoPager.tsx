@@ -21,8 +21,10 @@ export function PhotoPager({ photos, currentIndex, onIndexChange }: PhotoPagerPr
   const windowSize = useWindowDimensions();
   const listRef = useRef<FlatList<Photo>>(null);
   const [initialIndex] = useState(currentIndex);
-  const [{ width, height }, setPageSize] = useState<Size>(windowSize);
+  const [measuredSize, setMeasuredSize] = useState<Size | null>(null);
   const [isZoomed, setIsZoomed] = useState(false);
+  const pageSize = measuredSize ?? windowSize;
+  const { width, height } = pageSize;
 
   function showPage(index: number) {
     listRef.current?.scrollToOffset({ offset: index * width, animated: false });
@@ -43,17 +45,17 @@ export function PhotoPager({ photos, currentIndex, onIndexChange }: PhotoPagerPr
         windowSize={3}
         getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
         // A hidden screen reports an empty size.
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setPageSize(layout)}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasuredSize(layout)}
         onContentSizeChange={() => showPage(currentIndex)}
         onScroll={({ nativeEvent }) =>
           onIndexChange(Math.round(nativeEvent.contentOffset.x / width))
         }
         renderItem={({ item, index }) => (
           <View aria-hidden={index !== currentIndex} style={{ width, height }}>
-            <PhotoPage photo={item} index={index} onZoomChange={setIsZoomed} />
+            <PhotoPage photo={item} index={index} size={pageSize} onZoomChange={setIsZoomed} />
           </View>
         )}
-        style={styles.list}
+        style={[styles.list, { opacity: measuredSize ? 1 : 0 }]}
       />
       <View style={styles.controls}>
         <IconButton

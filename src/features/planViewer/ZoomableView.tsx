@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -7,20 +7,26 @@ import { createDoubleTapGesture } from './createTapGesture';
 import { PlanLayer } from './PlanLayer';
 import { useCamera } from './useCamera';
 import { usePanZoomGesture } from './usePanZoomGesture';
-import { usePlanLayout } from './usePlanLayout';
 
 interface ZoomableViewProps {
   contentSize: Size;
+  /** Must be stable. */
+  viewSize: Size;
   /** Must be stable. Receives false also when the view unmounts while zoomed. */
   onZoomChange: (isZoomed: boolean) => void;
   children: ReactNode;
 }
 
 /** Fits `children` and zooms them like a plan. Pans only while zoomed, so a parent can scroll. */
-export function ZoomableView({ contentSize, onZoomChange, children }: ZoomableViewProps) {
-  const { layout, isMeasured, handleLayout } = usePlanLayout(
-    { widthPx: contentSize.width, heightPx: contentSize.height },
-    { top: 0, bottom: 0 },
+export function ZoomableView({
+  contentSize: { width, height },
+  viewSize,
+  onZoomChange,
+  children,
+}: ZoomableViewProps) {
+  const layout = useMemo(
+    () => ({ planSize: { width, height }, viewSize, insets: { top: 0, bottom: 0 } }),
+    [width, height, viewSize],
   );
   const { camera, committedViewport } = useCamera(layout, undefined);
   const isZoomed = committedViewport.scale > getScaleRange(layout).minScale;
@@ -37,7 +43,7 @@ export function ZoomableView({ contentSize, onZoomChange, children }: ZoomableVi
       gesture={Gesture.Race(panZoomGesture, createDoubleTapGesture(camera, layout))}
       touchAction={isZoomed ? 'none' : 'pan-x'}
     >
-      <View onLayout={handleLayout} style={[styles.view, { opacity: isMeasured ? 1 : 0 }]}>
+      <View collapsable={false} style={styles.view}>
         <PlanLayer planSize={layout.planSize} liveViewport={camera.liveViewport}>
           {children}
         </PlanLayer>
