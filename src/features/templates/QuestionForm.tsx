@@ -72,6 +72,7 @@ export function QuestionForm({ title, template, questionId }: QuestionFormProps)
     >
       <TextField
         multiline
+        editable={!isSaving}
         autoFocus={!question}
         submitBehavior="blurAndSubmit"
         label={t('templates.question.source', {
@@ -82,7 +83,7 @@ export function QuestionForm({ title, template, questionId }: QuestionFormProps)
         error={isSubmitted && isBlank ? t('templates.question.required') : undefined}
         onChangeText={(value) => editor.setText(sourceLanguage, value)}
       />
-      <TranslationFields editor={editor} />
+      <TranslationFields editor={editor} isEditable={!isSaving} />
       <TermKindField value={termKinds} onChange={setTermKinds} />
       {question && (
         <Button

@@ -6,7 +6,12 @@ import { Banner, Button, TextField } from '../../ui';
 import { describeMissingLanguages } from './describeMissingLanguages';
 import type { useQuestionDraft } from './useQuestionDraft';
 
-export function TranslationFields({ editor }: { editor: ReturnType<typeof useQuestionDraft> }) {
+interface TranslationFieldsProps {
+  editor: ReturnType<typeof useQuestionDraft>;
+  isEditable: boolean;
+}
+
+export function TranslationFields({ editor, isEditable }: TranslationFieldsProps) {
   const { t } = useTranslation();
   const { draft, pendingLanguages } = editor;
   const failure = pendingLanguages.length > 0 ? editor.failure : null;
@@ -33,6 +38,7 @@ export function TranslationFields({ editor }: { editor: ReturnType<typeof useQue
         <TextField
           key={`${language}:${draft.revisions[language] ?? 0}`}
           multiline
+          editable={isEditable}
           submitBehavior="blurAndSubmit"
           label={t(`common.languages.${language}`)}
           defaultValue={draft.text[language]}
