@@ -66,3 +66,14 @@ test('clearing a search without results lists the visits again', async () => {
 
   expect(await screen.findByText('Acme')).toBeOnTheScreen();
 });
+
+test('shows a rating given in the review after going back', async () => {
+  await renderVisits({});
+  await pressButton(/Hengli Servo/);
+  const star = await screen.findByRole('radio', { name: '3 stars' });
+  fireEvent.press(star);
+
+  fireEvent(star, 'dismissed', { nativeEvent: { dismissCount: 1 } });
+
+  expect(await screen.findByLabelText('Rated 3 of 5')).toBeOnTheScreen();
+});

@@ -1,8 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { switchMap, timer } from 'rxjs';
+import { EMPTY, switchMap, timer } from 'rxjs';
 
 import type { Database } from '../../database/createDatabase';
 import { observeVisitSearch } from '../../database/visitSearch';
@@ -29,7 +30,13 @@ const INITIAL_LIMIT = 20;
 const SEARCH_DEBOUNCE_MS = 200;
 
 /** useQuery unsubscribes when `request` changes, which cancels the pending search. */
-function observeDebouncedSearch(database: Database, request: VisitSearchRequest) {
+function observeDebouncedSearch(
+  database: Database,
+  request: VisitSearchRequest,
+  isFocused: boolean,
+) {
+  // Otherwise each keystroke in Visit review would reload the list below it in the stack.
+  if (!isFocused) return EMPTY;
   const results = observeVisitSearch(database, request);
   return request.query === '' ? results : timer(SEARCH_DEBOUNCE_MS).pipe(switchMap(() => results));
 }
@@ -53,7 +60,7 @@ export function VisitsScreen({ navigation, route }: ScreenProps<'Visits'>) {
     query: '',
     limit: INITIAL_LIMIT,
   });
-  const result = useQuery(observeDebouncedSearch, request);
+  const result = useQuery(observeDebouncedSearch, request, useIsFocused());
 
   useLayoutEffect(() => navigation.setOptions({ title: t('visits.title') }), [navigation, t]);
 
