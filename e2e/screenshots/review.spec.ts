@@ -30,7 +30,13 @@ registerScreenshots('company-targets', { scenario: 'trip', screen: 'VisitCompany
 registerScreenshots('company-search', {
   scenario: 'trip',
   screen: 'VisitCompany',
-  runSteps: (page, t) => page.getByLabel(t('visitCompany.search.label')).fill('Motion'),
+  runSteps: (page, t) => page.getByLabel(t('visitCompany.search.label')).fill('Servo'),
+});
+
+registerScreenshots('company-unlisted', {
+  scenario: 'trip',
+  screen: 'VisitCompany',
+  runSteps: (page, t) => page.getByLabel(t('visitCompany.search.label')).fill('Blue gripper booth'),
 });
 
 registerScreenshots('review-recording', {

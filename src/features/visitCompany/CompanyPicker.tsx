@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { observeCompanySuggestions } from '../../database/visitCompany';
-import { MAX_QUERY_LENGTH } from '../../domain/search/search';
+import { MAX_QUERY_LENGTH, type SearchResult } from '../../domain/search/search';
 import type { VisitRecord } from '../../domain/visit/visitRecord';
 import { useQuery } from '../../hooks';
 import {
@@ -23,6 +23,15 @@ import { ListHeading } from './ListHeading';
 import { useSaveCompany } from './useSaveCompany';
 
 const INITIAL_LIMIT = 40;
+
+function ResultHeading({ result: { exhibitors, request, terms } }: { result: SearchResult }) {
+  const { t } = useTranslation();
+  if (exhibitors.length === 0) {
+    return terms.length > 0 && <ListHeading title={t('visitCompany.noMatches')} />;
+  }
+  const listName = request.filter === 'targets' ? 'targets' : 'exhibitors';
+  return <ListHeading title={t(`visitCompany.${listName}`)} />;
+}
 
 /** One field both searches the show's exhibitors and takes the name of an unlisted company. */
 export function CompanyPicker({ record }: { record: VisitRecord }) {
@@ -53,15 +62,7 @@ export function CompanyPicker({ record }: { record: VisitRecord }) {
           <Divider />
         </>
       )}
-      {result && result.exhibitors.length > 0 && (
-        <ListHeading
-          title={t(
-            result.request.filter === 'targets'
-              ? 'visitCompany.targets'
-              : 'visitCompany.exhibitors',
-          )}
-        />
-      )}
+      {result && <ResultHeading result={result} />}
     </>
   );
   const emptyState =

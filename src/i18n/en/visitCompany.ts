@@ -8,6 +8,7 @@ export const visitCompany = {
   removeLabel: 'Remove {{name}} from this visit',
   targets: 'Your targets',
   exhibitors: 'Exhibitors',
+  noMatches: 'No exhibitor in this show matches',
   empty: {
     title: 'Type the company’s name',
     message: 'A few words that remind you of it are enough. You can change it later.',

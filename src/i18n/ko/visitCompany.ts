@@ -11,6 +11,7 @@ export const visitCompany: KoreanCatalogue<typeof english> = {
   removeLabel: '{{name}} 지정 해제',
   targets: '방문 대상',
   exhibitors: '참가업체',
+  noMatches: '일치하는 참가업체가 없어요',
   empty: {
     title: '업체 이름을 적어 주세요',
     message: '알아볼 수 있을 정도면 충분해요. 나중에 바꿀 수 있어요.',
