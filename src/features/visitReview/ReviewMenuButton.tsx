@@ -50,8 +50,9 @@ export function ReviewMenuButton({ record }: { record: VisitRecord }) {
       title: name,
       options: options.filter(({ value }) => value !== 'exhibitor' || exhibitorId !== null),
     });
+    // Neither screen shows the recording panel.
+    if (action === 'exhibitor' || action === 'company') await stopVisitRecording(services, visitId);
     if (action === 'exhibitor' && exhibitorId !== null) {
-      await stopVisitRecording(services, visitId);
       navigation.navigate('ExhibitorDetail', { exhibitorId });
     }
     if (action === 'company') navigation.navigate('VisitCompany', { visitId });

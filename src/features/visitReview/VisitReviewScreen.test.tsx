@@ -4,7 +4,7 @@ import { createTestContext } from '../../../test/createTestContext';
 import { createTestClip } from '../../../test/factories/records';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
-import { recordClip, startRecording } from '../../../test/renderVisitScreen';
+import { startRecording } from '../../../test/renderVisitScreen';
 import { getVisitRecord } from '../../database/visitRecords';
 import { finishVisit } from '../../services/finishVisit';
 
@@ -122,7 +122,8 @@ test('explains that a visit no longer exists', async () => {
 test('records a memo in the interface language', async () => {
   const { platform, expectRecord } = await renderReview();
 
-  await recordClip(platform, 'Voice memo');
+  await startRecording(platform, 'Voice memo');
+  await act(async () => fireEvent.press(screen.getByLabelText('Stop recording')));
 
   await expectRecord({
     visit: { status: 'finished' },
@@ -138,9 +139,34 @@ test('records a further answer to the chosen question', async () => {
 
   await pressButton('Record answer');
   await pressButton('How long is the cover?');
+  await screen.findByLabelText('Stop recording');
+  act(() => platform.microphone.emitAudio(2000));
+  await act(async () => fireEvent.press(screen.getByLabelText('Stop recording')));
 
-  await waitFor(() => expect(platform.microphone.isStreaming).toBe(true));
-  await expectRecord({ clips: [{ question }, { question }] });
+  const expectedClip = { question, status: 'done' };
+  await expectRecord({ clips: [expectedClip, expectedClip] });
+});
+
+test('going back saves the clip in progress', async () => {
+  const { platform, expectRecord } = await renderReview();
+  await startRecording(platform, 'Voice memo');
+
+  fireEvent(screen.getByLabelText('Summary'), 'dismissed', { nativeEvent: { dismissCount: 1 } });
+
+  await expectRecord({ clips: [{ status: 'done' }, { status: 'done' }] });
+  expect(platform.microphone.isStreaming).toBe(false);
+});
+
+test('a corrected translation updates its key point', async () => {
+  await renderReview({ transcript: '起订量15台。', translation: 'The MOQ is 50.' });
+
+  await pressButton('Edit text');
+  fireEvent.changeText(screen.getByLabelText('Translation (English)'), 'The MOQ is 15.');
+  await pressButton('Done');
+
+  await waitFor(() =>
+    expect(screen.getByLabelText('Key point 1')).toHaveDisplayValue('The MOQ is 15.'),
+  );
 });
 
 test('opening the exhibitor saves the clip in progress', async () => {
