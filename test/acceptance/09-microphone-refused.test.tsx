@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getVisitRecord } from '../../src/database/visitRecords';
 import { pressButton } from '../pressButton';
@@ -25,7 +25,7 @@ test('a refused microphone disables every record button', async () => {
 test('a photo is saved while the microphone is refused', async () => {
   const { database, visit } = await renderWithDeniedMicrophone();
 
-  await pressButton('Photo');
+  await act(async () => fireEvent.press(screen.getByLabelText('Photo')));
   await pressButton('Take photo');
 
   await waitFor(async () =>

@@ -52,7 +52,7 @@ test('the second tap of a double tap on Record cannot stop the clip', async () =
 });
 
 test('a voice memo from the bottom bar is transcribed in the interface language', async () => {
-  const { platform, database, visit } = await renderVisitScreen();
+  const { database, visit } = await renderVisitScreen();
 
   await pressButton('Note');
   fireEvent.press(await screen.findByText(/Say it in English/));
@@ -104,7 +104,7 @@ test('discarding during a recording closes the microphone and deletes the audio'
 
   await openDiscardPrompt();
   await screen.findByText(/also deletes 1 /);
-  await pressButton('Discard');
+  await act(async () => fireEvent.press(screen.getByText('Discard')));
 
   await screen.findByText('Visit discarded');
   expect(await getVisit(database, visit.id)).toBeNull();

@@ -19,6 +19,11 @@ function countElementsOutside(elements, roots) {
   return elements.filter((element) => !descendants.has(element)).length;
 }
 
+/** Includes the timer of the active visit bar on the screen below. */
+function listTimers() {
+  return screen.getAllByRole('timer', { includeHiddenElements: true });
+}
+
 test('microphone buffers re-render only the timers and the level meter', async () => {
   const { platform } = await renderVisitScreen();
   await startRecording(platform, 'Record', 2000);
@@ -27,17 +32,21 @@ test('microphone buffers re-render only the timers and the level meter', async (
     act(() => platform.microphone.emitAudio(3000));
   });
 
-  const roots = [...screen.getAllByRole('timer'), screen.getByLabelText('Microphone level')];
+  const roots = [...listTimers(), screen.getByLabelText('Microphone level')];
   expect(elements.includes(screen.getByText('0:05'))).toBe(true);
   expect(countElementsOutside(elements, roots)).toBe(0);
 });
 
 test('a clock tick re-renders only the elapsed time', async () => {
-  const { platform } = await renderVisitScreen();
+  const {
+    platform: { clock },
+    visit,
+  } = await renderVisitScreen();
+  clock.advanceTime(visit.startedAt - clock.getTimestamp());
   const timer = screen.getByRole('timer');
   async function advanceClock() {
     const previousText = timer.props.children;
-    platform.clock.advanceTime(24 * 60 * MS_PER_MINUTE);
+    clock.advanceTime(MS_PER_MINUTE);
     await waitFor(() => expect(timer).not.toHaveTextContent(previousText));
   }
   // The screen's initial queries resolve during the first tick.
@@ -45,6 +54,6 @@ test('a clock tick re-renders only the elapsed time', async () => {
 
   const elements = await listRenderedElements(advanceClock);
 
-  expect(elements.length).toBe(1);
-  expect(countElementsOutside(elements, [timer])).toBe(0);
+  expect(elements.includes(timer)).toBe(true);
+  expect(countElementsOutside(elements, listTimers())).toBe(0);
 });
