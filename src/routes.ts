@@ -25,6 +25,10 @@ export type RouteParameters = {
   PhotoViewer: { visitId: string; photoId?: string };
   Templates: undefined;
   TemplateEditor: { templateId: string };
+  Interpreter: { showId: string; visitId?: string };
+  Phrases: { showId: string };
+  OfflineReadiness: { showId: string };
+  Settings: undefined;
   Report: { showId: string };
   /** `showId` is the show from which the import started. */
   Import: { file: ExternalFile; showId?: string };

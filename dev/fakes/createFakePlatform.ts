@@ -11,6 +11,7 @@ import { FakeMicrophone } from './FakeMicrophone';
 import { FakePdfPrinter } from './FakePdfPrinter';
 import { FakePermissions } from './FakePermissions';
 import { FakeShareSheet } from './FakeShareSheet';
+import { FakeSpeechSynthesizer } from './FakeSpeechSynthesizer';
 import { FakeToaster } from './FakeToaster';
 import { FakeTranscriber } from './FakeTranscriber';
 import { FakeTranslator } from './FakeTranslator';
@@ -52,6 +53,7 @@ function createFakes(overrides: PlatformOverrides) {
     pdfPrinter: new FakePdfPrinter(fileSystem),
     permissions: fakePermissions,
     shareSheet: new FakeShareSheet(fileSystem),
+    speechSynthesizer: new FakeSpeechSynthesizer(),
     toaster: new FakeToaster(),
     transcriber: new FakeTranscriber(network, permissions),
     translator: new FakeTranslator(network),

@@ -77,9 +77,18 @@ export class FakeDevice implements Device {
   languageTags: readonly string[] = ['en-US'];
   isKeepAwakeEnabled = false;
   isSplashScreenVisible = true;
+  isCacheCleared = false;
 
   getLanguageTags(): readonly string[] {
     return this.languageTags;
+  }
+
+  getAppVersion(): string {
+    return '0.0.0';
+  }
+
+  clearCache(): void {
+    this.isCacheCleared = true;
   }
 
   setKeepAwake(isEnabled: boolean): void {

@@ -6,6 +6,7 @@ import type { IncomingFiles } from './IncomingFiles';
 import type { Microphone } from './Microphone';
 import type { PdfPrinter } from './PdfPrinter';
 import type { Permissions } from './Permissions';
+import type { SpeechSynthesizer } from './SpeechSynthesizer';
 import type { Dialogs, FilePicker, Haptics, ShareSheet, Toaster } from './systemUi';
 import type { Transcriber } from './Transcriber';
 import type { Translator } from './Translator';
@@ -29,6 +30,7 @@ export interface Platform {
   readonly pdfPrinter: PdfPrinter;
   readonly permissions: Permissions;
   readonly shareSheet: ShareSheet;
+  readonly speechSynthesizer: SpeechSynthesizer;
   readonly toaster: Toaster;
   readonly transcriber: Transcriber;
   readonly translator: Translator;

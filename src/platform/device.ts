@@ -21,6 +21,9 @@ export interface Network {
 export interface Device {
   /** BCP 47 tags in the user's order of preference. */
   getLanguageTags(): readonly string[];
+  getAppVersion(): string;
+  /** Deletes the copies that the camera, the pickers and the printer keep outside the app's files. */
+  clearCache(): void;
   setKeepAwake(isEnabled: boolean): void;
   hideSplashScreen(): void;
 }

@@ -3,13 +3,18 @@ import { clips } from './clips';
 import { common } from './common';
 import { exhibitors } from './exhibitors';
 import { floorPlan } from './floorPlan';
+import { interpreter } from './interpreter';
+import { languageModels } from './languageModels';
+import { offlineReadiness } from './offlineReadiness';
 import { packErrors } from './packErrors';
 import { packImport } from './packImport';
 import { permissions } from './permissions';
 import { photos } from './photos';
+import { phrases } from './phrases';
 import { planImport } from './planImport';
 import { recovery } from './recovery';
 import { report } from './report';
+import { settings } from './settings';
 import { showHome } from './showHome';
 import { shows } from './shows';
 import { templates } from './templates';
@@ -24,13 +29,18 @@ export const ko = {
   common,
   exhibitors,
   floorPlan,
+  interpreter,
+  languageModels,
+  offlineReadiness,
   packErrors,
   packImport,
   permissions,
   photos,
+  phrases,
   planImport,
   recovery,
   report,
+  settings,
   showHome,
   shows,
   templates,

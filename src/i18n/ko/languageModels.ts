@@ -1,0 +1,4 @@
+import type { languageModels as english } from '../en/languageModels';
+import type { KoreanCatalogue } from './KoreanCatalogue';
+
+export const languageModels: KoreanCatalogue<typeof english> = {};
