@@ -8,6 +8,9 @@ const UNAVAILABLE_STATUSES = ['unsupported', 'missing', 'downloading'] as const;
 
 /** Model state shared by FakeTranscriber and FakeTranslator. Every model starts installed. */
 export abstract class FakeLanguageEngine extends ControllableFake<LanguageErrorCode> {
+  /** The model's status once `downloadModel` resolves. */
+  statusAfterDownload: ModelStatus = 'installed';
+  readonly downloadRequests: Language[][] = [];
   private readonly modelStatuses = new Map<Language, ModelStatus>();
 
   constructor(private readonly network: Network) {
@@ -25,11 +28,12 @@ export abstract class FakeLanguageEngine extends ControllableFake<LanguageErrorC
   }
 
   async downloadModel(...languages: Language[]): Promise<void> {
+    this.downloadRequests.push(languages);
     const status = await this.getModelStatus(...languages);
     if (status === 'installed') return;
     if (status === 'unsupported') throw this.createError('unsupported');
     if (!(await this.network.isOnline())) throw this.createError('failed');
-    for (const language of languages) this.setModelStatus(language, 'installed');
+    for (const language of languages) this.setModelStatus(language, this.statusAfterDownload);
   }
 
   protected async assertModelsInstalled(...languages: Language[]): Promise<void> {

@@ -1,0 +1,4 @@
+export { ModelList } from './ModelList';
+export { ModelRow } from './ModelRow';
+export { useModelDownload } from './useModelDownload';
+export { useModelStatuses } from './useModelStatuses';

@@ -1,0 +1,4 @@
+export { DownloadWarningBanner } from './DownloadWarningBanner';
+export { OfflineReadinessScreen } from './OfflineReadinessScreen';
+export { ReadinessRow } from './ReadinessRow';
+export { useShowLanguage } from './useShowLanguage';
