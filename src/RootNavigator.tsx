@@ -7,6 +7,7 @@ import {
 import { ExhibitorFormSheet } from './features/exhibitorForm';
 import { ExhibitorDetailScreen, ExhibitorsScreen } from './features/exhibitors';
 import { FloorPlanScreen } from './features/floorPlan';
+import { OfflineReadinessScreen } from './features/offlineReadiness';
 import { OptionPickerProvider, OptionPickerSheet } from './features/optionPicker';
 import { ImportScreen } from './features/packImport';
 import { CameraScreen, PhotoViewerScreen } from './features/photos';
@@ -58,6 +59,7 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Shows" component={ShowsScreen} />
           <Stack.Screen name="ShowHome" component={ShowHomeScreen} />
+          <Stack.Screen name="OfflineReadiness" component={OfflineReadinessScreen} />
           <Stack.Screen name="Exhibitors" component={ExhibitorsScreen} />
           <Stack.Screen name="ExhibitorDetail" component={ExhibitorDetailScreen} />
           <Stack.Screen name="Visit" component={VisitScreen} />

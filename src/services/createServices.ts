@@ -2,6 +2,7 @@ import { getSettings } from '../database/settings';
 import { selectInterfaceLanguage } from '../domain/language/language';
 import { createI18n } from '../i18n';
 import type { Platform } from '../platform/Platform';
+import { createLanguageModels } from './languageModels';
 import { createMediaStore } from './mediaStore';
 import { type CreateDatabaseAdapter, openDatabase } from './openDatabase';
 import { createPlayback } from './playback';
@@ -28,6 +29,7 @@ export async function createServices({
   const mediaStore = createMediaStore({ database, platform });
   const playback = createPlayback({ platform });
   const transcriptionQueue = createTranscriptionQueue({ database, platform, i18n });
+  const languageModels = createLanguageModels({ platform, transcriptionQueue });
   const recorder = createRecorder({ database, platform, mediaStore, playback, transcriptionQueue });
 
   await mediaStore.clearTemporaryFiles();
@@ -35,5 +37,14 @@ export async function createServices({
   await recorder.recoverClips();
   await transcriptionQueue.startQueue();
 
-  return { database, platform, i18n, mediaStore, playback, recorder, transcriptionQueue };
+  return {
+    database,
+    platform,
+    i18n,
+    languageModels,
+    mediaStore,
+    playback,
+    recorder,
+    transcriptionQueue,
+  };
 }

@@ -3,7 +3,6 @@ import { defer, firstValueFrom, timeout } from 'rxjs';
 import type { Language } from '../domain/language/language';
 import { LanguageError } from '../domain/language/LanguageError';
 import { MS_PER_SECOND } from '../domain/time/time';
-import { installModel } from './downloadClipModels';
 import type { Services } from './Services';
 
 const TRANSLATION_TIMEOUT_MS = 10 * MS_PER_SECOND;
@@ -24,21 +23,21 @@ function classifyError(error: unknown): TranslationFailure {
 
 /** Translates into each language independently. `failure` is that of the first failed language. */
 export async function translateQuestion(
-  { platform: { translator, network, logger } }: Pick<Services, 'platform'>,
+  {
+    platform: { translator, logger },
+    languageModels,
+  }: Pick<Services, 'platform' | 'languageModels'>,
   { text, sourceLanguage, targetLanguages, shouldDownloadModels }: TranslationRequest,
 ) {
   const translations: Partial<Record<Language, string>> = {};
-  const isDownloadBlocked = shouldDownloadModels && !(await network.isOnline());
-  let failure: TranslationFailure | null = isDownloadBlocked ? 'offline' : null;
+  const models = targetLanguages.map(
+    (to) => ({ kind: 'translation', from: sourceLanguage, to }) as const,
+  );
+  const outcome = shouldDownloadModels ? await languageModels.downloadModels(models) : null;
+  let failure: TranslationFailure | null = outcome === 'offline' ? outcome : null;
 
   for (const language of targetLanguages) {
     try {
-      if (shouldDownloadModels && !isDownloadBlocked) {
-        await installModel(
-          () => translator.getModelStatus(sourceLanguage, language),
-          () => translator.downloadModel(sourceLanguage, language),
-        );
-      }
       const request = defer(() => translator.translate(text, sourceLanguage, language));
       const result = await firstValueFrom(request.pipe(timeout(TRANSLATION_TIMEOUT_MS)));
       translations[language] = result.text;

@@ -27,6 +27,7 @@ export { SelectField } from './SelectField';
 export { SheetLayout } from './SheetLayout';
 export { Skeleton } from './Skeleton';
 export { StarIcon } from './StarIcon';
+export { StatusRow } from './StatusRow';
 export { Text, type TextProps } from './Text';
 export { TextField } from './TextField';
 export {
