@@ -66,6 +66,7 @@ test('resumes blocked clips when a download completes in the background', async 
   const { service, transcriber, resumeBlockedClips } = createService();
   transcriber.statusAfterDownload = 'missing';
   expect(await service.downloadModels(MODELS)).toBe('failed');
+  resumeBlockedClips.mockClear();
 
   transcriber.setModelStatus('zh', 'installed');
   await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);

@@ -60,6 +60,12 @@ export function createLanguageModels({
   );
   let lastRequest: Promise<unknown> = Promise.resolve();
 
+  function resumeBlockedClips(): Promise<void> {
+    return transcriptionQueue
+      .resumeBlockedClips()
+      .catch((error: unknown) => logger.logError('Failed to resume blocked clips', error));
+  }
+
   /** An unreadable status counts as `missing`, so that the app never reports false readiness. */
   async function readStatus(model: LanguageModel): Promise<ModelStatus> {
     const key = getModelKey(model);
@@ -75,9 +81,7 @@ export function createLanguageModels({
     lastStatuses.set(key, status);
     if (status === 'installed' && previousStatus !== 'installed') {
       invalidations.next();
-      await transcriptionQueue
-        .resumeBlockedClips()
-        .catch((error: unknown) => logger.logError('Failed to resume blocked clips', error));
+      await resumeBlockedClips();
     }
     return status;
   }
@@ -141,6 +145,8 @@ export function createLanguageModels({
       const outcome = await request;
       pendingRequests.delete(keys);
       invalidations.next();
+      // The system may have installed a model before its status was first read.
+      await resumeBlockedClips();
       return outcome;
     },
   };

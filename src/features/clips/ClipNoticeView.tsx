@@ -1,5 +1,4 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -10,19 +9,17 @@ import { StyleSheet, View } from 'react-native';
 import { type Clip, isClipPending } from '../../domain/clip/clip';
 import type { ClipNotice } from '../../domain/clip/clipNotice';
 import { useAction, useExclusiveAction, useServices } from '../../hooks';
-import { downloadClipModels } from '../../services/downloadClipModels';
 import { Button, Icon, Skeleton, spacing, Text } from '../../ui';
+import { ClipModelButton } from './ClipModelButton';
 import { useRetranscription } from './useRetranscription';
 
-type Recovery = 'retry' | 'translate' | 'changeLanguage' | 'download' | 'openSettings';
+type Recovery = 'retry' | 'translate' | 'changeLanguage' | 'openSettings';
 
 const RECOVERIES: Partial<Record<ClipNotice, Recovery>> = {
   noSpeech: 'changeLanguage',
   notTranslated: 'translate',
   transcriptionFailed: 'retry',
   translationFailed: 'retry',
-  speechModelMissing: 'download',
-  translationModelMissing: 'download',
   speechDenied: 'openSettings',
 };
 
@@ -32,28 +29,14 @@ function RecoveryButton({ clip, recovery }: { clip: Clip; recovery: Recovery }) 
   const retryClip = useAction(() => services.transcriptionQueue.retryClip(clip.id));
   const [changeLanguage] = useExclusiveAction(useRetranscription(clip));
   const openSettings = useAction(() => services.platform.permissions.openSystemSettings());
-  const [downloadModels, isDownloading] = useExclusiveAction(async () => {
-    const outcome = await downloadClipModels(services, clip);
-    if (outcome === 'installed') return;
-    services.platform.toaster.showToast(t(`clips.download.${outcome}`), 'error');
-  });
 
   const buttonProps = {
     retry: { label: t('common.retry'), icon: RotateCw, onPress: retryClip },
     translate: { label: t('clips.translate'), icon: Languages, onPress: retryClip },
     changeLanguage: { label: t('clips.changeLanguage'), icon: Languages, onPress: changeLanguage },
-    download: { label: t('clips.download.label'), icon: Download, onPress: downloadModels },
     openSettings: { label: t('clips.openSettings'), icon: Settings, onPress: openSettings },
   }[recovery];
-  return (
-    <Button
-      variant="secondary"
-      size="small"
-      isLoading={isDownloading}
-      style={styles.button}
-      {...buttonProps}
-    />
-  );
+  return <Button variant="secondary" size="small" style={styles.button} {...buttonProps} />;
 }
 
 export function ClipNoticeView({ clip, notice }: { clip: Clip; notice: ClipNotice }) {
@@ -72,6 +55,7 @@ export function ClipNoticeView({ clip, notice }: { clip: Clip; notice: ClipNotic
           {t(`clips.notices.${notice}`, { language: t(`common.languages.${clip.sourceLanguage}`) })}
         </Text>
       </View>
+      {clip.errorCode === 'modelMissing' && <ClipModelButton clip={clip} />}
       {recovery && <RecoveryButton clip={clip} recovery={recovery} />}
     </View>
   );

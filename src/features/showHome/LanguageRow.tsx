@@ -1,12 +1,12 @@
 import Languages from 'lucide-react-native/icons/languages';
 import { useTranslation } from 'react-i18next';
 
-import { observeSettings } from '../../database/settings';
 import { updateShow } from '../../database/shows';
 import { LANGUAGES } from '../../domain/language/language';
 import type { Show } from '../../domain/show/show';
-import { useAction, useQuery, useServices } from '../../hooks';
+import { useAction, useServices } from '../../hooks';
 import { ListRow } from '../../ui';
+import { useShowLanguage } from '../offlineReadiness';
 import { useOptionPicker } from '../optionPicker';
 
 /** Displays and changes the language in which the show's new visits are transcribed. */
@@ -14,8 +14,7 @@ export function LanguageRow({ show }: { show: Show }) {
   const { t } = useTranslation();
   const { database } = useServices();
   const pickOption = useOptionPicker();
-  const settings = useQuery(observeSettings);
-  const language = show.counterpartLanguage ?? settings?.defaultCounterpartLanguage;
+  const language = useShowLanguage(show);
 
   const changeLanguage = useAction(async () => {
     const counterpartLanguage = await pickOption({

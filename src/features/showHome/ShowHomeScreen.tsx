@@ -12,6 +12,7 @@ import { useQuery } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { Banner, IconButton, ListGroup, radii, ScrollScreen, Skeleton } from '../../ui';
 import { QuickVisitBar } from '../activeVisit';
+import { DownloadWarningBanner, ReadinessRow } from '../offlineReadiness';
 import { useShowMenu } from '../shows';
 import { LanguageRow } from './LanguageRow';
 import { LaterTargets } from './LaterTargets';
@@ -88,6 +89,7 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
         warnings={planWarnings}
         onDismiss={() => navigation.setParams({ planWarnings: [] })}
       />
+      <DownloadWarningBanner show={summary.show} />
       {summary.targetCount > 0 ? (
         <TargetProgressCard summary={summary} nextTarget={nextTarget} />
       ) : (
@@ -95,6 +97,7 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
       )}
       <ShowLinks summary={summary} planCount={halls.filter((hall) => hall.planImagePath).length} />
       <ListGroup>
+        <ReadinessRow show={summary.show} />
         <LanguageRow show={summary.show} />
       </ListGroup>
       <LaterTargets targets={laterTargets} />

@@ -2,12 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import BuildingComplex from 'lucide-react-native/icons/building-complex';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
+import Languages from 'lucide-react-native/icons/languages';
 import MapIcon from 'lucide-react-native/icons/map';
+import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { observePhrases } from '../../database/phrases';
 import type { ShowSummary } from '../../database/showSummaries';
+import { useQuery } from '../../hooks';
+import { joinDetails, useInterfaceLanguage } from '../../i18n';
 import { Card, Icon, spacing, Text } from '../../ui';
+import { useShowLanguage } from '../offlineReadiness';
 
 /** Gives two columns at the default text size, and fewer as the text grows. */
 const MIN_TILE_WIDTH = 140;
@@ -16,6 +22,8 @@ export function ShowLinks({ summary, planCount }: { summary: ShowSummary; planCo
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
+  const languages = new Set([useInterfaceLanguage(), useShowLanguage(summary.show)]);
+  const phraseCount = useQuery(observePhrases)?.length;
   const links = [
     {
       routeName: 'Exhibitors',
@@ -42,6 +50,22 @@ export function ShowLinks({ summary, planCount }: { summary: ShowSummary; planCo
       icon: FileText,
       title: t('showHome.links.report'),
       detail: t('showHome.links.companyCount', { count: summary.visitedCount }),
+    },
+    {
+      routeName: 'Interpreter',
+      icon: Languages,
+      title: t('showHome.links.interpreter'),
+      detail: joinDetails(
+        [...languages].map((language) => language && t(`common.languages.${language}`)),
+      ),
+    },
+    {
+      routeName: 'Phrases',
+      icon: MessageSquareQuote,
+      title: t('showHome.links.phrases'),
+      detail: phraseCount
+        ? t('showHome.links.phraseCount', { count: phraseCount })
+        : t('showHome.links.noPhrases'),
     },
   ] as const;
 

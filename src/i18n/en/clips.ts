@@ -28,11 +28,6 @@ export const clips = {
     title: 'Delete this {{duration}} recording?',
     message: 'Its transcript and translation are deleted too. This can’t be undone.',
   },
-  download: {
-    label: 'Download',
-    offline: 'Connect to the internet first',
-    failed: 'The download didn’t finish',
-  },
   openSettings: 'Open Settings',
   notices: {
     waiting: 'Saved. Waiting to transcribe…',

@@ -30,11 +30,6 @@ export const clips: KoreanCatalogue<typeof english> = {
     title: '{{duration}} 길이의 녹음을 삭제할까요?',
     message: '받아쓴 글과 번역도 함께 삭제되고, 되돌릴 수 없어요.',
   },
-  download: {
-    label: '내려받기',
-    offline: '먼저 인터넷에 연결해 주세요',
-    failed: '내려받기를 마치지 못했어요',
-  },
   openSettings: '설정 열기',
   notices: {
     waiting: '저장했어요. 차례를 기다리는 중…',
