@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Side } from './domain/interpreter/interpreterTurn';
 import type { PlanWarning } from './domain/pack/pack';
 import type { ExternalFile } from './platform/FileSystem';
 
@@ -26,6 +27,7 @@ export type RouteParameters = {
   Templates: undefined;
   TemplateEditor: { templateId: string };
   Interpreter: { showId: string; visitId?: string };
+  InterpreterHistory: undefined;
   Phrases: { showId: string };
   OfflineReadiness: { showId: string };
   Settings: undefined;
@@ -35,6 +37,8 @@ export type RouteParameters = {
 
   // Sheets
   PlanImport: { showId: string; hallId?: string };
+  /** With `isCorrection` the form edits the displayed turn instead of adding one. */
+  InterpreterText: { side: Side; isCorrection?: boolean };
   OptionPicker: undefined;
   /** Without `questionId` the form adds a question. */
   QuestionForm: { templateId: string; questionId?: string };

@@ -13,6 +13,7 @@ const rootDirectories = [];
 
 afterEach(async () => {
   for (const services of runningServices) {
+    await services.interpreter.closeConversation();
     await services.recorder.stopRecording();
     await services.transcriptionQueue.stopQueue();
   }

@@ -2,6 +2,7 @@ import { getSettings } from '../database/settings';
 import { selectInterfaceLanguage } from '../domain/language/language';
 import { createI18n } from '../i18n';
 import type { Platform } from '../platform/Platform';
+import { createInterpreter } from './interpreter/interpreter';
 import { createLanguageModels } from './languageModels';
 import { createMediaStore } from './mediaStore';
 import { type CreateDatabaseAdapter, openDatabase } from './openDatabase';
@@ -37,7 +38,7 @@ export async function createServices({
   await recorder.recoverClips();
   await transcriptionQueue.startQueue();
 
-  return {
+  const services = {
     database,
     platform,
     i18n,
@@ -47,4 +48,5 @@ export async function createServices({
     recorder,
     transcriptionQueue,
   };
+  return { ...services, interpreter: createInterpreter(services) };
 }

@@ -8,9 +8,9 @@ import {
   createTestClip,
   createTestFollowUp,
   createTestHall,
+  createTestTurn,
   createTestVisit,
 } from '../../test/factories/records';
-import { createInterpreterTurn } from '../database/interpreterTurns';
 import { prepareCreate } from '../database/operations';
 import { getVisitPhotos } from '../database/photos';
 import { getEntities } from '../database/queries';
@@ -62,7 +62,7 @@ async function createVisitChildren(visitId) {
   await createClipWithAudio(visitId);
   await savePhoto({ visitId });
   await createTestFollowUp(database, { visitId });
-  await createInterpreterTurn(database, { visitId });
+  await createTestTurn(database, { visitId });
 }
 
 describe('savePhoto', () => {

@@ -7,6 +7,7 @@ import {
   getPhotoPath,
   getThumbnailPath,
 } from '../../src/domain/media/mediaPaths';
+import type { InterpreterTurn } from '../../src/domain/interpreter/interpreterTurn';
 import type { Photo } from '../../src/domain/photo/photo';
 import type { Hall } from '../../src/domain/show/hall';
 import type { Show } from '../../src/domain/show/show';
@@ -135,6 +136,21 @@ export function buildFollowUp(overrides: Partial<FollowUp> = {}): FollowUp {
     sourceKey: null,
     isEdited: false,
     createdAt: DEFAULT_TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function buildTurn(overrides: Partial<InterpreterTurn> = {}): InterpreterTurn {
+  return {
+    id: generateId(),
+    visitId: null,
+    side: 'them',
+    sourceLanguage: 'zh',
+    targetLanguage: 'en',
+    original: '起订量是五十台。',
+    translation: 'The minimum order is 50 units.',
+    audioPath: null,
+    spokenAt: 0,
     ...overrides,
   };
 }

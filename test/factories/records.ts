@@ -7,6 +7,7 @@ import { writeOperations } from '../../src/database/writers';
 import type { Clip } from '../../src/domain/clip/clip';
 import type { Exhibitor } from '../../src/domain/exhibitor/exhibitor';
 import type { FollowUp } from '../../src/domain/followUp/followUp';
+import type { InterpreterTurn } from '../../src/domain/interpreter/interpreterTurn';
 import type { Photo } from '../../src/domain/photo/photo';
 import type { Hall } from '../../src/domain/show/hall';
 import type { Show } from '../../src/domain/show/show';
@@ -18,6 +19,7 @@ import {
   buildHall,
   buildPhoto,
   buildShow,
+  buildTurn,
   buildVisit,
 } from './entities';
 
@@ -73,4 +75,9 @@ export async function createTestPhoto(database: Database, overrides: Partial<Pho
 export async function createTestFollowUp(database: Database, overrides: Partial<FollowUp> = {}) {
   const visitId = overrides.visitId ?? (await createTestVisit(database)).id;
   return insertEntity(database, tables.followUpsTable, buildFollowUp({ ...overrides, visitId }));
+}
+
+/** Unattached by default. */
+export function createTestTurn(database: Database, overrides: Partial<InterpreterTurn> = {}) {
+  return insertEntity(database, tables.interpreterTurnsTable, buildTurn(overrides));
 }

@@ -1,1 +1,2 @@
 export { ClipCard } from './ClipCard';
+export { useClipPlayback } from './useClipPlayback';

@@ -4,7 +4,7 @@ import type { Clip } from '../../domain/clip/clip';
 import { useObservableSelector, useServices } from '../../hooks';
 
 /** Callers disable playback while `isRecording`: it would take the microphone's audio session. */
-export function useClipPlayback(clip: Clip) {
+export function useClipPlayback(clip: Pick<Clip, 'id' | 'audioPath'>) {
   const { t } = useTranslation();
   const { platform, playback, recorder } = useServices();
   const isRecording = useObservableSelector(recorder.state, ({ status }) => status === 'recording');
