@@ -1,7 +1,8 @@
-import { createAudioPlayer as createNativePlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer as createNativePlayer } from 'expo-audio';
 
 import { MS_PER_SECOND } from '../domain/time/time';
 import type { AudioPlayer, PlaybackRequest } from '../platform/AudioPlayer';
+import { enablePlaybackMode } from './enablePlaybackMode';
 
 const PROGRESS_INTERVAL_MS = 100;
 
@@ -39,8 +40,7 @@ function startPlayback(
   async function seekAndPlay() {
     await player.seekTo(request.startMs / MS_PER_SECOND, 0, 0);
     if (state !== 'starting') return;
-    // A microphone stream leaves the iOS session in the record-only category.
-    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
+    await enablePlaybackMode();
     if (state === 'starting') player.play();
   }
 

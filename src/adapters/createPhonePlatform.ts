@@ -15,7 +15,8 @@ import { createFileSystem } from './fileSystem';
 import { createHaptics } from './haptics';
 import { createImageProcessor } from './imageProcessor';
 import { createIncomingFiles } from './incomingFiles';
-import { createTranscriber } from './language/transcriber';
+import { createSpeechRecognition } from './language/speechRecognition';
+import { createSpeechSynthesizer } from './language/speechSynthesizer';
 import { createTranslator } from './language/translator';
 import { createMicrophone } from './microphone';
 import { createPdfPrinter } from './pdfPrinter';
@@ -27,6 +28,7 @@ import { DatePicker } from './views/DatePicker';
 export function createPhonePlatform(): Platform {
   const logger = createLogger();
   const languageModule = getOnDeviceLanguageModule();
+  const speechRecognition = createSpeechRecognition();
 
   return {
     appLifecycle: createAppLifecycle(),
@@ -43,10 +45,11 @@ export function createPhonePlatform(): Platform {
     microphone: createMicrophone(),
     network: createNetwork(),
     pdfPrinter: createPdfPrinter(),
-    permissions: createPermissions(languageModule),
+    permissions: createPermissions(speechRecognition.isDenied),
     shareSheet: createShareSheet(),
+    speechSynthesizer: createSpeechSynthesizer(languageModule, logger),
     toaster: createToaster(),
-    transcriber: createTranscriber(languageModule),
+    transcriber: speechRecognition.transcriber,
     translator: createTranslator(languageModule),
     views: {
       CameraPreview,

@@ -25,7 +25,7 @@ function deleteInboxFiles(logger: Logger): void {
 
 /**
  * Deletes full-size originals and picked files, which would otherwise outlive their records.
- * Call it only at launch, when none of them is in use.
+ * Call it only when none of them is in use, such as at launch.
  */
 export function deleteCachedMedia(logger: Logger): void {
   deleteInboxFiles(logger);

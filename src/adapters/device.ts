@@ -1,3 +1,5 @@
+import Constants from 'expo-constants';
+import { Image } from 'expo-image';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
@@ -5,6 +7,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { AppState } from 'react-native';
 
 import type { AppLifecycle, Clock, Device, Logger, Network } from '../platform/device';
+import { deleteCachedMedia } from './deleteCachedMedia';
 
 const KEEP_AWAKE_TAG = 'visit-log';
 
@@ -49,6 +52,13 @@ export function createNetwork(): Network {
 export function createDevice(logger: Logger): Device {
   return {
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+    getAppVersion: () => Constants.expoConfig?.version ?? '',
+    clearCache() {
+      deleteCachedMedia(logger);
+      Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]).catch((error: unknown) =>
+        logger.logError('Failed to clear the image cache', error),
+      );
+    },
     setKeepAwake(isEnabled) {
       const updateKeepAwake = isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake;
       updateKeepAwake(KEEP_AWAKE_TAG).catch((error: unknown) =>

@@ -3,7 +3,6 @@ import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from '
 import { Camera } from 'expo-camera';
 import { Linking } from 'react-native';
 
-import type { OnDeviceLanguageModule } from '../../modules/on-device-language';
 import type { Permissions, PermissionStatus } from '../platform/Permissions';
 
 const PERMISSION_APIS = {
@@ -23,10 +22,9 @@ function toPermissionStatus({ granted, canAskAgain }: PermissionResponse): Permi
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
-export function createPermissions(languageModule: OnDeviceLanguageModule | null): Permissions {
+export function createPermissions(isSpeechDenied: () => boolean): Permissions {
   // On-device recognition needs no prompt, and the iOS prompt says that audio is sent to Apple.
-  const getSpeechStatus = (): PermissionStatus =>
-    languageModule?.isSpeechRecognitionDenied() ? 'denied' : 'granted';
+  const getSpeechStatus = (): PermissionStatus => (isSpeechDenied() ? 'denied' : 'granted');
 
   return {
     async getStatus(kind) {

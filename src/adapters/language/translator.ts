@@ -42,10 +42,10 @@ async function planSteps(
   return Promise.all([getStep(nativeModule, from, 'en'), getStep(nativeModule, 'en', to)]);
 }
 
-export function createTranslator(languageModule: OnDeviceLanguageModule | null): Translator {
+export function createTranslator(nativeModule: OnDeviceLanguageModule): Translator {
   return {
     translate: (text, from, to) =>
-      callLanguageModule(languageModule, async (nativeModule) => {
+      callLanguageModule(async () => {
         let result = { text };
         for (const step of await planSteps(nativeModule, from, to)) {
           result = await nativeModule.translate(result.text, step.sourceTag, step.targetTag);
@@ -54,16 +54,13 @@ export function createTranslator(languageModule: OnDeviceLanguageModule | null):
       }),
 
     async getModelStatus(from, to) {
-      if (!languageModule) return 'unsupported';
-      const steps = await callLanguageModule(languageModule, (nativeModule) =>
-        planSteps(nativeModule, from, to),
-      );
+      const steps = await callLanguageModule(() => planSteps(nativeModule, from, to));
       const statuses = steps.map((step) => step.status);
       return STATUS_PRECEDENCE.find((status) => statuses.includes(status)) ?? 'installed';
     },
 
     downloadModel: (from, to) =>
-      callLanguageModule(languageModule, async (nativeModule) => {
+      callLanguageModule(async () => {
         for (const step of await planSteps(nativeModule, from, to)) {
           if (step.status === 'installed') continue;
           await nativeModule.downloadTranslationModel(step.sourceTag, step.targetTag);
