@@ -1,1 +1,2 @@
 export { FullScreenText } from './FullScreenText';
+export { useSpeech } from './useSpeech';

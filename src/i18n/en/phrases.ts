@@ -1,1 +1,61 @@
-export const phrases = {};
+export const phrases = {
+  title: 'Phrases',
+  add: 'Add phrase',
+  allLanguages: 'All',
+  rowMenu: 'Edit or delete “{{text}}”',
+  deleteTitle: 'Delete this phrase?',
+  search: {
+    label: 'Search phrases',
+    clear: 'Clear search',
+    emptyTitle: 'No matching phrases',
+    emptyMessage: 'Try other words, or tap Add phrase to save what you typed.',
+  },
+  empty: {
+    title: 'Ask with one tap',
+    message: 'Start with {{count}} booth questions, beginning with “{{firstPhrase}}”',
+    action: 'Add {{language}} starter phrases',
+    otherLanguage: 'Choose another language',
+  },
+  starters: {
+    title: 'Add starter phrases',
+    added_one: '{{count}} phrase added',
+    added_other: '{{count}} phrases added',
+    alreadyAdded: 'You already have them all',
+  },
+  form: {
+    newTitle: 'New phrase',
+    editTitle: 'Edit phrase',
+    text: 'Phrase',
+    placeholder: 'Can you send a quotation by Friday?',
+    language: 'Written in',
+    targetLanguage: 'Translate into',
+    translation: 'Translation',
+    translationPlaceholder: 'Leave it blank to translate when you save',
+    translate: 'Translate',
+    download: 'Download and translate',
+    errors: {
+      blank: 'Enter a phrase.',
+      duplicate: 'You already saved this phrase in this language.',
+    },
+    outdated: {
+      title: 'Translate it again?',
+      message: 'You changed the phrase after it was translated.',
+      confirm: 'Translate again',
+      cancel: 'Keep translation',
+    },
+    failures: {
+      modelMissing: 'A language download is needed. You can also type the translation.',
+      offline: 'Connect to the internet to download, or type the translation.',
+      unsupported: 'This phone can’t translate these languages. Type the translation instead.',
+      failed: 'That couldn’t be translated. Try again, or type the translation.',
+    },
+  },
+  speech: {
+    play: 'Play aloud',
+    stop: 'Stop',
+    recordingStopped: 'Recording stopped',
+    failedTitle: 'That couldn’t be read aloud',
+    failedMessage:
+      'Install an offline {{language}} voice in the phone’s text-to-speech settings, then try again.',
+  },
+};

@@ -1,0 +1,3 @@
+export { PhraseFormSheet } from './PhraseFormSheet';
+export { PhraseScreen } from './PhraseScreen';
+export { PhrasesScreen } from './PhrasesScreen';
