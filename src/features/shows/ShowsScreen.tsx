@@ -1,6 +1,7 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Import from 'lucide-react-native/icons/import';
 import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -50,6 +51,13 @@ export function ShowsScreen({ navigation }: ScreenProps<'Shows'>) {
     navigation.setOptions({
       title: t('shows.title'),
       headerTitle: '',
+      headerLeft: () => (
+        <IconButton
+          icon={Settings}
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      ),
       headerRight: isEmpty
         ? undefined
         : () => <IconButton icon={Plus} label={t('shows.addShow')} onPress={openAddMenu} />,
