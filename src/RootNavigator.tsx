@@ -11,8 +11,10 @@ import { OfflineReadinessScreen } from './features/offlineReadiness';
 import { OptionPickerProvider, OptionPickerSheet } from './features/optionPicker';
 import { ImportScreen } from './features/packImport';
 import { CameraScreen, PhotoViewerScreen } from './features/photos';
+import { PhraseFormSheet, PhraseScreen, PhrasesScreen } from './features/phrases';
 import { PlanImportSheet } from './features/planImport';
 import { ReportScreen } from './features/report';
+import { AboutScreen, SettingsScreen } from './features/settings';
 import { ShowFormSheet } from './features/showForm';
 import { ShowHomeScreen } from './features/showHome';
 import { ShowsScreen } from './features/shows';
@@ -70,6 +72,9 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Templates" component={TemplatesScreen} />
           <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
+          <Stack.Screen name="Phrases" component={PhrasesScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
 
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom', headerShown: false }}>
@@ -78,6 +83,7 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
               component={PhotoViewerScreen}
               options={{ gestureEnabled: false }}
             />
+            <Stack.Screen name="Phrase" component={PhraseScreen} />
             <Stack.Screen name="Camera" component={CameraScreen} />
             <Stack.Screen name="VisitQuestion" component={VisitQuestionScreen} />
           </Stack.Group>
@@ -89,6 +95,7 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
             <Stack.Screen name="PlanImport" component={PlanImportSheet} />
             <Stack.Screen name="OptionPicker" component={OptionPickerSheet} />
             <Stack.Screen name="QuestionForm" component={QuestionFormSheet} />
+            <Stack.Screen name="PhraseForm" component={PhraseFormSheet} />
             <Stack.Screen name="ShowForm" component={ShowFormSheet} />
             <Stack.Screen name="ExhibitorForm" component={ExhibitorFormSheet} />
           </Stack.Group>

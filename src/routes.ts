@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Side } from './domain/interpreter/interpreterTurn';
+import type { Language } from './domain/language/language';
 import type { PlanWarning } from './domain/pack/pack';
 import type { ExternalFile } from './platform/FileSystem';
 
@@ -29,8 +30,10 @@ export type RouteParameters = {
   Interpreter: { showId: string; visitId?: string };
   InterpreterHistory: undefined;
   Phrases: { showId: string };
+  Phrase: { phraseId: string };
   OfflineReadiness: { showId: string };
   Settings: undefined;
+  About: undefined;
   Report: { showId: string };
   /** `showId` is the show from which the import started. */
   Import: { file: ExternalFile; showId?: string };
@@ -40,6 +43,8 @@ export type RouteParameters = {
   /** With `isCorrection` the form edits the displayed turn instead of adding one. */
   InterpreterText: { side: Side; isCorrection?: boolean };
   OptionPicker: undefined;
+  /** Edits `phraseId`, or adds a phrase with `text` prefilled. */
+  PhraseForm: { phraseId: string } | { targetLanguage: Language; text?: string };
   /** Without `questionId` the form adds a question. */
   QuestionForm: { templateId: string; questionId?: string };
   /** Without `showId` the form creates a show. */

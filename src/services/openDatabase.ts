@@ -37,6 +37,7 @@ export class DatabaseOpenError extends Error {
 }
 
 const SCHEMA_VERSION_PATH = 'schema-version.txt';
+const LOSS_ACCEPTED_PATH = 'database-loss-accepted.txt';
 const INITIALIZED_KEY = 'isInitialized';
 
 function assertMigrationPath(definition: DatabaseDefinition): void {
@@ -67,14 +68,22 @@ async function recordSchemaVersion(fileSystem: FileSystem, version: number): Pro
   if (storedVersion !== version) await fileSystem.writeFile(SCHEMA_VERSION_PATH, String(version));
 }
 
+/** Lets the next openDatabase call initialize a new database beside the existing media files. */
+export function acceptDatabaseLoss({ fileSystem }: Pick<Platform, 'fileSystem'>): Promise<void> {
+  return fileSystem.writeFile(LOSS_ACCEPTED_PATH, 'accepted');
+}
+
 /**
  * Android replaces a corrupt database with an empty one. Beside existing media that database is
- * never marked as initialized, so every later launch detects the loss too.
+ * not marked as initialized, so every launch detects the loss until acceptDatabaseLoss is called.
  */
 async function markInitialized(database: Database, fileSystem: FileSystem): Promise<void> {
+  const isLossAccepted = await fileSystem.fileExists(LOSS_ACCEPTED_PATH);
+  // Deleting the marker first prevents a process kill from leaving it to hide a later loss.
+  if (isLossAccepted) await fileSystem.deletePath(LOSS_ACCEPTED_PATH);
   if (await database.localStorage.get(INITIALIZED_KEY)) return;
   const mediaFiles = await fileSystem.listFiles(MEDIA_DIRECTORY);
-  if (mediaFiles.length > 0) {
+  if (mediaFiles.length > 0 && !isLossAccepted) {
     throw new DatabaseOpenError(
       'databaseMissing',
       `The database is new, but ${mediaFiles.length} media files exist`,

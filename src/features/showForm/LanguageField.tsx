@@ -7,18 +7,19 @@ import { useQuery } from '../../hooks';
 import { Chip, Field, spacing } from '../../ui';
 
 interface LanguageFieldProps {
+  label?: string;
   /** Null displays the default counterpart language as selected. */
   value: Language | null;
   onChange: (language: Language) => void;
 }
 
-export function LanguageField({ value, onChange }: LanguageFieldProps) {
+export function LanguageField({ label, value, onChange }: LanguageFieldProps) {
   const { t } = useTranslation();
   const settings = useQuery(observeSettings);
   const selectedLanguage = value ?? settings?.defaultCounterpartLanguage;
 
   return (
-    <Field label={t('shows.form.language')}>
+    <Field label={label ?? t('shows.form.language')}>
       <View style={styles.options}>
         {LANGUAGES.map((language) => (
           <Chip

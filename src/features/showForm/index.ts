@@ -1,3 +1,4 @@
+export { LanguageField } from './LanguageField';
 export { ShowDetailsFields } from './ShowDetailsFields';
 export { ShowFormSheet } from './ShowFormSheet';
 export { useShowDetailsForm } from './useShowDetailsForm';
