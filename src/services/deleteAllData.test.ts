@@ -1,5 +1,9 @@
+import { readFileSync } from 'node:fs';
+
+import { Q } from '@nozbe/watermelondb';
+
 import { createTestContext, restartApp } from '../../test/createTestContext';
-import { createTestPhoto } from '../../test/factories/records';
+import { createTestPhoto, createTestVisit } from '../../test/factories/records';
 import { injectFault } from '../../test/recovery/injectFault';
 import { savePhrases } from '../database/phrases';
 import { getEntities } from '../database/queries';
@@ -63,4 +67,33 @@ test('the retry of a failed file deletion keeps media saved since', async () => 
   const { files } = await readStorage(await restartApp(context));
 
   expect(files).toMatchObject([{ path }]);
+});
+
+test.each([
+  ['completes', false],
+  ['is killed after its batch', true],
+])('no deleted text remains in the SQLite files when the deletion %s', async (_, isKilled) => {
+  const context = await createTestContext();
+  const { database, platform, services } = context;
+  const hasNoteText = () =>
+    ['', '-wal'].some((suffix) =>
+      readFileSync(platform.fileSystem.databaseFilePath + suffix).includes('confidential'),
+    );
+  // The phone drivers enable the write-ahead log; the Node driver does not.
+  await database
+    .get('settings')
+    .query(Q.unsafeSqlQuery('pragma journal_mode = wal'))
+    .unsafeFetchRaw();
+  await createTestVisit(database, { notes: 'confidential '.repeat(2000) });
+  expect(hasNoteText()).toBe(true);
+  if (isKilled) {
+    jest
+      .spyOn(services.mediaStore, 'processPendingDeletions')
+      .mockRejectedValue(new Error('Injected kill'));
+  }
+
+  await Promise.allSettled([deleteAllData(services)]);
+  if (isKilled) await restartApp(context);
+
+  expect(hasNoteText()).toBe(false);
 });

@@ -1,4 +1,5 @@
 import { deleteAllRows } from '../database/allData';
+import { truncateWriteAheadLog } from '../database/pragmas';
 import { MEDIA_DIRECTORY, TEMPORARY_DIRECTORY } from '../domain/media/mediaPaths';
 import type { FileSystem } from '../platform/FileSystem';
 import { applyInterfaceLanguage } from './interfaceLanguage';
@@ -35,12 +36,13 @@ export async function deleteAllData(
   await mediaStore.clearTemporaryFiles();
   await applyInterfaceLanguage(services, null);
   try {
+    await truncateWriteAheadLog(database);
     const listings = [MEDIA_DIRECTORY, TEMPORARY_DIRECTORY].map((path) =>
       fileSystem.listFiles(path),
     );
     return { hasRemainingFiles: (await Promise.all(listings)).flat().length > 0 };
   } catch (error) {
-    logger.logError('Failed to list the remaining files', error);
+    logger.logError('Failed to truncate the write-ahead log or list remaining files', error);
     return { hasRemainingFiles: true };
   }
 }
