@@ -1,7 +1,10 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { rmSync } from 'node:fs';
+import path from 'node:path';
+
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 
-import { createTestContext, createTestPlatform } from '../../../test/createTestContext';
+import { createTestContext, createTestPlatform, restartApp } from '../../../test/createTestContext';
 import { pressButton } from '../../../test/pressButton';
 import { App } from '../../App';
 import { MEDIA_DIRECTORY } from '../../domain/media/mediaPaths';
@@ -59,4 +62,37 @@ test('starts the app when a retry succeeds', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByRole('button', { name: 'Import pack' })).toBeOnTheScreen();
+});
+
+async function answerRestartDialog({ dialogs }, isConfirmed) {
+  await pressButton('Start again');
+  await act(async () => dialogs.closeDialog(isConfirmed));
+}
+
+test('a confirmed restart opens an empty app and keeps the media', async () => {
+  const platform = await launchAppWithoutDatabase();
+
+  await answerRestartDialog(platform, true);
+
+  expect(await screen.findByRole('button', { name: 'Import pack' })).toBeOnTheScreen();
+  await restartApp({ platform });
+  expect(await platform.fileSystem.fileExists(AUDIO_PATH)).toBe(true);
+});
+
+test('a cancelled restart keeps reporting the loss', async () => {
+  const platform = await launchAppWithoutDatabase();
+
+  await answerRestartDialog(platform, false);
+
+  await expect(restartApp({ platform })).rejects.toMatchObject({ code: 'databaseMissing' });
+});
+
+test('a second loss after a restart is detected', async () => {
+  const platform = await launchAppWithoutDatabase();
+  await answerRestartDialog(platform, true);
+  await screen.findByRole('button', { name: 'Import pack' });
+
+  rmSync(path.dirname(platform.fileSystem.databaseFilePath), { recursive: true });
+
+  await expect(restartApp({ platform })).rejects.toMatchObject({ code: 'databaseMissing' });
 });

@@ -9,6 +9,7 @@ import { selectInterfaceLanguage } from '../../domain/language/language';
 import { createI18n } from '../../i18n';
 import type { Platform } from '../../platform/Platform';
 import { exportRawData } from '../../services/exportRawData';
+import { acceptDatabaseLoss } from '../../services/openDatabase';
 import { Banner, BottomBar, Button, EmptyState, Screen, Text } from '../../ui';
 
 export type RecoveryReason =
@@ -27,6 +28,7 @@ export function RecoveryScreen({ platform, reason, onRetry }: RecoveryScreenProp
     createI18n(selectInterfaceLanguage(platform.device.getLanguageTags())),
   );
   const [exportStatus, setExportStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
+  const [hasRestartFailed, setHasRestartFailed] = useState(false);
   const isExporting = exportStatus === 'pending';
 
   async function exportData() {
@@ -40,6 +42,23 @@ export function RecoveryScreen({ platform, reason, onRetry }: RecoveryScreenProp
     }
   }
 
+  async function confirmRestart() {
+    const isConfirmed = await platform.dialogs.requestConfirmation({
+      title: t('recovery.startAgain.title'),
+      message: t('recovery.startAgain.message'),
+      confirmLabel: t('recovery.startAgain.confirm'),
+      cancelLabel: t('common.cancel'),
+    });
+    if (!isConfirmed) return;
+    try {
+      await acceptDatabaseLoss(platform);
+      onRetry();
+    } catch (error) {
+      platform.logger.logError('Failed to accept the database loss', error);
+      setHasRestartFailed(true);
+    }
+  }
+
   return (
     <Screen
       style={{ paddingTop: insets.top }}
@@ -48,6 +67,7 @@ export function RecoveryScreen({ platform, reason, onRetry }: RecoveryScreenProp
           {exportStatus === 'failed' && (
             <Banner tone="danger" message={t('recovery.exportFailed')} />
           )}
+          {hasRestartFailed && <Banner tone="danger" message={t('recovery.startAgain.failed')} />}
           <Button
             icon={RotateCw}
             label={t('recovery.tryAgain')}
@@ -61,6 +81,15 @@ export function RecoveryScreen({ platform, reason, onRetry }: RecoveryScreenProp
             isLoading={isExporting}
             onPress={() => void exportData()}
           />
+          {reason === 'databaseMissing' && (
+            <Button
+              variant="plain"
+              size="small"
+              label={t('recovery.startAgain.action')}
+              disabled={isExporting}
+              onPress={() => void confirmRestart()}
+            />
+          )}
         </BottomBar>
       }
     >

@@ -17,6 +17,14 @@ export const recovery = {
     message: 'Your recordings and photos are still on this phone. Export them now to keep a copy.',
   },
   uninstallWarning: 'Don’t delete the app. That would erase your data.',
+  startAgain: {
+    action: 'Start again',
+    title: 'Start again without your records?',
+    message:
+      'The app opens with no shows or visits. Your recordings and photos stay on this phone, and you can export them from Settings.',
+    confirm: 'Start with no records',
+    failed: 'The app couldn’t start again. Free up some space, then try once more.',
+  },
   tryAgain: 'Try again',
   exportData: 'Export my data',
   exportFailed: 'The export didn’t finish. Free up some space, then export again.',

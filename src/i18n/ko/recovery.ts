@@ -19,6 +19,14 @@ export const recovery: KoreanCatalogue<typeof english> = {
     message: '녹음과 사진은 휴대폰에 남아 있어요. 지금 내보내서 사본을 보관해 주세요.',
   },
   uninstallWarning: '앱을 삭제하지 마세요. 데이터도 함께 지워져요.',
+  startAgain: {
+    action: '새로 시작',
+    title: '기록 없이 새로 시작할까요?',
+    message:
+      '전시회와 방문 기록이 없는 상태로 앱을 열어요. 녹음과 사진은 휴대폰에 그대로 남고, 설정에서 내보낼 수 있어요.',
+    confirm: '기록 없이 시작',
+    failed: '새로 시작하지 못했어요. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
+  },
   tryAgain: '다시 시도',
   exportData: '내 데이터 내보내기',
   exportFailed: '내보내지 못했어요. 저장 공간을 확보한 뒤 다시 내보내 주세요.',
