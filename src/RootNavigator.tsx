@@ -7,6 +7,11 @@ import {
 import { ExhibitorFormSheet } from './features/exhibitorForm';
 import { ExhibitorDetailScreen, ExhibitorsScreen } from './features/exhibitors';
 import { FloorPlanScreen } from './features/floorPlan';
+import {
+  InterpreterHistoryScreen,
+  InterpreterScreen,
+  InterpreterTextSheet,
+} from './features/interpreter';
 import { OfflineReadinessScreen } from './features/offlineReadiness';
 import { OptionPickerProvider, OptionPickerSheet } from './features/optionPicker';
 import { ImportScreen } from './features/packImport';
@@ -69,6 +74,7 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
           <Stack.Screen name="VisitReview" component={VisitReviewScreen} />
           <Stack.Screen name="VisitCompany" component={VisitCompanyScreen} />
           <Stack.Screen name="FloorPlan" component={FloorPlanScreen} />
+          <Stack.Screen name="InterpreterHistory" component={InterpreterHistoryScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Templates" component={TemplatesScreen} />
           <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
@@ -84,6 +90,11 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
               options={{ gestureEnabled: false }}
             />
             <Stack.Screen name="Phrase" component={PhraseScreen} />
+            <Stack.Screen
+              name="Interpreter"
+              component={InterpreterScreen}
+              options={{ gestureEnabled: false }}
+            />
             <Stack.Screen name="Camera" component={CameraScreen} />
             <Stack.Screen name="VisitQuestion" component={VisitQuestionScreen} />
           </Stack.Group>
@@ -93,6 +104,7 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
             screenLayout={({ children }) => <Frame>{children}</Frame>}
           >
             <Stack.Screen name="PlanImport" component={PlanImportSheet} />
+            <Stack.Screen name="InterpreterText" component={InterpreterTextSheet} />
             <Stack.Screen name="OptionPicker" component={OptionPickerSheet} />
             <Stack.Screen name="QuestionForm" component={QuestionFormSheet} />
             <Stack.Screen name="PhraseForm" component={PhraseFormSheet} />
