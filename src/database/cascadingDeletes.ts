@@ -63,6 +63,13 @@ export function deleteClipRow(database: Database, id: string): Promise<void> {
   ]);
 }
 
+export function deleteInterpreterTurnRow(database: Database, id: string): Promise<void> {
+  return writeForEntity(database, interpreterTurnsTable, id, ({ audioPath }) => [
+    prepareDelete(interpreterTurnsTable, id),
+    ...(audioPath === null ? [] : [preparePendingDeletion(audioPath)]),
+  ]);
+}
+
 export function deleteVisitRows(database: Database, id: string): Promise<void> {
   return writeForEntity(database, visitsTable, id, async (visit) => [
     ...(await prepareVisitDeletes(database, [id])),

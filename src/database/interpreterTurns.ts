@@ -1,36 +1,76 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
-import type { InterpreterTurn } from '../domain/interpreter/interpreterTurn';
-import { getEntities, observeQuery } from './queries';
+import type { InterpreterTurn, TurnContent } from '../domain/interpreter/interpreterTurn';
+import {
+  commitOperations,
+  type Operation,
+  prepareCreate,
+  prepareDeleteWhere,
+  prepareUpdate,
+} from './operations';
+import { getEntity, observeEntities } from './queries';
 import { interpreterTurnsTable } from './tables';
-import { createEntity } from './writers';
+import { getVisit } from './visits';
+import { updateEntity, writeForEntity } from './writers';
 
-/** Oldest first. */
-export function getVisitInterpreterTurns(
+const UNATTACHED_CLAUSE = Q.where('visit_id', null);
+
+/** Emits the unattached turns and those of `visitId`, newest first. */
+export function observeTurnHistory(
   database: Database,
-  visitId: string,
-): Promise<InterpreterTurn[]> {
-  return getEntities(
+  visitId: string | null,
+): Observable<InterpreterTurn[]> {
+  return observeEntities(
     database,
     interpreterTurnsTable,
-    Q.where('visit_id', visitId),
-    Q.sortBy('spoken_at'),
+    Q.or(UNATTACHED_CLAUSE, Q.where('visit_id', visitId)),
+    Q.sortBy('spoken_at', Q.desc),
   );
 }
 
-export function observeVisitInterpreterTurns(
+/** Inserts an unattached turn, or updates the turn with `content.id` and keeps its attachment. */
+export function saveInterpreterTurn(
   database: Database,
-  visitId: string,
-): Observable<InterpreterTurn[]> {
-  return observeQuery(database, [interpreterTurnsTable], () =>
-    getVisitInterpreterTurns(database, visitId),
-  );
-}
-
-export function createInterpreterTurn(
-  database: Database,
-  fields: Omit<InterpreterTurn, 'id'>,
+  content: TurnContent,
 ): Promise<InterpreterTurn> {
-  return createEntity(database, interpreterTurnsTable, fields);
+  return database.write(async () => {
+    const storedTurn = await getEntity(database, interpreterTurnsTable, content.id);
+    const turn = { visitId: null, audioPath: null, ...storedTurn, ...content };
+    const prepareWrite = storedTurn ? prepareUpdate : prepareCreate;
+    await commitOperations(database, [prepareWrite(interpreterTurnsTable, turn)]);
+    return turn;
+  });
+}
+
+export function saveTurnTranslation(
+  database: Database,
+  id: string,
+  translation: string,
+): Promise<void> {
+  return updateEntity(database, interpreterTurnsTable, id, { translation });
+}
+
+/** Commits nothing when no turn has `id`. Rejects when the visit does not exist. */
+export function attachInterpreterTurn(
+  database: Database,
+  id: string,
+  attachment: { readonly visitId: string; readonly audioPath: string | null },
+  otherOperations: readonly Operation[] = [],
+): Promise<void> {
+  return writeForEntity(database, interpreterTurnsTable, id, async (turn) => {
+    if (!(await getVisit(database, attachment.visitId))) {
+      throw new Error(`Cannot attach turn ${id}: visitId ${attachment.visitId} does not exist`);
+    }
+    return [prepareUpdate(interpreterTurnsTable, { ...turn, ...attachment }), ...otherOperations];
+  });
+}
+
+export function deleteUnattachedTurns(database: Database): Promise<void> {
+  return database.write(async () =>
+    commitOperations(
+      database,
+      await prepareDeleteWhere(database, interpreterTurnsTable, UNATTACHED_CLAUSE),
+    ),
+  );
 }

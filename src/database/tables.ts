@@ -9,6 +9,7 @@ import {
   buildSearchText,
   listClipTexts,
   listFollowUpTexts,
+  listTurnTexts,
   listVisitTexts,
 } from '../domain/search/visitSearch';
 import type { Settings } from '../domain/settings/settings';
@@ -192,6 +193,7 @@ export const interpreterTurnsTable = defineTable<InterpreterTurn>({
     spokenAt: 'number',
   },
   indexedFields: ['visitId'],
+  derivedFields: deriveSearchText(listTurnTexts),
 });
 
 export const settingsTable = defineTable<Settings & Entity>({

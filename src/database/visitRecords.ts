@@ -3,7 +3,14 @@ import type { Observable } from 'rxjs';
 
 import type { VisitRecord } from '../domain/visit/visitRecord';
 import { getEntities, observeQuery } from './queries';
-import { clipsTable, exhibitorsTable, followUpsTable, photosTable, visitsTable } from './tables';
+import {
+  clipsTable,
+  exhibitorsTable,
+  followUpsTable,
+  interpreterTurnsTable,
+  photosTable,
+  visitsTable,
+} from './tables';
 
 export const RECORD_TABLES = [
   visitsTable,
@@ -11,10 +18,11 @@ export const RECORD_TABLES = [
   clipsTable,
   photosTable,
   followUpsTable,
+  interpreterTurnsTable,
 ];
 
-function groupByVisitId<T extends { readonly visitId: string }>(entities: readonly T[]) {
-  const groups = new Map<string, T[]>();
+function groupByVisitId<T extends { readonly visitId: string | null }>(entities: readonly T[]) {
+  const groups = new Map<T['visitId'], T[]>();
   for (const entity of entities) {
     const group = groups.get(entity.visitId);
     if (group) group.push(entity);
@@ -23,7 +31,7 @@ function groupByVisitId<T extends { readonly visitId: string }>(entities: readon
   return groups;
 }
 
-/** Oldest first. Runs five queries, regardless of how many visits match `visitClause`. */
+/** Oldest first. Runs six queries, regardless of how many visits match `visitClause`. */
 export async function getVisitRecords(
   database: Database,
   visitClause: Q.Clause,
@@ -31,17 +39,21 @@ export async function getVisitRecords(
   const visits = await getEntities(database, visitsTable, visitClause, Q.sortBy('started_at'));
   const exhibitorIds = visits.map(({ exhibitorId }) => exhibitorId).filter((id) => id !== null);
   const childClause = Q.where('visit_id', Q.oneOf(visits.map(({ id }) => id)));
-  const [exhibitors, clips, photos, followUps] = await Promise.all([
+  const [exhibitors, clips, photos, followUps, turns] = await Promise.all([
     getEntities(database, exhibitorsTable, Q.where('id', Q.oneOf(exhibitorIds))),
     getEntities(database, clipsTable, childClause, Q.sortBy('recorded_at')).then(groupByVisitId),
     getEntities(database, photosTable, childClause, Q.sortBy('taken_at')).then(groupByVisitId),
     getEntities(database, followUpsTable, childClause, Q.sortBy('created_at')).then(groupByVisitId),
+    getEntities(database, interpreterTurnsTable, childClause, Q.sortBy('spoken_at')).then(
+      groupByVisitId,
+    ),
   ]);
   const exhibitorsById = new Map(exhibitors.map((exhibitor) => [exhibitor.id, exhibitor]));
   return visits.map((visit) => ({
     visit,
     exhibitor: visit.exhibitorId === null ? null : (exhibitorsById.get(visit.exhibitorId) ?? null),
     clips: clips.get(visit.id) ?? [],
+    turns: turns.get(visit.id) ?? [],
     photos: photos.get(visit.id) ?? [],
     followUps: followUps.get(visit.id) ?? [],
   }));

@@ -7,13 +7,20 @@ import { getLocalDate, type IsoDate } from '../domain/time/time';
 import type { Visit } from '../domain/visit/visit';
 import type { Entity, Table } from './defineTable';
 import { getEntities, observeQuery } from './queries';
-import { clipsTable, exhibitorsTable, followUpsTable, visitsTable } from './tables';
+import {
+  clipsTable,
+  exhibitorsTable,
+  followUpsTable,
+  interpreterTurnsTable,
+  visitsTable,
+} from './tables';
 import { getVisitRecords, RECORD_TABLES } from './visitRecords';
 import { getShowVisits } from './visits';
 
-const CHILD_TABLES: readonly Table<Entity & { readonly visitId: string }>[] = [
+const CHILD_TABLES: readonly Table<Entity & { readonly visitId: string | null }>[] = [
   followUpsTable,
   clipsTable,
+  interpreterTurnsTable,
 ];
 
 function buildTermClause(term: string): Q.Clause {
@@ -54,7 +61,7 @@ async function filterByTerm(
       Q.oneOf(visitIds.filter((id) => !matchingIds.has(id))),
     );
     const children = await getEntities(database, table, parentClause, termClause);
-    for (const { visitId } of children) matchingIds.add(visitId);
+    for (const { visitId } of children) if (visitId !== null) matchingIds.add(visitId);
   }
   return visits.filter(({ id }) => matchingIds.has(id));
 }
@@ -68,7 +75,7 @@ function countVisitsByDate(visits: readonly Visit[]): Record<IsoDate, number> {
   return counts;
 }
 
-/** A visit matches when each term occurs in its own text, its exhibitor, a clip or a follow-up. */
+/** A visit matches when each term occurs in its own text, its exhibitor or one of its child rows. */
 export async function searchVisits(
   database: Database,
   request: VisitSearchRequest,

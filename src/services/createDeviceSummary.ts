@@ -22,7 +22,7 @@ function describeCompany(i18n: I18n, { exhibitor }: VisitRecord): string {
 
 function describeVisit(
   i18n: I18n,
-  { clips, photos }: VisitRecord,
+  { clips, turns, photos }: VisitRecord,
   { topics, introduction, remark }: ExtractedSummary,
 ): string {
   if (topics.length > 0) {
@@ -35,6 +35,7 @@ function describeVisit(
   if (remark) return remark;
   const contents = [
     clips.length > 0 && i18n.t('visits.clipCount', { count: clips.length }),
+    turns.length > 0 && i18n.t('interpreter.turnCount', { count: turns.length }),
     photos.length > 0 && i18n.t('photos.photoCount', { count: photos.length }),
   ].filter((content) => content !== false);
   return contents.length > 0
@@ -49,6 +50,7 @@ export function createDeviceSummary(
 ): SummaryDraft {
   const extracted = extractSummary({
     clips: record.clips,
+    turns: record.turns,
     notes: record.visit.notes,
     language: getInterfaceLanguage(i18n),
   });

@@ -1,17 +1,8 @@
-import { defer, firstValueFrom, timeout } from 'rxjs';
-
 import { observeClip, updateClipIf } from '../database/clips';
 import { type Clip, isClipTranscribing } from '../domain/clip/clip';
 import { LanguageError } from '../domain/language/LanguageError';
-import { MS_PER_SECOND } from '../domain/time/time';
+import { transcribeAudio, translateTranscript } from './languageCalls';
 import type { Services } from './Services';
-
-const BASE_TIMEOUT_MS = 30 * MS_PER_SECOND;
-
-/** Android feeds its recognizer in real time, so the timeout must exceed the clip's duration. */
-export function calculateTimeoutMs(clipDurationMs: number): number {
-  return BASE_TIMEOUT_MS + 2 * clipDurationMs;
-}
 
 /** Only `failed` needs the user's Retry; any other clip stays `recorded` for the queue to resume. */
 function getFailureChanges(
@@ -34,31 +25,15 @@ export async function transcribeClip(
   clip: Clip,
   controller: AbortController,
 ): Promise<void> {
-  const { id, sourceLanguage, targetLanguage } = clip;
+  const { id } = clip;
 
   function saveOutcome(changes: Partial<Clip>): Promise<void> {
     return updateClipIf(database, id, isClipTranscribing, changes);
   }
 
-  function runWithTimeout<Result>(runStep: () => Promise<Result>): Promise<Result> {
-    return firstValueFrom(defer(runStep).pipe(timeout(calculateTimeoutMs(clip.durationMs))));
-  }
-
   async function saveTranscript(): Promise<string> {
-    const audioUri = platform.fileSystem.getUri(clip.audioPath);
-    const { text, segments } = await runWithTimeout(() =>
-      platform.transcriber.transcribe(audioUri, sourceLanguage, controller.signal),
-    );
-    const transcript = text.trim();
-    await saveOutcome({ transcript, segments });
-    return transcript;
-  }
-
-  async function translateTranscript(transcript: string): Promise<string> {
-    if (transcript === '' || sourceLanguage === targetLanguage) return '';
-    const { text } = await runWithTimeout(() =>
-      platform.translator.translate(transcript, sourceLanguage, targetLanguage),
-    );
+    const { text, segments } = await transcribeAudio(platform, clip, controller.signal);
+    await saveOutcome({ transcript: text, segments });
     return text;
   }
 
@@ -69,7 +44,8 @@ export async function transcribeClip(
     error: (error: unknown) => platform.logger.logError(`Failed to observe clip ${id}`, error),
   });
   try {
-    const translation = await translateTranscript(clip.transcript || (await saveTranscript()));
+    const transcript = clip.transcript || (await saveTranscript());
+    const translation = await translateTranscript(platform, transcript, clip, clip.durationMs);
     await saveOutcome({ translation, status: 'done' });
   } catch (error) {
     const changes = getFailureChanges(error, controller.signal);

@@ -4,7 +4,7 @@ import { SUPPLIER_ANSWERS } from '../../dev/fakes/supplierAnswers';
 import { createTestContext, restartApp } from '../../test/createTestContext';
 import { createTestClip } from '../../test/factories/records';
 import { getClip, saveClipText } from '../database/clips';
-import { calculateTimeoutMs } from './transcribeClip';
+import { calculateTimeoutMs } from './languageCalls';
 
 const { zh: transcript, en: translation } = SUPPLIER_ANSWERS.productRange;
 

@@ -19,6 +19,11 @@ export interface TranscriptionQueue {
   stopQueue(): Promise<void>;
   /** Resolves when no clip is pending. Never rejects. */
   processPendingClips(): Promise<void>;
+  /**
+   * Runs `runTask` with exclusive use of the recognizer. The current transcription is cancelled,
+   * its clip returns to `recorded`, and the queue resumes when the task settles.
+   */
+  runWithPriority<Result>(runTask: () => Promise<Result>): Promise<Result>;
   /** Translates the clip again, after transcribing it if it has no transcript. */
   retryClip(clipId: string): Promise<void>;
   /** Discards the transcript and the translation, edits included, and requeues the clip. */
@@ -33,6 +38,7 @@ export function createTranscriptionQueue(
   const { database, platform } = dependencies;
   let lastRun = Promise.resolve();
   let isStopped = false;
+  let priorityTaskCount = 0;
   let controller: AbortController | undefined;
   let removeLifecycleListener: Unsubscribe | undefined;
 
@@ -57,6 +63,7 @@ export function createTranscriptionQueue(
 
   async function drainQueue() {
     for (let clip = await getNextClip(); clip && !isStopped; clip = await getNextClip()) {
+      if (priorityTaskCount > 0) return;
       await processClip(clip.id);
     }
   }
@@ -64,6 +71,18 @@ export function createTranscriptionQueue(
   function processPendingClips(): Promise<void> {
     lastRun = lastRun.then(drainQueue).catch(logQueueError);
     return lastRun;
+  }
+
+  function runWithPriority<Result>(runTask: () => Promise<Result>): Promise<Result> {
+    priorityTaskCount += 1;
+    controller?.abort();
+    const result = lastRun.then(runTask);
+    const releaseQueue = () => {
+      priorityTaskCount -= 1;
+    };
+    lastRun = result.then(releaseQueue, releaseQueue);
+    void processPendingClips();
+    return result;
   }
 
   async function requeueClip(clipId: string, changes: Partial<Clip> = {}) {
@@ -82,6 +101,7 @@ export function createTranscriptionQueue(
   return {
     processPendingClips,
     resumeBlockedClips,
+    runWithPriority,
     retryClip: (clipId) => requeueClip(clipId),
     retranscribeClip: (clipId, sourceLanguage) =>
       requeueClip(clipId, { sourceLanguage, transcript: '', segments: [], translation: '' }),

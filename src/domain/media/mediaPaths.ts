@@ -15,6 +15,10 @@ export function getClipAudioPath(visitId: string, clipId: string): string {
   return `${getVisitDirectory(visitId)}/clips/${clipId}.wav`;
 }
 
+export function getTurnAudioPath(visitId: string, turnId: string): string {
+  return `${getVisitDirectory(visitId)}/turns/${turnId}.wav`;
+}
+
 export function getPhotoPath(visitId: string, photoId: string): string {
   return `${getVisitDirectory(visitId)}/photos/${photoId}.jpg`;
 }

@@ -4,7 +4,7 @@ import { buildClip, buildVisit } from '../../../test/factories/entities';
 import { findExcerpt } from './findExcerpt';
 
 function buildRecord(notes, ...clips) {
-  return { visit: buildVisit({ notes }), clips: clips.map(buildClip), followUps: [] };
+  return { visit: buildVisit({ notes }), clips: clips.map(buildClip), turns: [], followUps: [] };
 }
 
 test('returns null when no text contains a term', () => {

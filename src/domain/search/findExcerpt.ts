@@ -3,6 +3,7 @@ import { normalizeSearchText } from './normalizeText';
 import {
   listClipTexts,
   listFollowUpTexts,
+  listTurnTexts,
   listVisitTexts,
   type SearchableText,
 } from './visitSearch';
@@ -41,13 +42,14 @@ function truncateAroundMatch(text: string, normalizedOffset: number): string {
  * match, or null when no text of the visit contains one.
  */
 export function findExcerpt(
-  { visit, clips, followUps }: Pick<VisitRecord, 'visit' | 'clips' | 'followUps'>,
+  { visit, clips, turns, followUps }: Pick<VisitRecord, 'visit' | 'clips' | 'turns' | 'followUps'>,
   terms: readonly string[],
 ): SearchableText | null {
   if (terms.length === 0) return null;
   const words = terms.flatMap((term) => term.split(' '));
   const { source, text, offsets } = [
     ...clips.flatMap(listClipTexts),
+    ...turns.flatMap(listTurnTexts),
     ...listVisitTexts(visit),
     ...followUps.flatMap(listFollowUpTexts),
   ]

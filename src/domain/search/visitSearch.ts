@@ -1,5 +1,6 @@
 import type { Clip } from '../clip/clip';
 import type { FollowUp } from '../followUp/followUp';
+import type { InterpreterTurn } from '../interpreter/interpreterTurn';
 import type { IsoDate } from '../time/time';
 import type { Visit } from '../visit/visit';
 import type { VisitRecord } from '../visit/visitRecord';
@@ -24,7 +25,8 @@ export interface VisitSearchResult {
 }
 
 export interface SearchableText {
-  readonly source: 'notes' | 'summary' | 'keyPoint' | 'followUp' | 'translation' | 'transcript';
+  readonly source:
+    'notes' | 'summary' | 'keyPoint' | 'followUp' | 'translation' | 'transcript' | 'conversation';
   readonly text: string;
 }
 
@@ -42,6 +44,10 @@ export function listClipTexts({ translation, transcript }: Clip): SearchableText
     { source: 'translation', text: translation },
     { source: 'transcript', text: transcript },
   ];
+}
+
+export function listTurnTexts({ translation, original }: InterpreterTurn): SearchableText[] {
+  return [translation, original].map((text) => ({ source: 'conversation', text }));
 }
 
 export function listFollowUpTexts({ text }: FollowUp): SearchableText[] {

@@ -1,4 +1,5 @@
 import type { Clip } from '../clip/clip';
+import type { TurnContent } from '../interpreter/interpreterTurn';
 import {
   getLocalizedText,
   INTERFACE_LANGUAGES,
@@ -9,6 +10,7 @@ import { splitSentences } from './splitSentences';
 
 export interface SummaryInput {
   readonly clips: readonly Clip[];
+  readonly turns?: readonly TurnContent[];
   readonly notes: string;
   readonly language: InterfaceLanguage;
 }
@@ -17,7 +19,7 @@ export interface Sentence extends SentenceClassification {
   readonly sourceKey: string;
   readonly text: string;
   readonly isUserAuthored: boolean;
-  /** True for the sentence of a clip that answers the clip's question most directly. */
+  /** True for the sentence of a clip or turn that answers its question most directly. */
   readonly isAnswer: boolean;
 }
 
@@ -29,7 +31,10 @@ function normalizeSentence(text: string): string {
 }
 
 /** Returns an empty string for a Chinese or Japanese transcript that has no translation. */
-function getReadableText(clip: Clip, language: InterfaceLanguage): string {
+function getReadableText(
+  clip: Pick<Clip, 'sourceLanguage' | 'transcript' | 'translation'>,
+  language: InterfaceLanguage,
+): string {
   if (clip.sourceLanguage === language) return clip.transcript;
   const isTranscriptReadable = INTERFACE_LANGUAGES.some((code) => code === clip.sourceLanguage);
   return clip.translation || (isTranscriptReadable ? clip.transcript : '');
@@ -45,13 +50,18 @@ function createSentence(text: string, sourceKey: string, isUserAuthored: boolean
   };
 }
 
-function collectClipSentences(clip: Clip, language: InterfaceLanguage): Sentence[] {
+function splitSpeech(speech: string, sourceId: string, isUserAuthored: boolean): Sentence[] {
   // An index-based key survives a correction of the sentence's text.
-  const sentences = splitSentences(getReadableText(clip, language)).map((text, index) =>
-    createSentence(text, `${clip.id}:${index}`, clip.kind === 'memo'),
+  return splitSentences(speech).map((text, index) =>
+    createSentence(text, `${sourceId}:${index}`, isUserAuthored),
   );
-  if (!clip.question) return sentences;
+}
 
+function markAnswer(
+  sentences: Sentence[],
+  question: string,
+  language: InterfaceLanguage,
+): Sentence[] {
   const standaloneAnswer = sentences.find(
     ({ kind, topics, text }) =>
       kind === 'introduction' ||
@@ -60,14 +70,45 @@ function collectClipSentences(clip: Clip, language: InterfaceLanguage): Sentence
   );
   const statements = sentences.filter(({ kind }) => kind === 'statement');
   const answer = standaloneAnswer ?? statements.find(({ hasNumber }) => hasNumber) ?? statements[0];
-  const prefix = standaloneAnswer ? '' : `${getLocalizedText(clip.question.text, language)} `;
+  const prefix = standaloneAnswer ? '' : `${question} `;
   return sentences.map((sentence) =>
     sentence === answer ? { ...sentence, text: prefix + sentence.text, isAnswer: true } : sentence,
   );
 }
 
-/** Returns the distinct sentences of the clips in recording order, then those of the notes. */
-export function collectSentences({ clips, notes, language }: SummaryInput): Sentence[] {
+function collectClipSentences(clip: Clip, language: InterfaceLanguage): Sentence[] {
+  const sentences = splitSpeech(getReadableText(clip, language), clip.id, clip.kind === 'memo');
+  if (!clip.question) return sentences;
+  return markAnswer(sentences, getLocalizedText(clip.question.text, language), language);
+}
+
+/**
+ * The user's turns contribute only follow-ups and the question before an answer, because their
+ * statements describe the buyer and would be read as the supplier's.
+ */
+function collectTurnSentences(
+  turns: readonly TurnContent[],
+  language: InterfaceLanguage,
+): Sentence[] {
+  const sentencesByTurn = turns.map((turn) =>
+    splitSpeech(
+      getReadableText({ ...turn, transcript: turn.original }, language),
+      turn.id,
+      turn.side === 'me',
+    ),
+  );
+  return sentencesByTurn
+    .flatMap((sentences, index) => {
+      const previousSentence = sentencesByTurn[index - 1]?.at(-1);
+      return previousSentence?.isUserAuthored && previousSentence.text.endsWith('?')
+        ? markAnswer(sentences, previousSentence.text, language)
+        : sentences;
+    })
+    .filter(({ isUserAuthored, kind }) => !isUserAuthored || kind === 'followUp');
+}
+
+/** Returns the distinct sentences of the clips, then of the turns, then of the notes. */
+export function collectSentences({ clips, turns = [], notes, language }: SummaryInput): Sentence[] {
   const clipSentences = clips.flatMap((clip) => collectClipSentences(clip, language));
   // A content-based key survives the insertion of a line above the sentence.
   const noteSentences = splitSentences(notes).map((text) =>
@@ -75,7 +116,11 @@ export function collectSentences({ clips, notes, language }: SummaryInput): Sent
   );
 
   const sentencesByText = new Map<string, Sentence>();
-  for (const sentence of [...clipSentences, ...noteSentences]) {
+  for (const sentence of [
+    ...clipSentences,
+    ...collectTurnSentences(turns, language),
+    ...noteSentences,
+  ]) {
     const normalizedText = normalizeSentence(sentence.text);
     if (!sentencesByText.has(normalizedText)) sentencesByText.set(normalizedText, sentence);
   }

@@ -49,7 +49,7 @@ function formatFollowUp(sentence: Sentence): ExtractedItem {
   };
 }
 
-/** Selects sentences from the clips and notes. A sentence is used at most once. */
+/** Selects sentences from the clips, turns and notes. A sentence is used at most once. */
 export function extractSummary(input: SummaryInput): ExtractedSummary {
   const sentences = collectSentences(input);
   const statements = sentences.filter(

@@ -1,6 +1,7 @@
 import type { Clip } from '../clip/clip';
 import type { Exhibitor } from '../exhibitor/exhibitor';
 import type { FollowUp } from '../followUp/followUp';
+import type { InterpreterTurn } from '../interpreter/interpreterTurn';
 import type { Photo } from '../photo/photo';
 import type { Visit } from './visit';
 
@@ -10,6 +11,7 @@ export interface VisitRecord {
   /** Null when Visit.exhibitorId is null. */
   readonly exhibitor: Exhibitor | null;
   readonly clips: readonly Clip[];
+  readonly turns: readonly InterpreterTurn[];
   readonly photos: readonly Photo[];
   readonly followUps: readonly FollowUp[];
 }

@@ -8,6 +8,7 @@ import { calculateVisitProgress } from '../../domain/visit/visitProgress';
 import { listVisitQuestions } from '../../domain/visit/visitQuestions';
 import type { VisitRecord } from '../../domain/visit/visitRecord';
 import { Banner, Card, ScrollScreen, SectionHeader } from '../../ui';
+import { ConversationSection } from '../interpreter';
 import { PhotoStrip } from '../photos';
 import { CheckpointSection } from './CheckpointSection';
 import { ClipList } from './ClipList';
@@ -45,6 +46,7 @@ export function VisitContent({ record, isFinishing, onFinish }: VisitContentProp
       footer={
         <RecordingFooter visitId={visit.id} recording={recording}>
           <VisitToolbar
+            showId={visit.showId}
             visitId={visit.id}
             recording={recording}
             isFinishing={isFinishing}
@@ -79,6 +81,7 @@ export function VisitContent({ record, isFinishing, onFinish }: VisitContentProp
           </Card>
         </View>
       )}
+      <ConversationSection record={record} />
       <CheckpointSection visit={visit} />
       <View>
         <SectionHeader title={t('visit.photos')} />

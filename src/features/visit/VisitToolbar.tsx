@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
+import Languages from 'lucide-react-native/icons/languages';
 import Mic from 'lucide-react-native/icons/mic';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { useOptionPicker } from '../optionPicker';
 import type { VisitRecording } from './useVisitRecording';
 
 interface VisitToolbarProps {
+  showId: string;
   visitId: string;
   recording: VisitRecording;
   isFinishing: boolean;
@@ -19,6 +21,7 @@ interface VisitToolbarProps {
 }
 
 export function VisitToolbar({
+  showId,
   visitId,
   recording,
   isFinishing,
@@ -64,6 +67,11 @@ export function VisitToolbar({
       label: t('visit.toolbar.note'),
       onPress: isMicrophoneDenied ? onEditNotes : openNoteMenu,
     },
+    {
+      icon: Languages,
+      label: t('interpreter.open'),
+      onPress: () => navigation.navigate('Interpreter', { showId, visitId }),
+    },
   ];
   return (
     <View style={styles.toolbar}>
@@ -82,6 +90,6 @@ export function VisitToolbar({
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', marginLeft: -spacing.xs },
-  tool: { minWidth: 60 },
-  finishButton: { flex: 1, marginLeft: spacing.md },
+  tool: { minWidth: 50, paddingHorizontal: spacing.xs },
+  finishButton: { flex: 1, marginLeft: spacing.sm, paddingHorizontal: spacing.sm },
 });

@@ -8,6 +8,7 @@ import type { VisitRecord } from '../../domain/visit/visitRecord';
 import { useAction, useServices } from '../../hooks';
 import { refreshSummary } from '../../services/refreshSummary';
 import { Banner, ScrollScreen, SectionHeader } from '../../ui';
+import { ConversationSection } from '../interpreter';
 import { PhotoStrip } from '../photos';
 import { useVisitRecording, VisitNotices } from '../visit';
 import { ClipList } from './ClipList';
@@ -58,6 +59,7 @@ export function ReviewContent({ record }: { record: VisitRecord }) {
       </View>
       <NotesSection visit={visit} onBlur={updateSummary} />
       <ClipList clips={clips} />
+      <ConversationSection record={record} />
     </ScrollScreen>
   );
 }

@@ -1,1 +1,43 @@
-export const interpreter = {};
+export const interpreter = {
+  open: 'Interpret',
+  conversation: 'Conversation',
+  sides: { me: 'Me', them: 'Supplier' },
+  turnCount_one: '{{count}} interpreted message',
+  turnCount_other: '{{count}} interpreted messages',
+  turnOptions: 'Message options',
+  translation: {
+    add: 'Translate',
+    failedTitle: 'Couldn’t translate this',
+    failedMessage: 'Check in Settings that both languages are downloaded, then try again.',
+  },
+  deleteTurn: 'Delete this message?',
+  deleteAttachedTurn: 'It’s also removed from the visit, with its recording.',
+  phrase: { save: 'Save as phrase', saved: 'Saved to Phrases' },
+  attach: {
+    label: 'Attach to visit',
+    attached: 'Attached to visit',
+    title: 'Attach to {{companyName}}?',
+    message:
+      'This conversation and its recordings are kept with the visit, for its summary and report.',
+    confirm: 'Attach',
+    startTitle: 'Start a visit for this conversation?',
+    startConfirm: 'Start visit',
+  },
+  recovery: {
+    download: 'Download languages',
+    downloading: 'Downloading…',
+    offline: 'Connect to the internet to download.',
+    openSettings: 'Open Settings',
+    typeInstead: 'Type instead',
+  },
+  history: {
+    title: 'History',
+    clear: 'Clear history',
+    clearTitle_one: 'Delete {{count}} message?',
+    clearTitle_other: 'Delete {{count}} messages?',
+    clearMessage: 'Conversations attached to a visit stay.',
+    emptyTitle: 'Nothing said yet',
+    emptyMessage: 'What you and the supplier say is listed here, in both languages.',
+    emptyAction: 'Start talking',
+  },
+};

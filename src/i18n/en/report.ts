@@ -50,6 +50,7 @@ export const report = {
     summary: 'Summary',
     keyPoints: 'Key points',
     notes: 'Notes',
+    conversation: 'Conversation',
     photos: 'Photos',
     followUps: 'Follow-ups',
   },

@@ -20,6 +20,7 @@ export const visits = {
     keyPoint: 'In a key point',
     followUp: 'In a follow-up',
     translation: 'In a translation',
+    conversation: 'In the conversation',
     transcript: 'In a transcript',
   },
   noResults: {

@@ -52,6 +52,7 @@ export const report: KoreanCatalogue<typeof english> = {
     summary: '요약',
     keyPoints: '핵심 내용',
     notes: '메모',
+    conversation: '통역 대화',
     photos: '사진',
     followUps: '후속 조치',
   },

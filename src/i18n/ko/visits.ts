@@ -20,6 +20,7 @@ export const visits: KoreanCatalogue<typeof english> = {
     keyPoint: '핵심 내용',
     followUp: '후속 조치',
     translation: '녹음 번역',
+    conversation: '통역 대화',
     transcript: '녹음 원문',
   },
   noResults: {

@@ -1,3 +1,4 @@
+import { getTurnTexts } from '../../domain/interpreter/interpreterTurn';
 import type { ReportBlock, ReportDocument } from '../../domain/report/reportDocument';
 import {
   type CompanyReport,
@@ -43,10 +44,14 @@ function buildVisitBlocks(record: VisitRecord, i18n: I18n): ReportBlock[] {
     photo,
     caption: i18n.t(`photos.kinds.${photo.kind}`),
   }));
+  const conversation = record.turns.map(
+    (turn) =>
+      `${i18n.t(`interpreter.sides.${turn.side}`)}: ${getTurnTexts(turn, 'me').primary.text}`,
+  );
   const blocks: ReportBlock[] = [];
 
   function appendField(
-    field: 'summary' | 'keyPoints' | 'notes' | 'photos' | 'followUps',
+    field: 'summary' | 'keyPoints' | 'notes' | 'conversation' | 'photos' | 'followUps',
     block: ReportBlock,
   ) {
     blocks.push({ type: 'heading', level: 4, text: i18n.t(`report.fields.${field}`) }, block);
@@ -56,6 +61,7 @@ function buildVisitBlocks(record: VisitRecord, i18n: I18n): ReportBlock[] {
     appendField('summary', { type: 'paragraph', text: summary.text });
   if (keyPoints.length > 0) appendField('keyPoints', { type: 'list', items: keyPoints });
   if (hasText(notes)) appendField('notes', { type: 'paragraph', text: notes });
+  if (conversation.length > 0) appendField('conversation', { type: 'list', items: conversation });
   if (images.length > 0) appendField('photos', { type: 'images', images });
   if (followUps.length > 0) appendField('followUps', { type: 'checklist', items: followUps });
   return blocks;
