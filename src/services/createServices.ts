@@ -1,3 +1,4 @@
+import { truncateWriteAheadLog } from '../database/pragmas';
 import { getSettings } from '../database/settings';
 import { selectInterfaceLanguage } from '../domain/language/language';
 import { createI18n } from '../i18n';
@@ -35,6 +36,10 @@ export async function createServices({
 
   await mediaStore.clearTemporaryFiles();
   await mediaStore.processPendingDeletions();
+  // Completes an interrupted deleteAllData. A failure on a full disk must not prevent the launch.
+  await truncateWriteAheadLog(database).catch((error: unknown) =>
+    platform.logger.logError('Failed to truncate the write-ahead log', error),
+  );
   await recorder.recoverClips();
   await transcriptionQueue.startQueue();
 

@@ -3,6 +3,7 @@ import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
 import { createDatabase, type Database } from '../database/createDatabase';
 import { migrations } from '../database/migrations';
+import { enableSecureDelete } from '../database/pragmas';
 import { schema } from '../database/schema';
 import { MEDIA_DIRECTORY } from '../domain/media/mediaPaths';
 import type { FileSystem } from '../platform/FileSystem';
@@ -102,6 +103,7 @@ export async function openDatabase(
     assertMigrationPath(definition);
     await recordSchemaVersion(fileSystem, definition.schema.version);
     const database = createDatabase(await createDatabaseAdapter(definition));
+    await enableSecureDelete(database);
     await markInitialized(database, fileSystem);
     return database;
   } catch (error) {
