@@ -67,6 +67,7 @@ const config: ExpoConfig = {
       },
     ],
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -82,6 +83,8 @@ const config: ExpoConfig = {
     ['expo-audio', { enableBackgroundPlayback: false }],
     ['expo-camera', { barcodeScannerEnabled: false }],
     'expo-image-picker',
+    ['expo-speech-recognition', { androidSpeechServicePackages: ['com.google.android.as'] }],
+    './plugins/withLocalOnlyData',
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     [
       '@react-native-community/datetimepicker',

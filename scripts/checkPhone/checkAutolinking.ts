@@ -7,14 +7,20 @@ import { PHONE_PLATFORMS, type PhonePlatform, runExpoTool } from './runExpoTool'
 
 /** Native code that is not a direct dependency in package.json. WatermelonDB's pod needs simdjson. */
 const INDIRECT_MODULE_NAMES: Record<PhonePlatform, string[]> = {
-  ios: ['on-device-language', '@nozbe/simdjson'],
-  android: [],
+  ios: ['on-device-language', 'backup-exclusion', '@nozbe/simdjson'],
+  android: ['on-device-language'],
 };
 
 /** The project template links react-native. On Android, burnt calls React Native's ToastAndroid. */
 const EXEMPT_MODULE_NAMES: Record<PhonePlatform, string[]> = {
   ios: ['react-native'],
   android: ['react-native', 'burnt'],
+};
+
+/** On iOS, expo-speech-recognition wraps SFSpeechRecognizer, which can send audio to a server. */
+const FORBIDDEN_MODULE_NAMES: Record<PhonePlatform, string[]> = {
+  ios: ['expo-speech-recognition'],
+  android: [],
 };
 
 const BUILD_FILE_PATTERNS: Record<PhonePlatform, RegExp> = {
@@ -51,18 +57,25 @@ function listLinkedModules(projectDirectory: string, platform: PhonePlatform): s
   ];
 }
 
-/** Returns a failure for each module that has native code which a build would not link. */
+/** Returns a failure for each native module that a build would wrongly omit or link. */
 export function checkAutolinking(projectDirectory: string): string[] {
   const dependencyNames = parseDependencyNames(
     readFileSync(path.join(projectDirectory, 'package.json'), 'utf8'),
   );
   return PHONE_PLATFORMS.flatMap((platform) => {
     const linkedNames = listLinkedModules(projectDirectory, platform);
-    return dependencyNames
+    const forbiddenNames = FORBIDDEN_MODULE_NAMES[platform];
+    const missingNames = dependencyNames
+      .filter((name) => !forbiddenNames.includes(name))
       .filter((name) => !EXEMPT_MODULE_NAMES[platform].includes(name))
       .filter((name) => hasNativeCode(path.join(projectDirectory, 'node_modules', name), platform))
       .concat(INDIRECT_MODULE_NAMES[platform])
-      .filter((name) => !linkedNames.includes(name))
-      .map((name) => `${platform}: ${name} is not linked`);
+      .filter((name) => !linkedNames.includes(name));
+    return [
+      ...missingNames.map((name) => `${platform}: ${name} is not linked`),
+      ...forbiddenNames
+        .filter((name) => linkedNames.includes(name))
+        .map((name) => `${platform}: ${name} must not be linked`),
+    ];
   });
 }

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { PHONE_PLATFORMS, runExpoTool } from './runExpoTool';
+import { PHONE_PLATFORMS, type PhonePlatform, runExpoTool } from './runExpoTool';
 
 const PHONE_PLATFORM_SOURCE = '/src/adapters/createPhonePlatform.ts';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(bench|dev|e2e|examples|scripts|test)\//;
@@ -28,6 +28,15 @@ export function checkBundleSources(sourcePaths: readonly string[]): string[] {
     .map((sourcePath) => `bundle contains development code ${sourcePath}`);
 }
 
+/** expo-speech-recognition throws at import on iOS, where it is not linked. */
+function checkSpeechLibrary(sourcePaths: readonly string[], platform: PhonePlatform): string[] {
+  const isBundled = sourcePaths.some((sourcePath) =>
+    sourcePath.includes('/expo-speech-recognition/'),
+  );
+  if (isBundled === (platform === 'android')) return [];
+  return [`bundle ${isBundled ? 'contains' : 'lacks'} expo-speech-recognition`];
+}
+
 /** Exports both release bundles to `outputDirectory` and returns their failures. */
 export function checkBundles(projectDirectory: string, outputDirectory: string): string[] {
   const platformArguments = PHONE_PLATFORMS.flatMap((platform) => ['--platform', platform]);
@@ -46,6 +55,8 @@ export function checkBundles(projectDirectory: string, outputDirectory: string):
     const { sources } = sourceMapSchema.parse(
       readJson(path.join(outputDirectory, `${bundle}.map`)),
     );
-    return checkBundleSources(sources).map((failure) => `${platform}: ${failure}`);
+    return [...checkBundleSources(sources), ...checkSpeechLibrary(sources, platform)].map(
+      (failure) => `${platform}: ${failure}`,
+    );
   });
 }

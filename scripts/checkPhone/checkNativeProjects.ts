@@ -1,11 +1,31 @@
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
+import { parse } from 'node-html-parser';
+
 import englishStrings from '../../locales/en.json';
 import koreanStrings from '../../locales/ko.json';
+import packageJson from '../../package.json';
 import { runExpoTool } from './runExpoTool';
 
-const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets', 'locales', 'modules'];
+const PREBUILD_INPUTS = [
+  'package.json',
+  'app.config.ts',
+  'assets',
+  'locales',
+  'modules',
+  'plugins',
+];
+
+const ANDROID_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const ALLOWED_ANDROID_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'CAMERA',
+  'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
+  'RECORD_AUDIO',
+  'VIBRATE',
+].map((name) => `android.permission.${name}`);
 
 const USAGE_DESCRIPTION_KEYS = [
   'NSCameraUsageDescription',
@@ -44,14 +64,25 @@ const FILE_RULES: readonly FileRule[] = [
     requiredTexts: [":ios => '26.0'"],
   },
   {
-    filePath: 'android/app/src/main/AndroidManifest.xml',
+    filePath: ANDROID_MANIFEST_PATH,
     requiredTexts: [
       '<uses-permission android:name="android.permission.CAMERA"/>',
       '<uses-permission android:name="android.permission.RECORD_AUDIO"/>',
       'android:allowBackup="false"',
+      'android:dataExtractionRules="@xml/data_extraction_rules"',
+      'JobInfoSchedulerService" tools:node="remove"',
+      'AlarmManagerSchedulerBroadcastReceiver" tools:node="remove"',
+      'android.speech.RecognitionService',
       'android:mimeType="text/csv"',
     ],
     forbiddenTexts: ['FOREGROUND_SERVICE'],
+  },
+  {
+    filePath: 'android/app/src/main/res/xml/data_extraction_rules.xml',
+    requiredTexts: [
+      '<cloud-backup> <exclude domain="root"',
+      '<device-transfer> <exclude domain="root"',
+    ],
   },
   { filePath: 'android/gradle.properties', requiredTexts: ['android.minSdkVersion=33'] },
 ];
@@ -72,6 +103,29 @@ function checkFile(rootDirectory: string, rule: FileRule): string[] {
   ];
 }
 
+/** Checks the manifests of the app and its direct npm dependencies, but not those of Maven artifacts. */
+function checkAndroidPermissions(rootDirectory: string): string[] {
+  const libraryManifestPaths = Object.keys(packageJson.dependencies).map(
+    (name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`,
+  );
+  const elements = [ANDROID_MANIFEST_PATH, ...libraryManifestPaths]
+    .map((manifestPath) => path.join(rootDirectory, manifestPath))
+    .filter((manifestPath) => existsSync(manifestPath))
+    .flatMap((manifestPath) =>
+      parse(readFileSync(manifestPath, 'utf8')).querySelectorAll('uses-permission'),
+    );
+  const permissionNames = new Set(elements.map((element) => element.getAttribute('android:name')));
+  for (const element of elements) {
+    if (element.getAttribute('tools:node') === 'remove')
+      permissionNames.delete(element.getAttribute('android:name'));
+  }
+  const declaredNames = [...permissionNames].sort().join(', ');
+  const expectedNames = ALLOWED_ANDROID_PERMISSIONS.join(', ');
+  return declaredNames === expectedNames
+    ? []
+    : [`Android permissions are ${declaredNames}, expected ${expectedNames}`];
+}
+
 /** Runs prebuild on a copy in `outputDirectory`, because prebuild edits the project in place. */
 export function checkNativeProjects(projectDirectory: string, outputDirectory: string): string[] {
   for (const input of PREBUILD_INPUTS) {
@@ -84,5 +138,8 @@ export function checkNativeProjects(projectDirectory: string, outputDirectory: s
     path.join(outputDirectory, 'node_modules'),
   );
   runExpoTool('expo', ['prebuild', '--no-install', '--platform', 'all'], outputDirectory);
-  return FILE_RULES.flatMap((rule) => checkFile(outputDirectory, rule));
+  return [
+    ...FILE_RULES.flatMap((rule) => checkFile(outputDirectory, rule)),
+    ...checkAndroidPermissions(outputDirectory),
+  ];
 }
