@@ -1,13 +1,14 @@
 import { type Database, Q } from '@nozbe/watermelondb';
 
 import { countEntities } from './queries';
-import { clipsTable, exhibitorsTable, photosTable } from './tables';
+import { clipsTable, exhibitorsTable, interpreterTurnsTable, photosTable } from './tables';
 import { getShowVisits } from './visits';
 
 export interface ShowContentCounts {
   readonly exhibitorCount: number;
   readonly visitCount: number;
   readonly clipCount: number;
+  readonly turnCount: number;
   readonly photoCount: number;
 }
 
@@ -16,11 +17,12 @@ export async function countVisitContents(
   visitIds: string[],
 ): Promise<Omit<ShowContentCounts, 'exhibitorCount'>> {
   const inVisits = Q.where('visit_id', Q.oneOf(visitIds));
-  const [clipCount, photoCount] = await Promise.all([
+  const [clipCount, turnCount, photoCount] = await Promise.all([
     countEntities(database, clipsTable, inVisits),
+    countEntities(database, interpreterTurnsTable, inVisits),
     countEntities(database, photosTable, inVisits),
   ]);
-  return { visitCount: visitIds.length, clipCount, photoCount };
+  return { visitCount: visitIds.length, clipCount, turnCount, photoCount };
 }
 
 export async function countShowContents(

@@ -180,7 +180,7 @@ export const phrasesTable = defineTable<Phrase>({
   },
 });
 
-export const interpreterTurnsTable = defineTable<InterpreterTurn>({
+export const interpreterTurnsTable = defineTable<InterpreterTurn, 'searchText'>({
   name: 'interpreter_turns',
   fields: {
     visitId: 'string?',

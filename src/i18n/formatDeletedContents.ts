@@ -4,6 +4,7 @@ interface DeletedContentCounts {
   readonly exhibitorCount?: number;
   readonly visitCount: number;
   readonly clipCount: number;
+  readonly turnCount?: number;
   readonly photoCount: number;
 }
 
@@ -13,6 +14,7 @@ export function formatDeletedContents(t: TFunction, counts: DeletedContentCounts
     ['exhibitors', counts.exhibitorCount ?? 0],
     ['visits', counts.visitCount],
     ['clips', counts.clipCount],
+    ['turns', counts.turnCount ?? 0],
     ['photos', counts.photoCount],
   ] as const;
   const items = entries

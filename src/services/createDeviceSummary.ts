@@ -35,7 +35,7 @@ function describeVisit(
   if (remark) return remark;
   const contents = [
     clips.length > 0 && i18n.t('visits.clipCount', { count: clips.length }),
-    turns.length > 0 && i18n.t('interpreter.turnCount', { count: turns.length }),
+    turns.length > 0 && i18n.t('shows.counts.turns', { count: turns.length }),
     photos.length > 0 && i18n.t('photos.photoCount', { count: photos.length }),
   ].filter((content) => content !== false);
   return contents.length > 0

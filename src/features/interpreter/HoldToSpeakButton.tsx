@@ -62,6 +62,7 @@ export function HoldToSpeakButton({ side, conversation, state }: SideProps) {
 const styles = StyleSheet.create({
   button: {
     minHeight: 64,
+    marginTop: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

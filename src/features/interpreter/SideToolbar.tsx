@@ -11,9 +11,8 @@ import { isBusyStatus } from '../../domain/interpreter/conversationState';
 import {
   getOppositeSide,
   getTurnTexts,
-  type TurnText,
+  type TurnContent,
 } from '../../domain/interpreter/interpreterTurn';
-import { useAction, useServices } from '../../hooks';
 import { IconButton, spacing } from '../../ui';
 import { useSpeech } from '../fullScreenText';
 import { LanguageButton } from './LanguageButton';
@@ -24,16 +23,14 @@ export function SideToolbar({ side, conversation, state }: SideProps) {
   const { turn } = state;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { recorder } = useServices();
   const { labels, palette } = useSideAppearance(side, state);
   const { isSpeaking, speakText, stopSpeaking } = useSpeech();
   const buttonProps = { color: palette.text, disabled: isBusyStatus(state.status) };
 
-  const playAloud = useAction(async ({ text, language }: TurnText) => {
-    // Speech synthesis takes the microphone's audio session on iOS.
-    await recorder.stopRecording();
+  function playTranslation(content: TurnContent) {
+    const { text, language } = getTurnTexts(content, getOppositeSide(content.side)).primary;
     speakText(text, language);
-  });
+  }
 
   return (
     <View style={styles.toolbar}>
@@ -51,11 +48,7 @@ export function SideToolbar({ side, conversation, state }: SideProps) {
           {...buttonProps}
           icon={isSpeaking ? Square : Volume2}
           label={isSpeaking ? labels.stopPlaying : labels.playAloud}
-          onPress={
-            isSpeaking
-              ? stopSpeaking
-              : () => playAloud(getTurnTexts(turn, getOppositeSide(turn.side)).primary)
-          }
+          onPress={isSpeaking ? stopSpeaking : () => playTranslation(turn)}
         />
       )}
       <IconButton

@@ -2,8 +2,6 @@ export const interpreter = {
   open: 'Interpret',
   conversation: 'Conversation',
   sides: { me: 'Me', them: 'Supplier' },
-  turnCount_one: '{{count}} interpreted message',
-  turnCount_other: '{{count}} interpreted messages',
   turnOptions: 'Message options',
   translation: {
     add: 'Translate',

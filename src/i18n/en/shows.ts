@@ -24,6 +24,8 @@ export const shows = {
     visits_other: '{{count, number}} visits',
     clips_one: '{{count, number}} clip',
     clips_other: '{{count, number}} clips',
+    turns_one: '{{count, number}} interpreted message',
+    turns_other: '{{count, number}} interpreted messages',
     photos_one: '{{count, number}} photo',
     photos_other: '{{count, number}} photos',
   },

@@ -5,7 +5,6 @@ export const interpreter: KoreanCatalogue<typeof english> = {
   open: '통역',
   conversation: '통역 대화',
   sides: { me: '나', them: '업체' },
-  turnCount_other: '통역 대화 {{count}}건',
   turnOptions: '대화 옵션',
   translation: {
     add: '번역하기',
@@ -14,7 +13,7 @@ export const interpreter: KoreanCatalogue<typeof english> = {
   },
   deleteTurn: '이 내용을 삭제할까요?',
   deleteAttachedTurn: '방문 기록에서도 녹음과 함께 삭제돼요.',
-  phrase: { save: '문구로 저장', saved: '문구에 저장했어요' },
+  phrase: { save: '문장 저장', saved: '자주 쓰는 문장에 저장했어요' },
   attach: {
     label: '방문에 첨부',
     attached: '방문에 첨부됨',

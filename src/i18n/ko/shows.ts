@@ -22,6 +22,7 @@ export const shows: KoreanCatalogue<typeof english> = {
     exhibitors_other: '참가업체 {{count, number}}곳',
     visits_other: '방문 기록 {{count, number}}건',
     clips_other: '녹음 {{count, number}}개',
+    turns_other: '통역 대화 {{count, number}}건',
     photos_other: '사진 {{count, number}}장',
   },
   menu: {
