@@ -29,3 +29,10 @@ registerScreenshots('readiness-warning', {
   screen: 'ShowHome',
   configureFakes: configureNewDevice,
 });
+
+registerScreenshots('readiness-row', {
+  scenario: 'imported',
+  screen: 'ShowHome',
+  runSteps: (page, t) =>
+    page.getByText(t('offlineReadiness.summaries.ready')).scrollIntoViewIfNeeded(),
+});

@@ -34,6 +34,7 @@ async function openShowHome(xByBoothCode?) {
   await createTestPhoto(database, { visitId: visit.id });
   await renderApp(context);
   await pressButton(/Shanghai Automation Expo/);
+  await screen.findByText('Ready to work offline');
   return context;
 }
 
