@@ -2,9 +2,9 @@ import { registerScreenshots } from '../registerScreenshots';
 
 const PHRASES = { scenario: 'emptyShow', screen: 'Phrases' } as const;
 
-async function addStarterPhrases(page, t, firstTranslation = /为了方便记录/) {
+async function addStarterPhrases(page, t, language = 'zh') {
   await page.getByRole('button', { name: t('phrases.starters.title'), exact: true }).click();
-  await page.getByRole('button', { name: firstTranslation }).click();
+  await page.getByRole('button', { name: t(`common.languages.${language}`), exact: true }).click();
   await page.getByRole('searchbox').waitFor();
 }
 
@@ -13,7 +13,7 @@ registerScreenshots('phrases-empty', PHRASES);
 registerScreenshots('phrases-list', {
   ...PHRASES,
   runSteps: async (page, t) => {
-    await addStarterPhrases(page, t, /記録のために/);
+    await addStarterPhrases(page, t, 'ja');
     await addStarterPhrases(page, t);
   },
 });

@@ -41,6 +41,7 @@ test('translates a new phrase on save', async () => {
 test('downloads a missing model from the form', async () => {
   const { platform } = await renderPhrases();
   platform.translator.setModelStatus('ja', 'missing');
+  platform.network.setOnline(true);
   await pressButton('Add phrase');
   await submitText('Any stock?');
 

@@ -1,10 +1,10 @@
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../hooks';
 import type { ScreenProps } from '../../routes';
-import { Card, ListGroup, ScrollScreen, SectionHeader, Text } from '../../ui';
+import { Card, ListGroup, ScrollScreen, SectionHeader, spacing, Text } from '../../ui';
 import { LicenseRow } from './LicenseRow';
 import licenses from './licenses.json';
 
@@ -20,18 +20,16 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
   return (
     <ScrollScreen>
       <Card>
-        <View>
-          <Text role="heading" variant="title">
-            {t('settings.about.appName')}
-          </Text>
-          <Text selectable color="textSecondary">
-            {t('settings.about.version', { version: device.getAppVersion() })}
-          </Text>
-        </View>
+        <Text role="heading" variant="title">
+          {t('settings.about.appName')}
+        </Text>
+        <Text selectable color="textSecondary">
+          {t('settings.about.version', { version: device.getAppVersion() })}
+        </Text>
       </Card>
       <View>
         <SectionHeader title={t('settings.about.translationTitle')} />
-        <Card>
+        <Card style={styles.notices}>
           <Text>{t('settings.about.onDevice')}</Text>
           <Text variant="footnote" color="textSecondary">
             {t(Platform.OS === 'ios' ? 'settings.about.apple' : 'settings.about.google')}
@@ -49,3 +47,5 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ notices: { gap: spacing.md } });
