@@ -16,10 +16,14 @@ async function renderInterpreter() {
   return { ...context, showId };
 }
 
+function waitForResult() {
+  return screen.findByRole('button', { name: 'Play aloud', disabled: false });
+}
+
 async function submitText(text, buttonName = 'Type') {
   await pressButton(buttonName);
   fireEvent.changeText(await screen.findByLabelText('English'), text);
-  await pressButton('Translate');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Translate' })));
 }
 
 async function expectStatusOnBothHalves(status) {
@@ -40,8 +44,8 @@ test.each(['accessibilityTap', 'accessibilityAction'])(
     await expectStatusOnBothHalves('listening');
     fireEvent(button, eventName);
 
-    expect(await screen.findAllByText('[zh] Hello')).toHaveLength(2);
-    await screen.findByRole('button', { name: 'Hold to speak', disabled: false });
+    await waitForResult();
+    expect(screen.getAllByText('[zh] Hello')).toHaveLength(2);
   },
 );
 
@@ -58,6 +62,7 @@ test('a refused microphone shows on both halves and offers the system settings',
 
 test('a recording completes after its missing model is downloaded', async () => {
   const context = await renderInterpreter();
+  context.platform.network.setOnline(true);
   context.platform.transcriber.setModelStatus('en', 'missing');
   await holdToSpeak(context, 'Hello');
   await expectStatusOnBothHalves('modelMissing');
@@ -65,7 +70,8 @@ test('a recording completes after its missing model is downloaded', async () => 
   await pressButton('Download languages');
   await pressButton('Retry');
 
-  expect(await screen.findAllByText('[zh] Hello')).toHaveLength(2);
+  await waitForResult();
+  expect(screen.getAllByText('[zh] Hello')).toHaveLength(2);
 });
 
 test('plays the translation of a corrected text aloud', async () => {
@@ -91,6 +97,7 @@ test('blank text shows an error', async () => {
 test('attaching without an active visit starts a quick visit', async () => {
   const { database, showId } = await renderInterpreter();
   await submitText('Hello');
+  await waitForResult();
 
   await pressButton('Attach to visit');
   await pressButton('Start visit');

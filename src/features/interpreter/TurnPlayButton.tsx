@@ -1,5 +1,5 @@
-import Play from 'lucide-react-native/icons/play';
 import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 

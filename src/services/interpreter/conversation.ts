@@ -11,6 +11,7 @@ import type { Side, TurnContent } from '../../domain/interpreter/interpreterTurn
 import type { Language } from '../../domain/language/language';
 import { LanguageError } from '../../domain/language/LanguageError';
 import type { Services } from '../Services';
+import { createTurnStore } from './turnStore';
 import {
   createEmptyTurn,
   interpretSpeech,
@@ -19,7 +20,6 @@ import {
   translateTurn,
   type TurnTask,
 } from './turnTasks';
-import { createTurnStore } from './turnStore';
 
 export type ConversationDependencies = TaskDependencies &
   Pick<Services, 'database' | 'i18n' | 'mediaStore'>;
