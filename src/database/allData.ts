@@ -8,6 +8,7 @@ import type { ShowContentCounts } from './showContents';
 import {
   clipsTable,
   exhibitorsTable,
+  interpreterTurnsTable,
   pendingDeletionsTable,
   photosTable,
   visitsTable,
@@ -19,6 +20,7 @@ export async function countAllContents(database: Database): Promise<ShowContentC
     visitCount: await countEntities(database, visitsTable),
     clipCount: await countEntities(database, clipsTable),
     photoCount: await countEntities(database, photosTable),
+    turnCount: await countEntities(database, interpreterTurnsTable),
   };
 }
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestContext } from '../../../test/createTestContext';
 import { createTestShow } from '../../../test/factories/records';
@@ -18,7 +18,7 @@ async function renderPhrases(...contents) {
 
 async function submitText(text) {
   fireEvent.changeText(await screen.findByLabelText('Phrase'), text);
-  await pressButton('Save');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
 }
 
 test('adds the starter set in the language of the show', async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { dependencies } from '../../../package.json';
 import { createTestContext } from '../../../test/createTestContext';
@@ -51,7 +51,7 @@ test('keeps the data when the deletion is cancelled', async () => {
   await pressButton(/Delete all data/);
   await screen.findByText(/1 visit and 1 photo/);
 
-  await pressButton('Cancel');
+  await act(async () => platform.dialogs.closeDialog(false));
 
   await screen.findByRole('button', { name: /Delete all data/ });
   expect(await platform.fileSystem.fileExists(photo.path)).toBe(true);
