@@ -53,7 +53,8 @@ test('a refused microphone shows on both halves and offers the system settings',
   const { platform } = await renderInterpreter();
   platform.permissions.setStatus('microphone', 'denied');
 
-  fireEvent(await screen.findByRole('button', { name: '按住说话' }), 'pressIn');
+  const button = await screen.findByRole('button', { name: '按住说话' });
+  await act(async () => fireEvent(button, 'pressIn'));
   await expectStatusOnBothHalves('microphoneDenied');
   await pressButton('Open Settings');
 
@@ -68,7 +69,8 @@ test('a recording completes after its missing model is downloaded', async () => 
   await expectStatusOnBothHalves('modelMissing');
 
   await pressButton('Download languages');
-  await pressButton('Retry');
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  await act(async () => fireEvent.press(retryButton));
 
   await waitForResult();
   expect(screen.getAllByText('[zh] Hello')).toHaveLength(2);
