@@ -4,6 +4,7 @@ import type { Observable } from 'rxjs';
 import type { Clip, ClipStatus } from '../domain/clip/clip';
 import { getClipAudioPath } from '../domain/media/mediaPaths';
 import { generateId } from './generateId';
+import type { Operation } from './operations';
 import { getEntities, getEntity, observeEntity, observeQuery } from './queries';
 import { clipsTable } from './tables';
 import { insertVisitChild } from './visits';
@@ -43,10 +44,9 @@ export function getClipsByStatus(database: Database, ...statuses: ClipStatus[]):
   );
 }
 
-/** Inserts an empty clip with status `recording`. The caller then writes the file at `audioPath`. */
-export function createClip(database: Database, fields: NewClip): Promise<Clip> {
+export function buildEmptyClip(fields: NewClip): Clip {
   const id = generateId();
-  return insertVisitChild(database, clipsTable, {
+  return {
     ...fields,
     id,
     audioPath: getClipAudioPath(fields.visitId, id),
@@ -57,7 +57,26 @@ export function createClip(database: Database, fields: NewClip): Promise<Clip> {
     translation: '',
     status: 'recording',
     errorCode: null,
-  });
+  };
+}
+
+/** Inserts an empty clip with status `recording`. The caller then writes the file at `audioPath`. */
+export function createClip(database: Database, fields: NewClip): Promise<Clip> {
+  return insertVisitChild(database, clipsTable, buildEmptyClip(fields));
+}
+
+/** Inserts and queues a clip whose audio file is already staged. */
+export function createRecordedClip(
+  database: Database,
+  clip: Clip,
+  keepFileOperations: readonly Operation[],
+): Promise<Clip> {
+  return insertVisitChild(
+    database,
+    clipsTable,
+    { ...clip, status: 'recorded' },
+    keepFileOperations,
+  );
 }
 
 /** Saves a user's edit. The status becomes `done`, so the queue discards any pending result. */

@@ -44,7 +44,7 @@ export interface Conversation {
   /** Stops displaying the turn with `turnId`. */
   dismissTurn(turnId: string): void;
   attachToVisit(visitId: string): Promise<void>;
-  /** Completes the turn in progress, then deletes the temporary audio. Never rejects. */
+  /** Completes the turn in progress, then releases the temporary audio. Never rejects. */
   endConversation(): Promise<void>;
 }
 
@@ -129,7 +129,9 @@ export function createConversation(
     attachToVisit: (visitId) => store.attachTurns(visitId).then(() => updateState({ visitId })),
     endConversation: () =>
       stopListening()
-        .then(() => store.deleteRecordings())
-        .catch((error: unknown) => logger.logError('Failed to delete temporary turn audio', error)),
+        .then(() => store.releaseRecordings())
+        .catch((error: unknown) =>
+          logger.logError('Failed to release temporary turn audio', error),
+        ),
   };
 }

@@ -4,6 +4,7 @@ import type { TurnContent } from '../../domain/interpreter/interpreterTurn';
 import { getTemporaryPath, getTurnAudioPath } from '../../domain/media/mediaPaths';
 import { refreshSummary } from '../refreshSummary';
 import type { Services } from '../Services';
+import { saveTurnAsClip } from './saveTurnAsClip';
 
 /** Persists the turns of one conversation. Audio stays temporary until its turn is attached. */
 export interface TurnStore {
@@ -11,17 +12,25 @@ export interface TurnStore {
   saveTurn(content: TurnContent): Promise<void>;
   /** Attaches the turns saved so far, and every later one. */
   attachTurns(visitId: string): Promise<void>;
-  deleteRecordings(): Promise<void>;
+  /** Registers a recording that awaits its transcription, until markTranscribed. */
+  markUntranscribed(turn: TurnContent): void;
+  markTranscribed(turnId: string): void;
+  /** Deletes the temporary audio. An attached visit keeps untranscribed recordings as clips. */
+  releaseRecordings(): Promise<void>;
 }
 
 export function createTurnStore(
-  dependencies: Pick<Services, 'database' | 'platform' | 'i18n' | 'mediaStore'>,
+  dependencies: Pick<
+    Services,
+    'database' | 'platform' | 'i18n' | 'mediaStore' | 'transcriptionQueue'
+  >,
   initialVisitId: string | null,
 ): TurnStore {
   const { database, mediaStore } = dependencies;
   const { fileSystem } = dependencies.platform;
   const recordingDirectory = getTemporaryPath(`conversation-${generateId()}`);
   const unattachedTurnIds = new Set<string>();
+  const untranscribedTurnsById = new Map<string, TurnContent>();
   let attachedVisitId = initialVisitId;
 
   function getRecordingPath(turnId: string): string {
@@ -58,6 +67,15 @@ export function createTurnStore(
       }
       attachedVisitId = visitId;
     },
-    deleteRecordings: () => fileSystem.deletePath(recordingDirectory),
+    markUntranscribed: (turn) => untranscribedTurnsById.set(turn.id, turn),
+    markTranscribed: (turnId) => untranscribedTurnsById.delete(turnId),
+    async releaseRecordings() {
+      if (attachedVisitId !== null) {
+        for (const turn of untranscribedTurnsById.values()) {
+          await saveTurnAsClip(dependencies, attachedVisitId, turn, getRecordingPath(turn.id));
+        }
+      }
+      await fileSystem.deletePath(recordingDirectory);
+    },
   };
 }

@@ -97,7 +97,9 @@ async function interpretRecording(
   context.updateState({ status: 'translating', turn: null });
 
   const audio = { ...turn, durationMs, audioPath: context.store.getRecordingPath(turn.id) };
+  context.store.markUntranscribed(turn);
   const { text } = await transcribeAudio(context.platform, audio, context.signal);
+  context.store.markTranscribed(turn.id);
   if (text !== '') return interpretText(context, turn, text);
   // An accidental press must not remove the text that the other side is reading.
   context.updateState({ turn: previousTurn });
