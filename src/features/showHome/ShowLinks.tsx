@@ -16,7 +16,7 @@ import { Card, Icon, spacing, Text } from '../../ui';
 import { useShowLanguage } from '../offlineReadiness';
 
 /** Gives two columns at the default text size, and fewer as the text grows. */
-const MIN_TILE_WIDTH = 140;
+const MIN_TILE_WIDTH = 100;
 
 export function ShowLinks({ summary, planCount }: { summary: ShowSummary; planCount: number }) {
   const { t } = useTranslation();
