@@ -15,7 +15,7 @@ import { joinDetails, useInterfaceLanguage } from '../../i18n';
 import { Card, Icon, spacing, Text } from '../../ui';
 import { useShowLanguage } from '../offlineReadiness';
 
-/** Gives two columns at the default text size, and fewer as the text grows. */
+/** Gives three columns at the default text size, and fewer as the text grows. */
 const MIN_TILE_WIDTH = 100;
 
 export function ShowLinks({ summary, planCount }: { summary: ShowSummary; planCount: number }) {

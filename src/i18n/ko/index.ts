@@ -1,5 +1,6 @@
 import { activeVisit } from './activeVisit';
 import { clips } from './clips';
+import { cloudSummary } from './cloudSummary';
 import { common } from './common';
 import { exhibitors } from './exhibitors';
 import { floorPlan } from './floorPlan';
@@ -17,7 +18,9 @@ import { report } from './report';
 import { settings } from './settings';
 import { showHome } from './showHome';
 import { shows } from './shows';
+import { summary } from './summary';
 import { templates } from './templates';
+import { terms } from './terms';
 import { visit } from './visit';
 import { visitCompany } from './visitCompany';
 import { visitReview } from './visitReview';
@@ -26,6 +29,7 @@ import { visits } from './visits';
 export const ko = {
   activeVisit,
   clips,
+  cloudSummary,
   common,
   exhibitors,
   floorPlan,
@@ -43,7 +47,9 @@ export const ko = {
   settings,
   showHome,
   shows,
+  summary,
   templates,
+  terms,
   visit,
   visitCompany,
   visitReview,

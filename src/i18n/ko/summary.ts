@@ -1,0 +1,4 @@
+import type { summary as english } from '../en/summary';
+import type { KoreanCatalogue } from './KoreanCatalogue';
+
+export const summary: KoreanCatalogue<typeof english> = {};
