@@ -2,6 +2,7 @@ import type { Database } from '@nozbe/watermelondb';
 
 import type { I18n } from '../i18n';
 import type { Platform } from '../platform/Platform';
+import type { CloudSummary } from './cloudSummary';
 import type { Interpreter } from './interpreter/interpreter';
 import type { LanguageModels } from './languageModels';
 import type { MediaStore } from './mediaStore';
@@ -14,6 +15,7 @@ export interface Services {
   readonly database: Database;
   readonly platform: Platform;
   readonly i18n: I18n;
+  readonly cloudSummary: CloudSummary;
   readonly interpreter: Interpreter;
   readonly languageModels: LanguageModels;
   readonly mediaStore: MediaStore;

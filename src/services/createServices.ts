@@ -3,6 +3,7 @@ import { getSettings } from '../database/settings';
 import { selectInterfaceLanguage } from '../domain/language/language';
 import { createI18n } from '../i18n';
 import type { Platform } from '../platform/Platform';
+import { createCloudSummary } from './cloudSummary';
 import { createInterpreter } from './interpreter/interpreter';
 import { createLanguageModels } from './languageModels';
 import { createMediaStore } from './mediaStore';
@@ -28,6 +29,7 @@ export async function createServices({
     interfaceLanguage ?? selectInterfaceLanguage(platform.device.getLanguageTags()),
   );
 
+  const cloudSummary = createCloudSummary({ database, platform, i18n });
   const mediaStore = createMediaStore({ database, platform });
   const playback = createPlayback({ platform });
   const transcriptionQueue = createTranscriptionQueue({ database, platform, i18n });
@@ -42,11 +44,13 @@ export async function createServices({
   );
   await recorder.recoverClips();
   await transcriptionQueue.startQueue();
+  cloudSummary.watchPendingRequests();
 
   const services = {
     database,
     platform,
     i18n,
+    cloudSummary,
     languageModels,
     mediaStore,
     playback,
