@@ -15,6 +15,7 @@ import {
   interpreterTurnsTable,
   photosTable,
   showsTable,
+  termsTable,
   visitsTable,
 } from './tables';
 import { getShowVisits, prepareVisitedFlagUpdates } from './visits';
@@ -22,7 +23,13 @@ import { writeForEntity } from './writers';
 
 // Each function deletes rows and schedules their files in one batch. MediaStore deletes the files.
 
-const VISIT_CHILD_TABLES = [clipsTable, photosTable, followUpsTable, interpreterTurnsTable];
+const VISIT_CHILD_TABLES = [
+  clipsTable,
+  photosTable,
+  followUpsTable,
+  interpreterTurnsTable,
+  termsTable,
+];
 const SHOW_CHILD_TABLES = [hallsTable, exhibitorsTable];
 
 async function prepareChildDeletes(

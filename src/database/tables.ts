@@ -16,6 +16,7 @@ import type { Settings } from '../domain/settings/settings';
 import type { Hall } from '../domain/show/hall';
 import type { Show } from '../domain/show/show';
 import type { CustomTemplate } from '../domain/template/template';
+import type { Term } from '../domain/terms/visitTerm';
 import type { Visit } from '../domain/visit/visit';
 import { defineTable, type Entity } from './defineTable';
 
@@ -166,6 +167,21 @@ export const followUpsTable = defineTable<FollowUp, 'searchText'>({
   },
   indexedFields: ['visitId'],
   derivedFields: deriveSearchText(listFollowUpTexts),
+});
+
+export const termsTable = defineTable<Term>({
+  name: 'terms',
+  fields: {
+    visitId: 'string',
+    value: 'json',
+    product: 'string',
+    evidence: 'json',
+    sourceKey: 'string?',
+    isConfirmed: 'boolean',
+    isEdited: 'boolean',
+    sortIndex: 'number',
+  },
+  indexedFields: ['visitId'],
 });
 
 export const phrasesTable = defineTable<Phrase>({

@@ -9,6 +9,7 @@ import {
   followUpsTable,
   interpreterTurnsTable,
   photosTable,
+  termsTable,
   visitsTable,
 } from './tables';
 
@@ -19,6 +20,7 @@ export const RECORD_TABLES = [
   photosTable,
   followUpsTable,
   interpreterTurnsTable,
+  termsTable,
 ];
 
 function groupByVisitId<T extends { readonly visitId: string | null }>(entities: readonly T[]) {
@@ -31,7 +33,7 @@ function groupByVisitId<T extends { readonly visitId: string | null }>(entities:
   return groups;
 }
 
-/** Oldest first. Runs six queries, regardless of how many visits match `visitClause`. */
+/** Oldest first. Runs seven queries, regardless of how many visits match `visitClause`. */
 export async function getVisitRecords(
   database: Database,
   visitClause: Q.Clause,
@@ -39,7 +41,7 @@ export async function getVisitRecords(
   const visits = await getEntities(database, visitsTable, visitClause, Q.sortBy('started_at'));
   const exhibitorIds = visits.map(({ exhibitorId }) => exhibitorId).filter((id) => id !== null);
   const childClause = Q.where('visit_id', Q.oneOf(visits.map(({ id }) => id)));
-  const [exhibitors, clips, photos, followUps, turns] = await Promise.all([
+  const [exhibitors, clips, photos, followUps, turns, terms] = await Promise.all([
     getEntities(database, exhibitorsTable, Q.where('id', Q.oneOf(exhibitorIds))),
     getEntities(database, clipsTable, childClause, Q.sortBy('recorded_at')).then(groupByVisitId),
     getEntities(database, photosTable, childClause, Q.sortBy('taken_at')).then(groupByVisitId),
@@ -47,6 +49,7 @@ export async function getVisitRecords(
     getEntities(database, interpreterTurnsTable, childClause, Q.sortBy('spoken_at')).then(
       groupByVisitId,
     ),
+    getEntities(database, termsTable, childClause, Q.sortBy('sort_index')).then(groupByVisitId),
   ]);
   const exhibitorsById = new Map(exhibitors.map((exhibitor) => [exhibitor.id, exhibitor]));
   return visits.map((visit) => ({
@@ -56,6 +59,7 @@ export async function getVisitRecords(
     turns: turns.get(visit.id) ?? [],
     photos: photos.get(visit.id) ?? [],
     followUps: followUps.get(visit.id) ?? [],
+    terms: terms.get(visit.id) ?? [],
   }));
 }
 

@@ -3,6 +3,7 @@ import type { Exhibitor } from '../exhibitor/exhibitor';
 import type { FollowUp } from '../followUp/followUp';
 import type { InterpreterTurn } from '../interpreter/interpreterTurn';
 import type { Photo } from '../photo/photo';
+import type { Term } from '../terms/visitTerm';
 import type { Visit } from './visit';
 
 /** A visit with everything recorded during it. Each list is in chronological order. */
@@ -14,4 +15,5 @@ export interface VisitRecord {
   readonly turns: readonly InterpreterTurn[];
   readonly photos: readonly Photo[];
   readonly followUps: readonly FollowUp[];
+  readonly terms: readonly Term[];
 }

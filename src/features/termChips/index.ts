@@ -1,0 +1,2 @@
+export { AmountMismatchNotice } from './AmountMismatchNotice';
+export { TermChips } from './TermChips';

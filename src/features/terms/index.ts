@@ -1,0 +1,3 @@
+export { CurrencyField } from './CurrencyField';
+export { TermFormSheet } from './TermFormSheet';
+export { TermsSection } from './TermsSection';
