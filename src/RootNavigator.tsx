@@ -24,6 +24,7 @@ import { ShowFormSheet } from './features/showForm';
 import { ShowHomeScreen } from './features/showHome';
 import { ShowsScreen } from './features/shows';
 import { QuestionFormSheet, TemplateEditorScreen, TemplatesScreen } from './features/templates';
+import { TermFormSheet } from './features/terms';
 import { VisitQuestionScreen, VisitScreen } from './features/visit';
 import { VisitCompanyScreen } from './features/visitCompany';
 import { VisitReviewScreen } from './features/visitReview';
@@ -108,6 +109,7 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
             <Stack.Screen name="OptionPicker" component={OptionPickerSheet} />
             <Stack.Screen name="QuestionForm" component={QuestionFormSheet} />
             <Stack.Screen name="PhraseForm" component={PhraseFormSheet} />
+            <Stack.Screen name="TermForm" component={TermFormSheet} />
             <Stack.Screen name="ShowForm" component={ShowFormSheet} />
             <Stack.Screen name="ExhibitorForm" component={ExhibitorFormSheet} />
           </Stack.Group>

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Side } from './domain/interpreter/interpreterTurn';
 import type { Language } from './domain/language/language';
 import type { PlanWarning } from './domain/pack/pack';
+import type { TermKind } from './domain/terms/term';
 import type { ExternalFile } from './platform/FileSystem';
 
 export type RouteParameters = {
@@ -47,6 +48,8 @@ export type RouteParameters = {
   PhraseForm: { phraseId: string } | { targetLanguage: Language; text?: string };
   /** Without `questionId` the form adds a question. */
   QuestionForm: { templateId: string; questionId?: string };
+  /** Edits `termId`, or adds a term with `kind` preselected. */
+  TermForm: { visitId: string; termId?: string; kind?: TermKind };
   /** Without `showId` the form creates a show. */
   ShowForm: { showId?: string };
   /** Edits `exhibitorId`, or adds an exhibitor to `showId` with `name` prefilled. */

@@ -16,6 +16,7 @@ export const showDetailsSchema = z
       .nullable()
       .transform((city) => city || null),
     counterpartLanguage: z.enum(LANGUAGES).nullable(),
+    localCurrency: z.string().nullish(),
   })
   .refine(({ startDate, endDate }) => startDate <= endDate, { path: ['endDate'] });
 
@@ -36,5 +37,10 @@ export function buildNewShow(
   details: ShowDetails,
   importedAt: Show['importedAt'],
 ): Omit<Show, 'id'> {
-  return { ...details, importedAt, packVersion: null, localCurrency: null };
+  return {
+    ...details,
+    importedAt,
+    packVersion: null,
+    localCurrency: details.localCurrency ?? null,
+  };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getTurnTexts, type InterpreterTurn } from '../../domain/interpreter/interpreterTurn';
 import { Badge, IconButton, spacing, Text } from '../../ui';
+import { AmountMismatchNotice, TermChips } from '../termChips';
 import { TurnPlayButton } from './TurnPlayButton';
 import { useTurnMenu } from './useTurnMenu';
 
@@ -37,6 +38,8 @@ export function TurnRow({ turn, timeLabel }: { turn: InterpreterTurn; timeLabel:
           {secondary.text}
         </Text>
       )}
+      <AmountMismatchNotice {...turn} />
+      {turn.visitId !== null && <TermChips visitId={turn.visitId} sourceId={turn.id} />}
     </View>
   );
 }

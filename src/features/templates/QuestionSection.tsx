@@ -32,7 +32,7 @@ function QuestionRow({ question: { text, termKinds }, index, onPress }: Question
         <Text>{getLocalizedText(text, language)}</Text>
         {termKinds.length > 0 && (
           <Text variant="footnote" color="textSecondary">
-            {termKinds.map((kind) => t(`templates.termKinds.${kind}`)).join(' · ')}
+            {termKinds.map((kind) => t(`terms.kinds.${kind}`)).join(' · ')}
           </Text>
         )}
         {missingLanguages.length > 0 && (

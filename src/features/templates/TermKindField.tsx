@@ -22,7 +22,7 @@ export function TermKindField({ value, onChange }: TermKindFieldProps) {
         {TERM_KINDS.map((kind) => (
           <Chip
             key={kind}
-            label={t(`templates.termKinds.${kind}`)}
+            label={t(`terms.kinds.${kind}`)}
             isSelected={value.includes(kind)}
             onPress={() => toggleKind(kind)}
           />

@@ -48,6 +48,7 @@ export const report = {
     website: 'Website',
     rating: 'Rating',
     summary: 'Summary',
+    terms: 'Terms',
     keyPoints: 'Key points',
     notes: 'Notes',
     conversation: 'Conversation',

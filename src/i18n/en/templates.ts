@@ -73,15 +73,4 @@ export const templates = {
     unsupported: 'This phone can’t translate that. Type a translation, or save without one.',
     failed: 'Try again, type a translation, or save without one.',
   },
-  termKinds: {
-    unitPrice: 'Unit price',
-    moq: 'MOQ',
-    leadTime: 'Lead time',
-    toolingCost: 'Tooling cost',
-    sampleCost: 'Sample cost',
-    deposit: 'Deposit',
-    warranty: 'Warranty',
-    incoterm: 'Trade terms',
-    certification: 'Certificates',
-  },
 };

@@ -50,6 +50,7 @@ export const report: KoreanCatalogue<typeof english> = {
     website: '웹사이트',
     rating: '평가',
     summary: '요약',
+    terms: '거래 조건',
     keyPoints: '핵심 내용',
     notes: '메모',
     conversation: '통역 대화',

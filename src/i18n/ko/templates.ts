@@ -74,15 +74,4 @@ export const templates: KoreanCatalogue<typeof english> = {
     unsupported: '이 휴대폰에서는 번역할 수 없어요. 번역을 직접 입력하거나 이대로 저장해 주세요.',
     failed: '다시 시도해 주세요. 번역을 직접 입력하거나 이대로 저장해도 돼요.',
   },
-  termKinds: {
-    unitPrice: '단가',
-    moq: 'MOQ',
-    leadTime: '납기',
-    toolingCost: '금형비',
-    sampleCost: '샘플 비용',
-    deposit: '선금',
-    warranty: '보증 기간',
-    incoterm: '인도 조건',
-    certification: '인증',
-  },
 };

@@ -16,6 +16,7 @@ import {
   type I18n,
   joinDetails,
 } from '../../i18n';
+import { buildTermsTable } from './buildTermsTable';
 
 const MAX_RATING = 5;
 const SCHEDULE_FIELDS = ['date', 'time', 'company', 'booth', 'rating'] as const;
@@ -51,7 +52,7 @@ function buildVisitBlocks(record: VisitRecord, i18n: I18n): ReportBlock[] {
   const blocks: ReportBlock[] = [];
 
   function appendField(
-    field: 'summary' | 'keyPoints' | 'notes' | 'conversation' | 'photos' | 'followUps',
+    field: 'summary' | 'terms' | 'keyPoints' | 'notes' | 'conversation' | 'photos' | 'followUps',
     block: ReportBlock,
   ) {
     blocks.push({ type: 'heading', level: 4, text: i18n.t(`report.fields.${field}`) }, block);
@@ -59,6 +60,7 @@ function buildVisitBlocks(record: VisitRecord, i18n: I18n): ReportBlock[] {
 
   if (summary && hasText(summary.text))
     appendField('summary', { type: 'paragraph', text: summary.text });
+  if (record.terms.length > 0) appendField('terms', buildTermsTable(record.terms, i18n.t));
   if (keyPoints.length > 0) appendField('keyPoints', { type: 'list', items: keyPoints });
   if (hasText(notes)) appendField('notes', { type: 'paragraph', text: notes });
   if (conversation.length > 0) appendField('conversation', { type: 'list', items: conversation });
