@@ -12,6 +12,7 @@ import { FakePdfPrinter } from './FakePdfPrinter';
 import { FakePermissions } from './FakePermissions';
 import { FakeShareSheet } from './FakeShareSheet';
 import { FakeSpeechSynthesizer } from './FakeSpeechSynthesizer';
+import { FakeSummaryService } from './FakeSummaryService';
 import { FakeToaster } from './FakeToaster';
 import { FakeTranscriber } from './FakeTranscriber';
 import { FakeTranslator } from './FakeTranslator';
@@ -54,6 +55,7 @@ function createFakes(overrides: PlatformOverrides) {
     permissions: fakePermissions,
     shareSheet: new FakeShareSheet(fileSystem),
     speechSynthesizer: new FakeSpeechSynthesizer(),
+    summaryService: new FakeSummaryService(),
     toaster: new FakeToaster(),
     transcriber: new FakeTranscriber(network, permissions),
     translator: new FakeTranslator(network),

@@ -21,6 +21,7 @@ import { createTranslator } from './language/translator';
 import { createMicrophone } from './microphone';
 import { createPdfPrinter } from './pdfPrinter';
 import { createPermissions } from './permissions';
+import { createSummaryService } from './summaryService';
 import { createFilePicker, createShareSheet, createToaster } from './systemUi';
 import { CameraPreview } from './views/CameraPreview';
 import { DatePicker } from './views/DatePicker';
@@ -48,6 +49,7 @@ export function createPhonePlatform(): Platform {
     permissions: createPermissions(speechRecognition.isDenied),
     shareSheet: createShareSheet(),
     speechSynthesizer: createSpeechSynthesizer(languageModule, logger),
+    summaryService: createSummaryService(),
     toaster: createToaster(),
     transcriber: speechRecognition.transcriber,
     translator: createTranslator(languageModule),

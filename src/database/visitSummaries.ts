@@ -6,21 +6,26 @@ import {
   type SummaryDraft,
 } from '../domain/summary/mergeSummary';
 import type { Timestamp } from '../domain/time/time';
+import type { Visit } from '../domain/visit/visit';
 import type { VisitRecord } from '../domain/visit/visitRecord';
 import { generateId } from './generateId';
 import { commitOperations, type Operation, prepareCreate, prepareDelete } from './operations';
+import { getSettings } from './settings';
 import { followUpsTable } from './tables';
+import { prepareTermRegeneration } from './terms';
 import { getVisitRecord } from './visitRecords';
 import { prepareVisitUpdate } from './visits';
 
-/** Runs inside the writer, so that no edit or transcript commits between its read and its write. */
-type CreateDraft = (record: VisitRecord) => SummaryDraft;
+/**
+ * Runs inside the writer, so that no edit or transcript commits between its read and its write.
+ * Null keeps the stored summary.
+ */
+type CreateDraft = (record: VisitRecord) => SummaryDraft | null;
 
 async function prepareSummaryUpdate(
   database: Database,
   { visit, followUps }: VisitRecord,
   draft: SummaryDraft,
-  finishedAt?: Timestamp,
 ): Promise<Operation[]> {
   const { dismissedSourceKeys } = visit;
   const summary = mergeSummary(visit.summary, draft, dismissedSourceKeys);
@@ -30,7 +35,7 @@ async function prepareSummaryUpdate(
     dismissedSourceKeys,
   );
   return [
-    ...(await prepareVisitUpdate(database, visit, { status: 'finished', finishedAt, summary })),
+    ...(await prepareVisitUpdate(database, visit, { status: 'finished', summary })),
     ...deletedIds.map((id) => prepareDelete(followUpsTable, id)),
     ...additions.map((item, index) =>
       prepareCreate(followUpsTable, {
@@ -47,24 +52,43 @@ async function prepareSummaryUpdate(
   ];
 }
 
-/** Finishes the visit and saves its summary in one batch. Does nothing unless it is active. */
+async function commitRegeneration(
+  database: Database,
+  record: VisitRecord,
+  createDraft: CreateDraft,
+  changes: Partial<Pick<Visit, 'finishedAt' | 'isCloudSummaryPending'>> = {},
+): Promise<void> {
+  const { terms, operations } = await prepareTermRegeneration(database, record);
+  const draft = createDraft({ ...record, terms });
+  const visit = { ...record.visit, ...changes };
+  const summaryOperations = draft
+    ? await prepareSummaryUpdate(database, { ...record, visit }, draft)
+    : [];
+  await commitOperations(database, [...operations, ...summaryOperations]);
+}
+
+/**
+ * In one batch, finishes the visit, saves its terms and summary, and schedules the cloud request
+ * when cloud summary is on. Does nothing unless the visit is active.
+ */
 export function saveFinishedVisit(
   database: Database,
   visitId: string,
   finishedAt: Timestamp,
-  createDraft: CreateDraft,
+  createDraft: (record: VisitRecord) => SummaryDraft,
 ): Promise<void> {
   return database.write(async () => {
     const record = await getVisitRecord(database, visitId);
     if (record?.visit.status !== 'active') return;
-    await commitOperations(
-      database,
-      await prepareSummaryUpdate(database, record, createDraft(record), finishedAt),
-    );
+    const { isCloudSummaryEnabled } = await getSettings(database);
+    await commitRegeneration(database, record, createDraft, {
+      finishedAt,
+      isCloudSummaryPending: isCloudSummaryEnabled,
+    });
   });
 }
 
-/** Does nothing unless the visit is finished. */
+/** Regenerates the visit's terms and, when it is finished, its summary. */
 export function saveRegeneratedSummary(
   database: Database,
   visitId: string,
@@ -72,10 +96,8 @@ export function saveRegeneratedSummary(
 ): Promise<void> {
   return database.write(async () => {
     const record = await getVisitRecord(database, visitId);
-    if (record?.visit.status !== 'finished') return;
-    await commitOperations(
-      database,
-      await prepareSummaryUpdate(database, record, createDraft(record)),
-    );
+    if (!record) return;
+    const isFinished = record.visit.status === 'finished';
+    await commitRegeneration(database, record, isFinished ? createDraft : () => null);
   });
 }

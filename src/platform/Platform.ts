@@ -7,6 +7,7 @@ import type { Microphone } from './Microphone';
 import type { PdfPrinter } from './PdfPrinter';
 import type { Permissions } from './Permissions';
 import type { SpeechSynthesizer } from './SpeechSynthesizer';
+import type { SummaryService } from './SummaryService';
 import type { Dialogs, FilePicker, Haptics, ShareSheet, Toaster } from './systemUi';
 import type { Transcriber } from './Transcriber';
 import type { Translator } from './Translator';
@@ -31,6 +32,7 @@ export interface Platform {
   readonly permissions: Permissions;
   readonly shareSheet: ShareSheet;
   readonly speechSynthesizer: SpeechSynthesizer;
+  readonly summaryService: SummaryService;
   readonly toaster: Toaster;
   readonly transcriber: Transcriber;
   readonly translator: Translator;

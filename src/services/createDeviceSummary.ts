@@ -1,64 +1,77 @@
-import { type ExtractedSummary, extractSummary } from '../domain/summary/extractSummary';
+import { extractSummary } from '../domain/summary/extractSummary';
+import { groupHeadlineTerms } from '../domain/summary/headlineTerms';
 import type { SummaryDraft } from '../domain/summary/mergeSummary';
+import type { Term } from '../domain/terms/visitTerm';
+import type { Visit } from '../domain/visit/visit';
 import type { VisitRecord } from '../domain/visit/visitRecord';
-import { getInterfaceLanguage, type I18n } from '../i18n';
+import {
+  formatTermConditions,
+  formatTermValue,
+  getInterfaceLanguage,
+  type I18n,
+  joinDetails,
+} from '../i18n';
 import type { Services } from './Services';
 
 const MAX_LISTED_CATEGORY_COUNT = 3;
-const MAX_LISTED_TOPIC_COUNT = 4;
 
-function formatList(i18n: I18n, items: readonly string[]): string {
-  if (items.length < 2) return items.join('');
-  return i18n.t('visitReview.generated.list', {
-    items: items.slice(0, -1).join(', '),
-    lastItem: items.at(-1),
-  });
-}
-
-function describeCompany(i18n: I18n, { exhibitor }: VisitRecord): string {
+function describeCategories({ t }: I18n, { exhibitor }: VisitRecord): string {
   const categories = exhibitor?.categories.slice(0, MAX_LISTED_CATEGORY_COUNT).join(', ');
-  return categories ? i18n.t('visitReview.generated.categories', { categories }) : '';
+  return categories ? t('summary.categories', { categories }) : '';
 }
 
-function describeVisit(
-  i18n: I18n,
-  { clips, turns, photos }: VisitRecord,
-  { topics, introduction, remark }: ExtractedSummary,
-): string {
-  if (topics.length > 0) {
-    const topicNames = topics
-      .slice(0, MAX_LISTED_TOPIC_COUNT)
-      .map((topic) => i18n.t(`visitReview.generated.topicNames.${topic}`));
-    return i18n.t('visitReview.generated.topics', { topics: formatList(i18n, topicNames) });
-  }
-  if (introduction) return '';
-  if (remark) return remark;
+function describeTerm({ t }: I18n, { value, product }: Term): string {
+  const amount = formatTermValue(t, value);
+  const details = joinDetails([product, formatTermConditions(t, value)]);
+  return details ? `${amount} (${details})` : amount;
+}
+
+function describeTerms(i18n: I18n, { terms }: VisitRecord): string {
+  const clauses = groupHeadlineTerms(terms).map((group) => {
+    const values = new Set(group.terms.map((term) => describeTerm(i18n, term)));
+    return i18n.t(`summary.terms.${group.kind}`, { values: [...values].join(' / ') });
+  });
+  const text = clauses.join(', ');
+  return text && `${text.charAt(0).toUpperCase()}${text.slice(1)}.`;
+}
+
+function describeContents({ t }: I18n, { clips, turns, photos }: VisitRecord): string {
   const contents = [
-    clips.length > 0 && i18n.t('visits.clipCount', { count: clips.length }),
-    turns.length > 0 && i18n.t('shows.counts.turns', { count: turns.length }),
-    photos.length > 0 && i18n.t('photos.photoCount', { count: photos.length }),
-  ].filter((content) => content !== false);
-  return contents.length > 0
-    ? i18n.t('visitReview.generated.contents', { contents: formatList(i18n, contents) })
-    : i18n.t('visitReview.generated.noContents');
+    clips.length > 0 && t('visits.clipCount', { count: clips.length }),
+    turns.length > 0 && t('shows.counts.turns', { count: turns.length }),
+    photos.length > 0 && t('photos.photoCount', { count: photos.length }),
+  ]
+    .filter(Boolean)
+    .join(', ');
+  return contents ? t('summary.contents', { contents }) : t('summary.noContents');
 }
 
-/** The text says what the company makes and what was covered; the key points carry the details. */
+function listReservedSourceKeys({ summary, dismissedSourceKeys }: Visit): string[] {
+  const editedKeyPoints = summary?.keyPoints.filter(({ isEdited }) => isEdited) ?? [];
+  return [...dismissedSourceKeys, ...editedKeyPoints.flatMap(({ sourceKey }) => sourceKey ?? [])];
+}
+
+/**
+ * The text states the product, price, MOQ and lead time; the key points carry everything else.
+ * Its amounts come from `record.terms`, so they are those of the original transcript.
+ */
 export function createDeviceSummary(
   { platform, i18n }: Pick<Services, 'platform' | 'i18n'>,
   record: VisitRecord,
 ): SummaryDraft {
-  const extracted = extractSummary({
-    clips: record.clips,
-    turns: record.turns,
+  const { introduction, remark, keyPoints, followUps } = extractSummary({
+    ...record,
     notes: record.visit.notes,
     language: getInterfaceLanguage(i18n),
+    reservedSourceKeys: listReservedSourceKeys(record.visit),
   });
-  const company = extracted.introduction ?? describeCompany(i18n, record);
+  const product = introduction ?? describeCategories(i18n, record);
+  const details =
+    describeTerms(i18n, record) || remark || (introduction ? '' : describeContents(i18n, record));
   return {
-    text: `${company} ${describeVisit(i18n, record, extracted)}`.trim(),
-    keyPoints: extracted.keyPoints,
-    followUps: extracted.followUps,
+    text: `${product} ${details}`.trim(),
+    keyPoints,
+    followUps,
     source: 'device',
     generatedAt: platform.clock.getTimestamp(),
   };

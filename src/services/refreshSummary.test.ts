@@ -16,13 +16,15 @@ import { refreshSummary } from './refreshSummary';
 async function createFinishedVisit() {
   const { services, database } = await createTestContext();
   const clip = await createTestClip(database, {
-    translation: 'The MOQ is 50. I will send a catalog.',
+    translation: 'We make motors. The MOQ is 50. I will send a catalog.',
   });
   const { visitId } = clip;
   await finishVisit(services, visitId);
   const { visit, followUps } = await getVisitRecord(database, visitId);
 
-  async function correctTranslation(translation = 'The MOQ is 15. I will send a drawing.') {
+  async function correctTranslation(
+    translation = 'We make motors. The MOQ is 15. I will send a drawing.',
+  ) {
     await updateClip(database, clip.id, { translation });
     await refreshSummary(services, visitId);
     const record = await getVisitRecord(database, visitId);

@@ -1,9 +1,17 @@
+import type { Term } from '../terms/visitTerm';
 import { collectSentences, type Sentence, type SummaryInput } from './collectSentences';
+import { findHeadlineSentences, groupHeadlineTerms } from './headlineTerms';
+import { removeSpeaker } from './removeSpeaker';
 import { selectKeyPoints } from './selectKeyPoints';
-import { SUMMARY_TOPICS, type SummaryTopic } from './summaryVocabulary';
 
 /** Bounds an item taken from recognizer output that has no punctuation. */
 const MAX_ITEM_LENGTH = 280;
+
+interface ExtractionInput extends SummaryInput {
+  readonly terms?: readonly Term[];
+  /** Key points that the user edited or deleted, whose sentences must not move into the text. */
+  readonly reservedSourceKeys?: readonly string[];
+}
 
 export interface ExtractedItem {
   readonly sourceKey: string;
@@ -13,10 +21,8 @@ export interface ExtractedItem {
 export interface ExtractedSummary {
   /** The first sentence that says what the company makes. */
   readonly introduction: string | null;
-  /** The user's first remark. It represents a visit that has no introduction and no topic. */
+  /** The first informative statement of a visit that has no introduction and no headline term. */
   readonly remark: string | null;
-  /** Topics that a statement mentions. An unanswered question contributes none. */
-  readonly topics: readonly SummaryTopic[];
   readonly keyPoints: readonly ExtractedItem[];
   readonly followUps: readonly ExtractedItem[];
 }
@@ -35,7 +41,9 @@ function quoteSpeech(text: string, { isUserAuthored }: Sentence): string {
 
 function formatProse(sentence: Sentence): string {
   const text = truncateText(sentence.text);
-  return quoteSpeech(/[.!。！…]$/.test(text) ? text : `${text}.`, sentence);
+  const prose = /[.!。！…]$/.test(text) ? text : `${text}.`;
+  const isSpokenIntroduction = sentence.kind === 'introduction' && !sentence.isUserAuthored;
+  return (isSpokenIntroduction ? removeSpeaker(prose) : null) ?? quoteSpeech(prose, sentence);
 }
 
 function formatKeyPoint({ sourceKey, text }: Sentence): ExtractedItem {
@@ -50,25 +58,27 @@ function formatFollowUp(sentence: Sentence): ExtractedItem {
 }
 
 /** Selects sentences from the clips, turns and notes. A sentence is used at most once. */
-export function extractSummary(input: SummaryInput): ExtractedSummary {
+export function extractSummary({
+  terms = [],
+  reservedSourceKeys = [],
+  ...input
+}: ExtractionInput): ExtractedSummary {
   const sentences = collectSentences(input);
   const statements = sentences.filter(
     ({ kind }) => kind === 'statement' || kind === 'introduction',
   );
-  const introduction = statements.find(({ kind }) => kind === 'introduction');
-  const topics = SUMMARY_TOPICS.filter((topic) =>
-    statements.some((statement) => statement.topics.includes(topic)),
-  );
-  const needsRemark = !introduction && topics.length === 0;
-  const remark = needsRemark ? statements.find(({ isUserAuthored }) => isUserAuthored) : undefined;
-  const details = statements.filter(
-    (statement) => statement !== introduction && statement !== remark,
-  );
+  const headlineSentences = findHeadlineSentences(statements, terms, input.language);
+  const details = statements.filter((statement) => !headlineSentences.has(statement));
+  const textCandidates = details.filter(({ sourceKey }) => !reservedSourceKeys.includes(sourceKey));
+  const introduction = textCandidates.find(({ kind }) => kind === 'introduction');
+  const needsRemark = !introduction && groupHeadlineTerms(terms).length === 0;
+  const remark = needsRemark ? selectKeyPoints(textCandidates)[0] : undefined;
   return {
     introduction: introduction ? formatProse(introduction) : null,
     remark: remark ? formatProse(remark) : null,
-    topics,
-    keyPoints: selectKeyPoints(details).map(formatKeyPoint),
+    keyPoints: selectKeyPoints(
+      details.filter((detail) => detail !== introduction && detail !== remark),
+    ).map(formatKeyPoint),
     followUps: sentences.filter(({ kind }) => kind === 'followUp').map(formatFollowUp),
   };
 }

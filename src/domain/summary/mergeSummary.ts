@@ -4,7 +4,10 @@ import { MAX_KEY_POINT_COUNT } from './selectKeyPoints';
 import type { KeyPoint, Summary } from './summary';
 
 /** A generated summary, before the user's edits and deletions are applied to it. */
-export interface SummaryDraft extends Pick<Summary, 'text' | 'source' | 'generatedAt'> {
+export interface SummaryDraft extends Pick<
+  Summary,
+  'text' | 'source' | 'requestHash' | 'generatedAt'
+> {
   readonly keyPoints: readonly ExtractedItem[];
   readonly followUps: readonly ExtractedItem[];
 }
@@ -52,6 +55,7 @@ export function mergeSummary(
     isTextEdited: current?.isTextEdited ?? false,
     keyPoints: mergeKeyPoints(current?.keyPoints ?? [], draft.keyPoints, dismissedSourceKeys),
     source: draft.source,
+    requestHash: draft.requestHash,
     generatedAt: draft.generatedAt,
   };
 }

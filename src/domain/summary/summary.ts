@@ -15,5 +15,7 @@ export interface Summary {
   readonly isTextEdited: boolean;
   readonly keyPoints: readonly KeyPoint[];
   readonly source: 'device' | 'cloud';
+  /** The hash of the request that produced a cloud summary. */
+  readonly requestHash?: string;
   readonly generatedAt: Timestamp;
 }

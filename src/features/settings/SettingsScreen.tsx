@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../routes';
 import { ListGroup, ListRow, ScrollScreen } from '../../ui';
 import { ActiveVisitBar } from '../activeVisit';
 import { ModelList } from '../languageModels';
+import { CloudSummarySection } from './CloudSummarySection';
 import { DataSection } from './DataSection';
 import { PreferenceRows } from './PreferenceRows';
 import { StorageSection } from './StorageSection';
@@ -21,6 +22,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <ScrollScreen footer={<ActiveVisitBar />}>
       <PreferenceRows />
       <ModelList />
+      <CloudSummarySection />
       <StorageSection />
       <DataSection />
       <ListGroup>

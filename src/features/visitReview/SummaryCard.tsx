@@ -1,15 +1,16 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { saveSummaryText } from '../../database/summaryEdits';
 import { updateVisit } from '../../database/visits';
-import type { Visit } from '../../domain/visit/visit';
+import type { VisitRecord } from '../../domain/visit/visitRecord';
 import { useAction, useServices } from '../../hooks';
-import { Card, Icon, RatingInput, spacing, Text } from '../../ui';
+import { Card, RatingInput, spacing } from '../../ui';
 import { GeneratedTextInput } from './GeneratedTextInput';
+import { SummarySource } from './SummarySource';
 
-export function SummaryCard({ visit }: { visit: Visit }) {
+export function SummaryCard({ record }: { record: VisitRecord }) {
+  const { visit } = record;
   const { t } = useTranslation();
   const { database, platform } = useServices();
   const saveText = useAction((text: string) => saveSummaryText(database, visit.id, text));
@@ -20,14 +21,7 @@ export function SummaryCard({ visit }: { visit: Visit }) {
 
   return (
     <Card style={styles.card}>
-      {visit.summary?.source === 'device' && (
-        <View style={styles.source}>
-          <Icon icon={ShieldCheck} size={14} color="textSecondary" />
-          <Text variant="caption" color="textSecondary" style={styles.sourceLabel}>
-            {t('visitReview.madeOnDevice')}
-          </Text>
-        </View>
-      )}
+      <SummarySource record={record} />
       <GeneratedTextInput
         label={t('visitReview.summary')}
         placeholder={t('visitReview.summaryPlaceholder')}
@@ -46,6 +40,4 @@ export function SummaryCard({ visit }: { visit: Visit }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm },
-  source: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.sm },
-  sourceLabel: { flex: 1 },
 });

@@ -1,1 +1,17 @@
-export const summary = {};
+export const summary = {
+  statuses: {
+    device: 'Made on this phone',
+    cloud: 'Cloud summary',
+    requesting: 'Writing the cloud summary…',
+    waiting: 'Cloud summary starts when the clips are ready',
+    outdated: 'This visit changed after its cloud summary',
+  },
+  categories: '{{categories}} supplier.',
+  contents: 'Visited the booth and saved {{contents}}.',
+  noContents: 'Visited the booth.',
+  terms: {
+    unitPrice: 'unit price {{values}}',
+    moq: 'minimum order {{values}}',
+    leadTime: 'lead time {{values}}',
+  },
+};
