@@ -2,7 +2,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 
-import { createSummaryService } from './summaryService';
+import { createSummaryService } from '../src/adapters/summaryService';
+
+// Tests in src/adapters run under jest-expo, which mocks fetch. These need a real one.
 
 const REQUEST = { language: 'en', questions: [], answers: [], notes: 'MOQ 50' };
 const RESPONSE = { summary: 'Servo line', keyPoints: ['MOQ 50 units'], followUps: [] };
