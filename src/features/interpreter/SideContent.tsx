@@ -5,6 +5,7 @@ import { isErrorStatus, isRecordingStatus } from '../../domain/interpreter/conve
 import { getTurnTexts, type TurnContent } from '../../domain/interpreter/interpreterTurn';
 import { useObservableValue } from '../../hooks';
 import { Icon, spacing, Text, useTheme, Waveform } from '../../ui';
+import { AmountMismatchNotice } from '../termChips';
 import type { SideProps } from './SideProps';
 import { StatusAction } from './StatusAction';
 import { useSideAppearance } from './useSideAppearance';
@@ -51,6 +52,7 @@ function LargeTurn({ side, state, turn }: SideProps & { turn: TurnContent }) {
   const isCompact = characterCount * HEIGHT_PER_CHARACTER * fontScale > height - CONTROLS_HEIGHT;
   return (
     <>
+      {side === 'me' && <AmountMismatchNotice {...turn} />}
       <Text
         variant={isCompact ? 'title' : 'largeTitle'}
         color={palette.text}
