@@ -110,6 +110,7 @@ export const visitsTable = defineTable<Visit, 'searchText'>({
     summary: 'json',
     dismissedSourceKeys: 'json',
     rating: 'number?',
+    isCloudSummaryPending: 'boolean',
   },
   indexedFields: ['showId', 'exhibitorId', 'status'],
   derivedFields: deriveSearchText((visit: Visit) => [

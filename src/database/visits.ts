@@ -90,6 +90,7 @@ export function startVisit(database: Database, fields: NewVisit): Promise<Visit>
       summary: null,
       dismissedSourceKeys: [],
       rating: null,
+      isCloudSummaryPending: false,
     };
     await commitOperations(database, [prepareCreate(visitsTable, visit)]);
     return visit;

@@ -85,6 +85,7 @@ export function buildVisit(overrides: Partial<Visit> = {}): Visit {
     summary: null,
     dismissedSourceKeys: [],
     rating: null,
+    isCloudSummaryPending: false,
     ...overrides,
   };
 }

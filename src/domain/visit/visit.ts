@@ -25,4 +25,6 @@ export interface Visit {
   readonly dismissedSourceKeys: readonly string[];
   /** Integer from 1 to 5. */
   readonly rating: number | null;
+  /** True from Finish visit until the visit's one automatic cloud summary request starts. */
+  readonly isCloudSummaryPending: boolean;
 }
