@@ -24,6 +24,7 @@ export function formatTermValue(t: TFunction, { kind, min, max, unit, code }: Te
   if (min === null || max === null) return code ?? '';
   const isMoney = TERM_DIMENSIONS[kind] === 'money';
   if (isMoney && max === 0) return t('terms.free');
+  if (kind === 'moq' && max === 0) return t('terms.noMinimum');
 
   const amount = formatRange(min, max);
   const durationUnit = DURATION_UNITS.find((candidate) => candidate === unit);

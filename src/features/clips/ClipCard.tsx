@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Clip, isClipPending } from '../../domain/clip/clip';
 import { getClipNotice } from '../../domain/clip/clipNotice';
 import { Card, Icon, Pressable, spacing, Text } from '../../ui';
+import { AmountMismatchNotice, TermChips } from '../termChips';
 import { ClipNoticeView } from './ClipNoticeView';
 import { ClipPlayer } from './ClipPlayer';
 import { ClipTextEditor } from './ClipTextEditor';
@@ -29,6 +30,13 @@ function ClipContent({ clip }: { clip: Clip }) {
         </Text>
       )}
       {clip.transcript !== '' && <ClipTranscript clip={clip} />}
+      <AmountMismatchNotice
+        original={clip.transcript}
+        sourceLanguage={clip.sourceLanguage}
+        translation={clip.translation}
+        targetLanguage={clip.targetLanguage}
+      />
+      <TermChips visitId={clip.visitId} sourceId={clip.id} />
       {notice && <ClipNoticeView clip={clip} notice={notice} />}
     </>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ShowDetails } from '../../domain/show/showDetails';
 import { useCloseSheet, useExclusiveAction } from '../../hooks';
 import { Button, SheetLayout } from '../../ui';
+import { LocalCurrencyField } from './LocalCurrencyField';
 import { ShowDetailsFields } from './ShowDetailsFields';
 import { useShowDetailsForm } from './useShowDetailsForm';
 
@@ -21,7 +22,10 @@ export function ShowDetailsForm({
   onSubmit,
 }: ShowDetailsFormProps) {
   const { t } = useTranslation();
-  const { control, formState, handleSubmit } = useShowDetailsForm(initialValues);
+  const { control, formState, handleSubmit } = useShowDetailsForm({
+    localCurrency: null,
+    ...initialValues,
+  });
   const [submitForm, isSubmitting] = useExclusiveAction(() => handleSubmit(onSubmit)());
   const closeSheet = useCloseSheet(formState.isDirty);
 
@@ -33,6 +37,7 @@ export function ShowDetailsForm({
       footer={<Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />}
     >
       <ShowDetailsFields control={control} />
+      <LocalCurrencyField control={control} />
     </SheetLayout>
   );
 }

@@ -1,20 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { createShow, observeShow, updateShow } from '../../database/shows';
+import { createShow, observeShow } from '../../database/shows';
 import { buildNewShow, type ShowDetails } from '../../domain/show/showDetails';
 import { useQuery, useServices } from '../../hooks';
 import type { ScreenProps } from '../../routes';
+import { saveShowDetails } from '../../services/saveShowDetails';
 import { radii, SheetLayout, Skeleton } from '../../ui';
 import { ShowDetailsForm } from './ShowDetailsForm';
 
 function EditShowForm({ showId, onClose }: { showId: string; onClose: () => void }) {
   const { t } = useTranslation();
-  const { database } = useServices();
+  const services = useServices();
   const show = useQuery(observeShow, showId);
   const title = t('shows.menu.edit');
 
   async function saveChanges(details: ShowDetails) {
-    await updateShow(database, showId, details);
+    await saveShowDetails(services, showId, details);
     onClose();
   }
 

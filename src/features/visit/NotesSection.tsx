@@ -7,6 +7,7 @@ import { updateVisit } from '../../database/visits';
 import type { Clip } from '../../domain/clip/clip';
 import type { Visit } from '../../domain/visit/visit';
 import { useAction, useServices } from '../../hooks';
+import { refreshSummary } from '../../services/refreshSummary';
 import { Card, InlineTextInput, SectionHeader, spacing } from '../../ui';
 import { ClipList } from './ClipList';
 import type { VisitRecording } from './useVisitRecording';
@@ -20,8 +21,11 @@ interface NotesSectionProps {
 
 export function NotesSection({ visit, memos, recording, inputRef }: NotesSectionProps) {
   const { t } = useTranslation();
-  const { database } = useServices();
-  const saveNotes = useAction((notes: string) => updateVisit(database, visit.id, { notes }));
+  const services = useServices();
+  const saveNotes = useAction((notes: string) =>
+    updateVisit(services.database, visit.id, { notes }),
+  );
+  const updateTerms = useAction(() => refreshSummary(services, visit.id));
   return (
     <View>
       <SectionHeader
@@ -40,6 +44,7 @@ export function NotesSection({ visit, memos, recording, inputRef }: NotesSection
           placeholder={t('visit.notes.placeholder')}
           defaultValue={visit.notes}
           onChangeText={saveNotes}
+          onBlur={updateTerms}
           style={styles.input}
         />
         <ClipList clips={memos} />

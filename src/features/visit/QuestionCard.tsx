@@ -1,4 +1,5 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Calculator from 'lucide-react-native/icons/calculator';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +8,14 @@ import { View } from 'react-native';
 import type { Clip } from '../../domain/clip/clip';
 import { getLocalizedText, type Language } from '../../domain/language/language';
 import type { Question } from '../../domain/template/template';
+import type { TermKind } from '../../domain/terms/term';
 import { useInterfaceLanguage } from '../../i18n';
 import {
   Button,
   Card,
   createThemedStyles,
   Icon,
+  IconButton,
   MIN_TOUCH_SIZE,
   Pressable,
   spacing,
@@ -29,6 +32,7 @@ interface QuestionCardProps {
   answers: readonly Clip[];
   recording: VisitRecording;
   onOpen: () => void;
+  onAddTerm: (kind: TermKind) => void;
 }
 
 export function QuestionCard({
@@ -37,12 +41,14 @@ export function QuestionCard({
   answers,
   recording,
   onOpen,
+  onAddTerm,
 }: QuestionCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const interfaceLanguage = useInterfaceLanguage();
   const text = getLocalizedText(question.text, interfaceLanguage);
   const counterpartText = getLocalizedText(question.text, counterpartLanguage);
+  const [termKind] = question.termKinds;
   const isAnswered = answers.length > 0;
   const isRecording =
     recording.state?.status === 'recording' && recording.state.request.question?.id === question.id;
@@ -77,15 +83,28 @@ export function QuestionCard({
           </Text>
         </View>
       ) : (
-        <Button
-          label={t(isAnswered ? 'visit.recordAgain' : 'visit.recordAnswer')}
-          accessibilityHint={text}
-          variant={isAnswered ? 'plain' : 'secondary'}
-          size="small"
-          icon={Mic}
-          disabled={recording.isMicrophoneDenied}
-          onPress={() => recording.startRecording({ kind: 'answer', question })}
-        />
+        <View style={styles.actions}>
+          <Button
+            label={t(isAnswered ? 'visit.recordAgain' : 'visit.recordAnswer')}
+            accessibilityHint={text}
+            variant={isAnswered ? 'plain' : 'secondary'}
+            size="small"
+            icon={Mic}
+            disabled={recording.isMicrophoneDenied}
+            onPress={() => recording.startRecording({ kind: 'answer', question })}
+            style={styles.recordButton}
+          />
+          {termKind && (
+            <IconButton
+              icon={Calculator}
+              label={t('terms.typeAnswer')}
+              accessibilityHint={text}
+              variant={isAnswered ? 'plain' : 'secondary'}
+              color="accent"
+              onPress={() => onAddTerm(termKind)}
+            />
+          )}
+        </View>
       )}
     </Card>
   );
@@ -101,6 +120,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   recordingCard: { borderColor: colors.danger },
   question: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.md },
   texts: { flex: 1, gap: spacing.xs },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  recordButton: { flex: 1 },
   // As tall as the button that it replaces, so that the list does not shift under the finger.
   recordingStatus: {
     minHeight: MIN_TOUCH_SIZE,

@@ -10,6 +10,7 @@ import type { VisitRecord } from '../../domain/visit/visitRecord';
 import { Banner, Card, ScrollScreen, SectionHeader } from '../../ui';
 import { ConversationSection } from '../interpreter';
 import { PhotoStrip } from '../photos';
+import { TermsSection } from '../terms';
 import { CheckpointSection } from './CheckpointSection';
 import { ClipList } from './ClipList';
 import { NotesSection } from './NotesSection';
@@ -71,6 +72,7 @@ export function VisitContent({ record, isFinishing, onFinish }: VisitContentProp
           onOpen={() =>
             navigation.navigate('VisitQuestion', { visitId: visit.id, questionId: question.id })
           }
+          onAddTerm={(kind) => navigation.navigate('TermForm', { visitId: visit.id, kind })}
         />
       ))}
       {freeAnswers.length > 0 && (
@@ -82,6 +84,7 @@ export function VisitContent({ record, isFinishing, onFinish }: VisitContentProp
         </View>
       )}
       <ConversationSection record={record} />
+      <TermsSection record={record} />
       <CheckpointSection visit={visit} />
       <View>
         <SectionHeader title={t('visit.photos')} />

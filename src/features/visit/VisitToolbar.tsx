@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Calculator from 'lucide-react-native/icons/calculator';
 import Camera from 'lucide-react-native/icons/camera';
 import Languages from 'lucide-react-native/icons/languages';
 import Mic from 'lucide-react-native/icons/mic';
@@ -44,10 +45,17 @@ export function VisitToolbar({
           icon: Mic,
         },
         { value: 'text', label: t('visit.notes.type'), icon: Pencil },
+        {
+          value: 'term',
+          label: t('terms.add'),
+          description: t('terms.addDescription'),
+          icon: Calculator,
+        },
       ],
     });
     if (kind === 'memo') startRecording({ kind, question: null });
     if (kind === 'text') onEditNotes();
+    if (kind === 'term') navigation.navigate('TermForm', { visitId });
   });
 
   const tools = [

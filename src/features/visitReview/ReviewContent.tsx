@@ -10,6 +10,7 @@ import { refreshSummary } from '../../services/refreshSummary';
 import { Banner, ScrollScreen, SectionHeader } from '../../ui';
 import { ConversationSection } from '../interpreter';
 import { PhotoStrip } from '../photos';
+import { TermsSection } from '../terms';
 import { useVisitRecording, VisitNotices } from '../visit';
 import { ClipList } from './ClipList';
 import { FollowUpList } from './FollowUpList';
@@ -44,13 +45,14 @@ export function ReviewContent({ record }: { record: VisitRecord }) {
     <ScrollScreen footer={<ReviewFooter record={record} recording={recording} />}>
       <ReviewHeader record={record} />
       <VisitNotices record={record} recording={recording} />
-      <SummaryCard visit={visit} />
+      <SummaryCard record={record} />
       {pendingClipCount > 0 && (
         <Banner
           icon={Hourglass}
           message={t('visitReview.pendingClips', { count: pendingClipCount })}
         />
       )}
+      <TermsSection record={record} />
       <KeyPointList visit={visit} />
       <FollowUpList visitId={visit.id} followUps={followUps} />
       <View>

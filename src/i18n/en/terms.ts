@@ -33,6 +33,7 @@ export const terms = {
     month: 'Months',
     year: 'Years',
   },
+  noMinimum: 'No minimum',
   free: 'Free',
   quantityBreak: 'from {{amount}} units',
   taxBases: { included: 'incl. tax', excluded: 'excl. tax' },

@@ -3,7 +3,6 @@ export const visitReview = {
   startedAt: '{{date}}, {{time}}',
   summary: 'Summary',
   summaryPlaceholder: 'Sum up this visit in a sentence or two',
-  madeOnDevice: 'Summary made on this phone',
   rating: 'Rating',
   starCount_one: '{{count}} star',
   starCount_other: '{{count}} stars',
@@ -52,23 +51,5 @@ export const visitReview = {
   notFound: {
     title: 'This visit was deleted',
     message: 'Its clips, photos and notes are no longer on this phone.',
-  },
-  generated: {
-    categories: 'Listed under {{categories}}.',
-    topics: 'Discussed {{topics}}.',
-    contents: 'Visited the booth and saved {{contents}}.',
-    noContents: 'Visited the booth.',
-    list: '{{items}} and {{lastItem}}',
-    topicNames: {
-      price: 'price',
-      moq: 'minimum order',
-      leadTime: 'lead time',
-      certification: 'certification',
-      samples: 'samples',
-      payment: 'payment terms',
-      tooling: 'tooling',
-      warranty: 'warranty',
-      capacity: 'capacity',
-    },
   },
 };

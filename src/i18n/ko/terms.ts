@@ -23,6 +23,7 @@ export const terms: KoreanCatalogue<typeof english> = {
     year_other: '{{amount}}년',
   },
   units: { piece: '개', day: '일', businessDay: '영업일', week: '주', month: '개월', year: '년' },
+  noMinimum: '제한 없음',
   free: '무료',
   quantityBreak: '{{amount}}개 이상',
   taxBases: { included: '세금 포함', excluded: '세금 별도' },

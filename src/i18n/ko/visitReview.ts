@@ -6,7 +6,6 @@ export const visitReview: KoreanCatalogue<typeof english> = {
   startedAt: '{{date}} {{time}}',
   summary: '요약',
   summaryPlaceholder: '이번 방문을 한두 문장으로 정리해 보세요',
-  madeOnDevice: '이 휴대폰에서 만든 요약',
   rating: '평가',
   starCount_other: '별 {{count}}개',
   pendingClips_other: '녹음 {{count}}개는 아직 요약에 없어요. 글로 바뀌면 자동으로 반영돼요.',
@@ -54,22 +53,4 @@ export const visitReview: KoreanCatalogue<typeof english> = {
     message: '이 방문의 녹음과 사진, 메모는 남아 있지 않아요.',
   },
   // These sentences appear in the trip report, so they use the formal register.
-  generated: {
-    categories: '{{categories}} 분야 업체입니다.',
-    topics: '{{topics}}에 대해 상담했습니다.',
-    contents: '부스를 방문했습니다({{contents}}).',
-    noContents: '부스를 방문했습니다.',
-    list: '{{items}}, {{lastItem}}',
-    topicNames: {
-      price: '단가',
-      moq: '최소 주문 수량',
-      leadTime: '납기',
-      certification: '인증',
-      samples: '샘플',
-      payment: '결제 조건',
-      tooling: '금형비',
-      warranty: '보증',
-      capacity: '생산 능력',
-    },
-  },
 };
