@@ -45,7 +45,7 @@ async function startBackend({ environment, sendModelResponse } = {}) {
     });
   }
 
-  return { url, model, logLines, postSummary };
+  return { url, server, model, logLines, postSummary };
 }
 
 test('returns the summary from one bounded model request', async () => {
@@ -88,6 +88,7 @@ test.each([
   ['null', null, 'body is missing'],
   ['an unsupported language', { ...REQUEST, language: 'fr' }, 'body.language'],
   ['a missing field', { ...REQUEST, answers: [{}] }, 'body.answers.0.transcript'],
+  ['too many answers', { ...REQUEST, answers: Array(2001).fill({}) }, 'body.answers is'],
   ['an unknown field', { ...REQUEST, prompt: 'Write a poem' }, 'unknown field'],
   ['a visit without text', { ...REQUEST, answers: [], notes: ' ' }, 'must contain text'],
 ])('responds 400 to %s without a model request', async (_name, body, expectedMessage) => {
@@ -187,6 +188,23 @@ test('cancels the model request when the client disconnects', async () => {
   await expect(postSummary(REQUEST, { signal: controller.signal })).rejects.toBeDefined();
 
   await waitForExpect(() => expect(model.requests[0].isClosed).toBe(true));
+});
+
+test('completes a request in progress at shutdown and closes its connection', async () => {
+  const sendModelResponse = jest.fn();
+  const { server, postSummary } = await startBackend({ sendModelResponse });
+  const responsePromise = postSummary();
+  await waitForExpect(() => expect(sendModelResponse).toHaveBeenCalled());
+  const closePromise = server.close();
+  await waitForExpect(() => expect(server.server.listening).toBe(false));
+
+  const [modelResponse] = sendModelResponse.mock.lastCall;
+  createJsonHandler(200, buildCompletion(JSON.stringify(MODEL_SUMMARY)))(modelResponse);
+
+  const response = await responsePromise;
+  expect(await response.json()).toEqual(MODEL_SUMMARY);
+  expect(response.headers.get('connection')).toBe('close');
+  await closePromise;
 });
 
 test('logs the route and status but no content', async () => {

@@ -49,6 +49,11 @@ export async function createServer(
       new HttpError('rateLimited', `client exceeded ${max} requests per minute`),
   });
 
+  // During shutdown, a keep-alive connection would delay `close` until its idle timeout.
+  server.addHook('onSend', async (_request, reply) => {
+    if (!server.server.listening) reply.header('connection', 'close');
+  });
+
   server.setErrorHandler<FastifyError | HttpError>((error, request, reply) => {
     const { statusCode, code, message } = convertToHttpError(error);
     request.log[statusCode >= 500 ? 'error' : 'info']({ code }, message);

@@ -16,11 +16,18 @@ export const RESPONSE_LIMITS = {
   followUpCount: 10,
 } as const;
 
+const MAX_REQUEST_ITEM_COUNT = 2000;
+
+/** Checks the length first, because validation allocates an issue for every invalid item. */
+function createBoundedArraySchema<Item>(schema: z.ZodType<Item>) {
+  return z.array(z.unknown()).max(MAX_REQUEST_ITEM_COUNT).pipe(z.array(schema));
+}
+
 /** The body of `POST /summarize`. Unknown fields are rejected, so only this text is accepted. */
 export const summaryRequestSchema = z.strictObject({
   language: z.enum(INTERFACE_LANGUAGES),
-  questions: z.array(z.string()),
-  answers: z.array(
+  questions: createBoundedArraySchema(z.string()),
+  answers: createBoundedArraySchema(
     z.strictObject({
       question: z.string().optional(),
       transcript: z.string(),
