@@ -1,0 +1,40 @@
+import type { Language } from '../../language/language';
+import { EN_QUANTITIES } from '../vocabulary/enQuantities';
+import { JA_QUANTITIES } from '../vocabulary/jaQuantities';
+import { KO_QUANTITIES } from '../vocabulary/koQuantities';
+import { ZH_QUANTITIES } from '../vocabulary/zhQuantities';
+import { compilePatterns, createLexicon, joinPatterns } from './patterns';
+import type { QuantityVocabulary } from './quantityVocabulary';
+
+function compileQuantityGrammar(...vocabularies: QuantityVocabulary[]) {
+  const numerals = vocabularies.flatMap((table) => table.numerals);
+  const unitPrefixes = vocabularies.flatMap((table) => table.unitPrefixes);
+  const durationIdioms = vocabularies.flatMap((table) => table.durationIdioms);
+  const startPatterns = [...durationIdioms, ...unitPrefixes, ...numerals].map(
+    ([pattern]) => pattern,
+  );
+  return {
+    candidates: createLexicon([
+      [joinPatterns(vocabularies.flatMap((table) => table.nonQuantities)), { isQuantity: false }],
+      [joinPatterns(startPatterns), { isQuantity: true }],
+    ]),
+    numerals: createLexicon(numerals),
+    unitPrefixes: createLexicon(unitPrefixes),
+    unitSuffixes: createLexicon(vocabularies.flatMap((table) => table.unitSuffixes)),
+    durationIdioms: createLexicon(durationIdioms),
+    numeralSeparator: compilePatterns(vocabularies.flatMap((table) => table.numeralSeparators)),
+    rangeConnector: compilePatterns(vocabularies.flatMap((table) => table.rangeConnectors)),
+    halfSuffix: compilePatterns(vocabularies.flatMap((table) => table.halfSuffixes)),
+    bareDecimals: compilePatterns(vocabularies.flatMap((table) => table.bareDecimals)),
+    hasImplicitMagnitude: vocabularies.some((table) => table.hasImplicitMagnitude),
+  };
+}
+
+export type QuantityGrammar = ReturnType<typeof compileQuantityGrammar>;
+
+export const QUANTITY_GRAMMARS: Readonly<Record<Language, QuantityGrammar>> = {
+  zh: compileQuantityGrammar(ZH_QUANTITIES, EN_QUANTITIES),
+  ja: compileQuantityGrammar(JA_QUANTITIES, EN_QUANTITIES),
+  ko: compileQuantityGrammar(KO_QUANTITIES, EN_QUANTITIES),
+  en: compileQuantityGrammar(EN_QUANTITIES),
+};
