@@ -50,7 +50,9 @@ test('imports a pack, records a visit and exports the trip report', async ({ pag
 
   await test.step('finish and rate the visit', async () => {
     await getButton(page, 'Finish visit').click();
-    await expect(page.getByRole('textbox', { name: 'Key point 1' })).toHaveValue(/850 yuan/);
+    await expect(page.getByRole('textbox', { name: 'Summary', exact: true })).toHaveValue(
+      /CNY 850/,
+    );
     await page.getByLabel('4 stars').click();
   });
 

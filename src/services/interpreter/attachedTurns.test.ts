@@ -86,7 +86,10 @@ test("the report lists the conversation in the user's language", async () => {
 
 test('deleting a turn removes its audio and its key point', async () => {
   const audioPath = 'media/turn.wav';
-  const { services, platform, record, getKeyPoints } = await finishVisitWithTurns({ audioPath });
+  const { services, platform, record, getKeyPoints } = await finishVisitWithTurns({
+    audioPath,
+    translation: 'The warranty is 2 years.',
+  });
   await platform.fileSystem.writeFile(audioPath, 'audio');
 
   await deleteTurn(services, record.turns[0]);
