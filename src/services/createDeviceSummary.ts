@@ -28,6 +28,9 @@ function describeTerm({ t }: I18n, { value, product }: Term): string {
 
 function describeTerms(i18n: I18n, { terms }: VisitRecord): string {
   const clauses = groupHeadlineTerms(terms).map((group) => {
+    if (group.kind === 'moq' && group.terms.every(({ value }) => value.max === 0)) {
+      return i18n.t('summary.terms.noMoq');
+    }
     const values = new Set(group.terms.map((term) => describeTerm(i18n, term)));
     return i18n.t(`summary.terms.${group.kind}`, { values: [...values].join(' / ') });
   });

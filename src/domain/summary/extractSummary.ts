@@ -77,7 +77,7 @@ export function extractSummary({
     introduction: introduction ? formatProse(introduction) : null,
     remark: remark ? formatProse(remark) : null,
     keyPoints: selectKeyPoints(
-      details.filter((detail) => detail !== introduction && detail !== remark),
+      details.filter((detail) => detail !== introduction && detail.sourceKey !== remark?.sourceKey),
     ).map(formatKeyPoint),
     followUps: sentences.filter(({ kind }) => kind === 'followUp').map(formatFollowUp),
   };

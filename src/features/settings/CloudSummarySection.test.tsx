@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
@@ -11,13 +11,15 @@ async function renderWithUrl(backendUrl = 'https://summary.example.com') {
 }
 
 function enableSwitch() {
-  fireEvent(screen.getByLabelText('Enhanced cloud summary'), 'valueChange', true);
+  return act(async () =>
+    fireEvent(screen.getByLabelText('Enhanced cloud summary'), 'valueChange', true),
+  );
 }
 
 test('stores the consent time, and clears it when the URL changes', async () => {
   const { database } = await renderWithUrl();
 
-  enableSwitch();
+  await enableSwitch();
   await pressButton('Agree and turn on');
   await screen.findByText(/^On\. You agreed/);
   expect(await getSettings(database)).toMatchObject({
@@ -36,7 +38,7 @@ test('stores the consent time, and clears it when the URL changes', async () => 
 test('stays off when consent is declined', async () => {
   const { database } = await renderWithUrl();
 
-  enableSwitch();
+  await enableSwitch();
   await pressButton('Cancel');
 
   expect((await getSettings(database)).isCloudSummaryEnabled).toBe(false);
@@ -45,7 +47,7 @@ test('stays off when consent is declined', async () => {
 test('rejects an HTTP URL', async () => {
   await renderWithUrl('http://summary.example.com');
 
-  enableSwitch();
+  await enableSwitch();
 
   expect(await screen.findByText('The address must start with https://.')).toBeOnTheScreen();
 });

@@ -12,6 +12,7 @@ export const summary = {
   terms: {
     unitPrice: 'unit price {{values}}',
     moq: 'minimum order {{values}}',
+    noMoq: 'no minimum order',
     leadTime: 'lead time {{values}}',
   },
 };

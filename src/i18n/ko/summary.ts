@@ -16,6 +16,7 @@ export const summary: KoreanCatalogue<typeof english> = {
   terms: {
     unitPrice: '단가 {{values}}',
     moq: '최소 주문 {{values}}',
+    noMoq: '최소 주문 수량 없음',
     leadTime: '납기 {{values}}',
   },
 };
