@@ -7,6 +7,7 @@ test.each([
   ['en', 'unitPrice', 860, 860, null, '860'],
   ['en', 'sampleCost', 0, 0, null, 'Free'],
   ['en', 'moq', 1, 1, null, '1 unit'],
+  ['en', 'moq', 10, 10, 'carton', '10 cartons'],
   ['en', 'moq', 0, 0, null, 'No minimum'],
   ['en', 'leadTime', 3, 4, 'week', '3–4 weeks'],
   ['en', 'deposit', 30, 30, 'percent', '30%'],

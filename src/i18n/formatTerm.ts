@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { TermValue } from '../domain/terms/term';
-import { DURATION_UNITS, TERM_DIMENSIONS } from '../domain/terms/termUnits';
+import { findNamedUnit, TERM_DIMENSIONS } from '../domain/terms/termUnits';
 import { formatNumber, joinDetails } from './formatters';
 
 const MAX_FRACTION_LENGTH = 6;
@@ -27,9 +27,8 @@ export function formatTermValue(t: TFunction, { kind, min, max, unit, code }: Te
   if (kind === 'moq' && max === 0) return t('terms.noMinimum');
 
   const amount = formatRange(min, max);
-  const durationUnit = DURATION_UNITS.find((candidate) => candidate === unit);
-  if (durationUnit) return t(`terms.amounts.${durationUnit}`, { amount, count: max });
-  if (unit === 'percent') return `${amount}%`;
+  const namedUnit = findNamedUnit(unit);
+  if (namedUnit) return t(`terms.amounts.${namedUnit}`, { amount, count: max });
   if (kind === 'moq' && unit === null) return t('terms.amounts.piece', { amount, count: max });
 
   const moneyAmount = formatRange(min, max, MONEY_FRACTION_LENGTH);

@@ -49,22 +49,24 @@ const TERM_PROMPTS: Readonly<Record<Language, Readonly<Record<TermKind, string>>
   },
 };
 
-const UNIT_NAMES: Readonly<Record<Language, Readonly<Record<string, string>>>> = {
-  zh: { day: '天', businessDay: '工作日', week: '周', month: '月', year: '年', percent: '%' },
-  ja: { day: '日', businessDay: '営業日', week: '週間', month: 'か月', year: '年', percent: '%' },
-  en: {
-    day: 'days',
-    businessDay: 'business days',
-    week: 'weeks',
-    month: 'months',
-    year: 'years',
-    percent: '%',
-  },
-  ko: { day: '일', businessDay: '영업일', week: '주', month: '개월', year: '년', percent: '%' },
+const UNIT_NAMES: Readonly<Record<string, Readonly<Record<Language, string>>>> = {
+  day: { zh: '天', ja: '日', en: 'days', ko: '일' },
+  businessDay: { zh: '工作日', ja: '営業日', en: 'business days', ko: '영업일' },
+  week: { zh: '周', ja: '週間', en: 'weeks', ko: '주' },
+  month: { zh: '月', ja: 'か月', en: 'months', ko: '개월' },
+  year: { zh: '年', ja: '年', en: 'years', ko: '년' },
+  percent: { zh: '%', ja: '%', en: '%', ko: '%' },
+  kilogram: { zh: '公斤', ja: 'kg', en: 'kg', ko: 'kg' },
+  ton: { zh: '吨', ja: 'トン', en: 'tons', ko: '톤' },
+  meter: { zh: '米', ja: 'm', en: 'm', ko: 'm' },
+  carton: { zh: '箱', ja: '箱', en: 'cartons', ko: '박스' },
+  roll: { zh: '卷', ja: '巻', en: 'rolls', ko: '롤' },
+  pallet: { zh: '托盘', ja: 'パレット', en: 'pallets', ko: '팔레트' },
+  container: { zh: '集装箱', ja: 'コンテナ', en: 'containers', ko: '컨테이너' },
 };
 
 /** Names the unit, because the counterpart may be unable to read the form's labels. */
 export function buildTermPrompt(kind: TermKind, unit: string | null, language: Language): string {
   const prompt = TERM_PROMPTS[language][kind];
-  return unit === null ? prompt : `${prompt} (${UNIT_NAMES[language][unit] ?? unit})`;
+  return unit === null ? prompt : `${prompt} (${UNIT_NAMES[unit]?.[language] ?? unit})`;
 }

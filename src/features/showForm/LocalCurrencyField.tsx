@@ -2,8 +2,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SELECTABLE_UNITS } from '../../domain/terms/termUnits';
 import { Text } from '../../ui';
-import { CurrencyField } from '../terms';
+import { ChoiceField } from '../terms';
 import type { useShowDetailsForm } from './useShowDetailsForm';
 
 export function LocalCurrencyField({
@@ -13,9 +14,10 @@ export function LocalCurrencyField({
   const { value, onChange } = useController({ control, name: 'localCurrency' }).field;
   return (
     <View>
-      <CurrencyField
+      <ChoiceField
         label={t('terms.localCurrency.label')}
-        nullLabel={t('terms.localCurrency.automatic')}
+        options={SELECTABLE_UNITS.money}
+        getLabel={(code) => code ?? t('terms.localCurrency.automatic')}
         value={value ?? null}
         onChange={onChange}
       />

@@ -1,3 +1,3 @@
-export { CurrencyField } from './CurrencyField';
+export { ChoiceField } from './ChoiceField';
 export { TermFormSheet } from './TermFormSheet';
 export { TermsSection } from './TermsSection';

@@ -8,7 +8,9 @@ import { startRecording } from '../../../test/renderVisitScreen';
 import { getVisitRecord } from '../../database/visitRecords';
 import { finishVisit } from '../../services/finishVisit';
 
-async function renderReview(clipFields = { translation: 'The MOQ is 50. I will send a catalog.' }) {
+async function renderReview(
+  clipFields = { translation: 'We make motors. The MOQ is 50. I will send a catalog.' },
+) {
   const context = await createTestContext();
   const clip = await createTestClip(context.database, clipFields);
   const { visitId } = clip;
@@ -91,17 +93,16 @@ test('adds a reminder in the notes to the follow-ups on blur', async () => {
 
 test('shows a translation that arrives after the visit finished', async () => {
   const { services, platform, clip } = await renderReview({
-    transcript: '起订量50台。',
+    transcript: '我们生产电机。',
     status: 'failed',
     errorCode: 'failed',
   });
   expect(screen.getByText(/1 clip isn’t in the summary yet/)).toBeOnTheScreen();
-  platform.translator.enqueueTranslation('The MOQ is 50.');
+  platform.translator.enqueueTranslation('We make motors.');
 
   await act(() => services.transcriptionQueue.retryClip(clip.id));
 
-  expect(await screen.findByLabelText('Key point 1')).toHaveDisplayValue('The MOQ is 50.');
-  expect(screen.getByLabelText('Summary')).toHaveDisplayValue('Discussed minimum order.');
+  await waitFor(() => expect(screen.getByLabelText('Summary')).toHaveDisplayValue('Makes motors.'));
   expect(screen.queryByText(/in the summary yet/)).not.toBeOnTheScreen();
 });
 
@@ -157,16 +158,14 @@ test('going back saves the clip in progress', async () => {
   expect(platform.microphone.isStreaming).toBe(false);
 });
 
-test('a corrected translation updates its key point', async () => {
-  await renderReview({ transcript: '起订量15台。', translation: 'The MOQ is 50.' });
+test('a corrected translation updates the summary', async () => {
+  await renderReview({ transcript: '我们生产电机。', translation: 'We make pumps.' });
 
   await pressButton('Edit text');
-  fireEvent.changeText(screen.getByLabelText('Translation (English)'), 'The MOQ is 15.');
+  fireEvent.changeText(screen.getByLabelText('Translation (English)'), 'We make motors.');
   await pressButton('Done');
 
-  await waitFor(() =>
-    expect(screen.getByLabelText('Key point 1')).toHaveDisplayValue('The MOQ is 15.'),
-  );
+  await waitFor(() => expect(screen.getByLabelText('Summary')).toHaveDisplayValue('Makes motors.'));
 });
 
 test('opening the exhibitor saves the clip in progress', async () => {
