@@ -2,12 +2,13 @@ import { SUPPLIER_ANSWERS } from '../../dev/fakes/supplierAnswers';
 import { createTestContext } from '../../test/createTestContext';
 import { createTestClip, createTestVisit } from '../../test/factories/records';
 import { getVisit } from '../database/visits';
+import { buildTermSourceKey } from '../domain/terms/visitTerm';
 import { finishVisit } from './finishVisit';
 
-async function summarizeVisit({ clips = [], notes = '', language = 'en' }) {
+async function summarizeVisit({ clips = [], language = 'en', ...visitFields }) {
   const { services, database } = await createTestContext();
   await services.i18n.changeLanguage(language);
-  const { id: visitId } = await createTestVisit(database, { notes });
+  const { id: visitId } = await createTestVisit(database, visitFields);
   for (const [recordedAt, clip] of clips.entries()) {
     await createTestClip(database, { ...clip, visitId, recordedAt });
   }
@@ -49,4 +50,21 @@ test('keeps a note that adds to a stated value', async () => {
   });
 
   expect(keyPoints).toEqual(['Price seems negotiable']);
+});
+
+test('does not restore a deleted price as a sentence', async () => {
+  const sourceKey = buildTermSourceKey('visit', {
+    kind: 'unitPrice',
+    min: 12,
+    max: 12,
+    code: null,
+  });
+
+  const summary = await summarizeVisit({
+    id: 'visit',
+    notes: 'Unit price USD 12\nMOQ 50',
+    dismissedSourceKeys: [sourceKey],
+  });
+
+  expect(summary).toEqual({ text: expect.not.stringContaining('12'), keyPoints: [] });
 });

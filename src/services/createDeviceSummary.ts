@@ -1,6 +1,7 @@
 import { extractSummary } from '../domain/summary/extractSummary';
 import { groupHeadlineTerms } from '../domain/summary/headlineTerms';
 import type { SummaryDraft } from '../domain/summary/mergeSummary';
+import { type CollectedTerm, collectTerms } from '../domain/terms/collectTerms';
 import type { Term } from '../domain/terms/visitTerm';
 import type { Visit } from '../domain/visit/visit';
 import type { VisitRecord } from '../domain/visit/visitRecord';
@@ -49,6 +50,12 @@ function describeContents({ t }: I18n, { clips, turns, photos }: VisitRecord): s
   return contents ? t('summary.contents', { contents }) : t('summary.noContents');
 }
 
+function listDeletedTerms(record: VisitRecord): CollectedTerm[] {
+  const { dismissedSourceKeys } = record.visit;
+  if (dismissedSourceKeys.length === 0) return [];
+  return collectTerms(record).filter(({ sourceKey }) => dismissedSourceKeys.includes(sourceKey));
+}
+
 function listReservedSourceKeys({ summary, dismissedSourceKeys }: Visit): string[] {
   const editedKeyPoints = summary?.keyPoints.filter(({ isEdited }) => isEdited) ?? [];
   return [...dismissedSourceKeys, ...editedKeyPoints.flatMap(({ sourceKey }) => sourceKey ?? [])];
@@ -66,6 +73,7 @@ export function createDeviceSummary(
     ...record,
     notes: record.visit.notes,
     language: getInterfaceLanguage(i18n),
+    deletedTerms: listDeletedTerms(record),
     reservedSourceKeys: listReservedSourceKeys(record.visit),
   });
   const product = introduction ?? describeCategories(i18n, record);

@@ -1,3 +1,4 @@
+import type { CollectedTerm } from '../terms/collectTerms';
 import type { Term } from '../terms/visitTerm';
 import { collectSentences, type Sentence, type SummaryInput } from './collectSentences';
 import { findHeadlineSentences, groupHeadlineTerms } from './headlineTerms';
@@ -9,6 +10,8 @@ const MAX_ITEM_LENGTH = 280;
 
 interface ExtractionInput extends SummaryInput {
   readonly terms?: readonly Term[];
+  /** Terms that the user deleted, which must not return as a sentence. */
+  readonly deletedTerms?: readonly CollectedTerm[];
   /** Key points that the user edited or deleted, whose sentences must not move into the text. */
   readonly reservedSourceKeys?: readonly string[];
 }
@@ -60,6 +63,7 @@ function formatFollowUp(sentence: Sentence): ExtractedItem {
 /** Selects sentences from the clips, turns and notes. A sentence is used at most once. */
 export function extractSummary({
   terms = [],
+  deletedTerms = [],
   reservedSourceKeys = [],
   ...input
 }: ExtractionInput): ExtractedSummary {
@@ -67,7 +71,11 @@ export function extractSummary({
   const statements = sentences.filter(
     ({ kind }) => kind === 'statement' || kind === 'introduction',
   );
-  const headlineSentences = findHeadlineSentences(statements, terms, input.language);
+  const headlineSentences = new Set(
+    [terms, deletedTerms].flatMap((group) =>
+      findHeadlineSentences(statements, group, input.language),
+    ),
+  );
   const details = statements.filter((statement) => !headlineSentences.has(statement));
   const textCandidates = details.filter(({ sourceKey }) => !reservedSourceKeys.includes(sourceKey));
   const introduction = textCandidates.find(({ kind }) => kind === 'introduction');

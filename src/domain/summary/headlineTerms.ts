@@ -11,7 +11,7 @@ const HEADLINE_KINDS = [
 const MAX_TERMS_PER_KIND = 3;
 
 /** Returns the terms that the summary text states, grouped by kind. No group is empty. */
-export function groupHeadlineTerms(terms: readonly Term[]) {
+export function groupHeadlineTerms<T extends Pick<Term, 'value'>>(terms: readonly T[]) {
   return HEADLINE_KINDS.map(({ kind, topic }) => ({
     kind,
     topic,
@@ -25,10 +25,10 @@ export function groupHeadlineTerms(terms: readonly Term[]) {
  */
 export function findHeadlineSentences(
   sentences: readonly Sentence[],
-  terms: readonly Term[],
+  terms: readonly Pick<Term, 'value' | 'evidence'>[],
   language: InterfaceLanguage,
-): Set<Sentence> {
-  const matches = groupHeadlineTerms(terms).flatMap((group) =>
+): Sentence[] {
+  return groupHeadlineTerms(terms).flatMap((group) =>
     group.terms.flatMap(({ value, evidence }) => {
       const keyPrefix = evidence?.sourceKind === 'notes' ? 'notes' : evidence?.sourceId;
       const candidates = sentences
@@ -52,5 +52,4 @@ export function findHeadlineSentences(
       return match?.sentence ?? [];
     }),
   );
-  return new Set(matches);
 }
