@@ -67,6 +67,7 @@ function findTrailingKeywords(
         next &&
         !keywords.has(next) &&
         !isBalanceNext &&
+        (keyword.value !== 'moq' || !hasContext(masked, next, 'perUnit')) &&
         canDescribe(keyword.value, next.dimension) &&
         VALUE_GAP.test(masked.text.slice(keyword.endIndex, next.maskIndex)) &&
         canLead(masked, keyword);
@@ -132,9 +133,11 @@ export function assignLabels(
       usedKeywords.add(trailing);
       return { topic: trailing.value, relation: 'direct' };
     }
-    // The number of samples precedes their cost: "samples, two pieces, $40".
-    const isSampleCount = leading?.topic === 'sample' && quantity.dimension === 'pieces';
-    if (leading && isStated && !isSampleCount) usedKeywords.add(leading.keyword);
+    // A count or a time can precede the cost: "samples take a week and cost $60".
+    const precedesCost =
+      (leading?.topic === 'sample' || leading?.topic === 'tooling') &&
+      (quantity.dimension === 'pieces' || quantity.dimension === 'duration');
+    if (leading && isStated && !precedesCost) usedKeywords.add(leading.keyword);
     return leading;
   }
 

@@ -41,7 +41,9 @@ function isReplacement(
   )
     return false;
   if (!previous.isAsserted && quantity.dimension === previous.dimension) return quantity.endsPhrase;
-  return quantity.isAsserted && hasContext(masked, quantity, 'correction');
+  if (quantity.isAsserted) return hasContext(masked, quantity, 'correction');
+  // Denying a value retracts its earlier mention.
+  return quantity.min === previous.min && hasContext(masked, quantity, 'unasserted');
 }
 
 /** A corrected duration or percentage keeps its unit. A currency is never assumed. */

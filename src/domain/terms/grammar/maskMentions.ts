@@ -62,7 +62,7 @@ export function maskMentions(sourceText: string, language: Language): MaskedText
   const normalizedText = normalizeSpeech(sourceText, language);
   const mentions = findMentions(normalizedText, language);
   const text = normalizePunctuation(
-    `.${replaceSpans(normalizedText, mentions, getPlaceholder)}.`,
+    `\n${replaceSpans(normalizedText, mentions, getPlaceholder)}\n`,
     grammar,
   );
   const maskedMentions = [...text.matchAll(/[A-Z]/g)].flatMap(({ index: maskIndex }, index) => {

@@ -9,10 +9,8 @@ import type { QuantityVocabulary } from './quantityVocabulary';
 function compileQuantityGrammar(...vocabularies: QuantityVocabulary[]) {
   const numerals = vocabularies.flatMap((table) => table.numerals);
   const unitPrefixes = vocabularies.flatMap((table) => table.unitPrefixes);
-  const durationIdioms = vocabularies.flatMap((table) => table.durationIdioms);
-  const startPatterns = [...durationIdioms, ...unitPrefixes, ...numerals].map(
-    ([pattern]) => pattern,
-  );
+  const idioms = vocabularies.flatMap((table) => table.idioms);
+  const startPatterns = [...idioms, ...unitPrefixes, ...numerals].map(([pattern]) => pattern);
   return {
     candidates: createLexicon([
       [joinPatterns(vocabularies.flatMap((table) => table.nonQuantities)), { isQuantity: false }],
@@ -21,7 +19,7 @@ function compileQuantityGrammar(...vocabularies: QuantityVocabulary[]) {
     numerals: createLexicon(numerals),
     unitPrefixes: createLexicon(unitPrefixes),
     unitSuffixes: createLexicon(vocabularies.flatMap((table) => table.unitSuffixes)),
-    durationIdioms: createLexicon(durationIdioms),
+    idioms: createLexicon(idioms),
     numeralSeparator: compilePatterns(vocabularies.flatMap((table) => table.numeralSeparators)),
     rangeConnector: compilePatterns(vocabularies.flatMap((table) => table.rangeConnectors)),
     halfSuffix: compilePatterns(vocabularies.flatMap((table) => table.halfSuffixes)),

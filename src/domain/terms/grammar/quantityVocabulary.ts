@@ -17,7 +17,7 @@ export interface Unit {
   readonly scale: number;
 }
 
-export interface DurationIdiom {
+export interface Idiom {
   readonly min: number;
   readonly max: number;
   readonly unit: Unit;
@@ -29,7 +29,7 @@ export interface QuantityVocabulary {
   readonly numeralSeparators: readonly Pattern[];
   readonly unitPrefixes: readonly LexiconEntry<Unit>[];
   readonly unitSuffixes: readonly LexiconEntry<Unit>[];
-  readonly durationIdioms: readonly LexiconEntry<DurationIdiom>[];
+  readonly idioms: readonly LexiconEntry<Idiom>[];
   readonly rangeConnectors: readonly Pattern[];
   /** Adds one half after a unit: 一年半. */
   readonly halfSuffixes: readonly Pattern[];
@@ -90,6 +90,8 @@ export function defineUnits(
   ]);
 }
 
-export function defineDuration(unitName: string, min: number, max = min): DurationIdiom {
+export const FIFTY_PERCENT: Idiom = { min: 50, max: 50, unit: defineUnit('percent', 'percent') };
+
+export function defineDuration(unitName: string, min: number, max = min): Idiom {
   return { min, max, unit: defineUnit('duration', unitName) };
 }

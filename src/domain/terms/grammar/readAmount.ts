@@ -88,7 +88,7 @@ export function readAmount(
   startIndex: number,
   grammar: QuantityGrammar,
 ): Amount | null {
-  const idiom = grammar.durationIdioms.readToken(text, startIndex);
+  const idiom = grammar.idioms.readToken(text, startIndex);
   if (idiom)
     return {
       ...idiom.value,

@@ -62,7 +62,7 @@ export const EN_CONTEXTS: ContextVocabulary = {
   },
   priceHint: {
     before: [
-      `(costs?|sells?( it| them)? (for|at)|go(es)? for|runs?|charge|(it|that)('s| is| would be|'ll be)|they('re| are)|these are|(this|one|model|version|unit)('s| is)|(can|could) (do|offer|go to)|(give|offer) you|(drops?|down|falls?|goes|comes) to|start(s|ing)? (at|from)|(best|lowest)<16>|as low as|wholesale<4>) ${APPROXIMATELY}?`,
+      `(costs?|sells?( it| them)? (for|at)|go(es)? for|runs?|charge|(it|that)('s| is| would be|'ll be)|they('re| are)|these are|(this|one|model|version|unit|product|item|kit|machine|robot|motor|sensor|module|board|system|(this|these) [a-z]+)('s| is| are)|(can|could) (do|offer|go to)|(give|offer) you|(drops?|down|falls?|goes|comes) to|start(s|ing)? (at|from)|(best|lowest)<16>|as low as|looking at|wholesale<4>) ${APPROXIMATELY}?`,
       'I<20>,?|C(<24>|<10>,<16>)(?=M)|C[+]?(is|are|at)?',
     ],
     after: [
@@ -71,7 +71,7 @@ export const EN_CONTEXTS: ContextVocabulary = {
   },
   leadTimeHint: {
     before: [
-      `(orders?|C|units|ones|items|models|goods) (takes?|needs?) ${APPROXIMATELY}?|(have|get) (it|them) (out|done|to you) (with)?in|(send|make|produce|finish|build) (it|them|the goods)( out)? (with)?in`,
+      `(made|built) to order<20>|(orders?|C|units|ones|items|models|goods) (takes?|needs?) ${APPROXIMATELY}?|(have|get) (it|them) (out|done|to you)? (with)?in|(send|make|produce|finish|build) (it|them|the goods)( out)? (with)?in`,
     ],
     after: ['(after|from|upon|of)<20>(order|po|deposit|payment|approval|confirmation)'],
   },
@@ -121,7 +121,7 @@ export const EN_CONTEXTS: ContextVocabulary = {
   },
   certificationPending: {
     before: [
-      "(working (on|toward)|appl(y|ying|ied) for|waiting (for|on)|awaiting|plan(ning|s)?|process of|getting|pursuing|expect(ing)?|going (for|through)|pending|submitted|(will|'ll|can|could|should|to) (get|have|do|obtain|apply|arrange|be)|if you|need|requires?|lost|designed to|testing for)<16>",
+      "(working (on|toward)|appl(y|ying|ied) for|waiting (for|on)|awaiting|plan(ning|s)?|process of|getting|pursuing|expect(ing)?|going (for|through)|pending|submitted|(will|'ll|can|could|should|to) (get|have|do|obtain|apply|arrange|be)|if you|need|requires?|ask(s|ed)? for|lost|designed to|testing for)<16>",
     ],
     after: [
       '((?!and|with)[^,.?A-Z]){0,24}(?<![a-z])(pending|in (progress|process|the works|testing)|under (way|review|test(ing)?|application)|ongoing|on (the|its) way|coming|expected|planned|expired|lapsed|applied|applying|working on|next (year|month|quarter)|will|should|would|(up)?on request|can be|costs|takes|tbd|soon|later)',

@@ -30,16 +30,16 @@ export const EN_KEYWORDS: KeywordVocabulary = {
     otherFigure: [
       'revenue|turnover|(?<!after )sales|capital|invest(ed|ment)|profit|margin|market share|salary|wages',
       'founded|established|in business|experience|employ(s|ees)?|staff|(production )?capacity|output|(we|have|already) (sold|shipped|delivered|exported)',
-      "we've (sold|shipped|been)|have been|life( time| span)?|lasts?|weigh(s|t)|payload|accuracy|efficiency|(defect|failure|exchange) rate|yield",
-      '(booth|hall|stand|model|version|series|size|page|number|phone|extension|voltage|speed|torque|length|width)(?= (is )?[NX])',
+      "we've (sold|shipped|been)|have been|life( time| span)?|lasts?|weigh(s|t)|payload|accuracy|efficiency|(defect|failure|exchange|sample|sampling) (rate|size)|yield",
+      '(booth|hall|stand|model|version|series|size|page|number|phone|extension|voltage|speed|torque|length|width|height|radius|diameter|thickness|temperature|pressure|pitch|distance|load|resolution)(?= (is )?[NX])',
     ],
     otherCost: [
       `(${MINIMUM}|order) (value|amount)|total(?! (lead|of D))|budget|(?!shipping (with)?in D)${FREIGHT}(?! (machine|line|robot))`,
-      'delivery (fee|charge|cost)s?|dut(y|ies)|tariffs?|customs|commission|surcharge|discount|rebate|rent|hotel|taxi|lunch|dinner|tickets?|booth(?= costs?)',
-      '(certification|testing|inspection|repairs?|maintenance|licen[sc]e|software|subscription|calibration)(?= (is|are|costs?|takes?|fee|will|would|M))|extended warranty',
+      'delivery (fee|charge|cost)s?|dut(y|ies)|tariffs?|customs|commission|surcharge|discount|rebate|rent|hotel|raw materials?|(copper|steel|alumini?um|lithium)(?= (is|price|costs))|taxi|lunch|dinner|tickets?|booth(?= costs?)',
+      '(certification|testing|inspection|repairs?|maintenance|licen[sc]e|software|subscription|calibration)(?= (is|are|costs?|takes?|fee|will|would|M))|extended warranty|K(?=(would |will )?(costs?|takes?))',
     ],
     otherDuration: [
-      'net(?= [ND])|valid(ity)?|good for|credit terms?|transit|by (sea|air|rail)|(the )?(show|fair) (runs|is)|holidays?|closed|trial period|returns?|reply|respond|get back|(send|email)<16>(quot(e|ation)|catalog(ue)?|datasheet|drawings?|price list)|visit|stay(ing)?|here for',
+      'net(?= [ND])|valid(ity)?|good for|credit terms?|transit|by (sea|air|rail)|(the )?(show|fair) (runs|is)|holidays?|closed?(?= for)|trial period|returns?|reply|respond|(tell|call|contact|answer|update) you|let you know|(under|during) (the )?warranty|get back|(send|email)<16>(quot(e|ation)|catalog(ue)?|datasheet|drawings?|price list)|visit|stay(ing)?|here for',
     ],
     otherCount: [
       'stock|inventory|cartons?|box|pallet|container|pack(ed|s)?|maximum|max|we (make|produce|have|keep|run)(?! (an? )?(min|moq))',
@@ -47,7 +47,7 @@ export const EN_KEYWORDS: KeywordVocabulary = {
     otherPercent: ['balance|remaining|remainder|the rest|vat|tax|exports?|interest'],
     moq: [
       `${MINIMUM}(?! (price|lead))|smallest (order|batch|run|quantity|lot)|(orders?|we) starts? (at|from)(?= [CNUB])`,
-      "(order|buy|take|need) at least(?= [CNUB])|(n't|not|cannot)<24>(under|below|less than|fewer than)(?= [CNUB])",
+      "(order|buy|take|need) (at least|as (few|little) as)(?= [CNUB])|([a-z]{2,6}n't|not|cannot)<24>(under|below|less than|fewer than)(?= [CNUB])",
     ],
     tooling: [TOOLING],
     sample: [SAMPLE],
@@ -57,7 +57,7 @@ export const EN_KEYWORDS: KeywordVocabulary = {
       'lead times?|l/?t|deliver(y|ed|s)?|turn around|ships?|shipped|(?<!before )shipment|shipping|dispatch(ed)?|ready (with)?in|production time',
     ],
     price: [
-      '(unit |piece )?pric(es?|ed|ing)|unit cost|cost per (unit|piece)|u/p|quoted?(?=<8>[MN])',
+      '(unit |piece )?pric(es?|ed|ing)|unit cost|(list|retail|msrp)(?= (is )?M)|cost per (unit|piece)|u/p|quoted?(?=<8>[MN])',
     ],
     production: ['(mass )?production|bulk'],
     payment: ['payments?|pay|terms|t/?t|l/?c'],
@@ -76,31 +76,31 @@ export const EN_KEYWORDS: KeywordVocabulary = {
     otherPercent: [
       `(t/?t )?(balance|(before|on|upon|after|against|at|prior to) ${DETERMINER}(ship(ment|ping)|we ship|delivery|dispatch|b/?l|bill|copy|sight|arrival|acceptance|completion)|(by )?l/?c|vat|tax)`,
     ],
-    moq: [`(is |as )?${DETERMINER}${MINIMUM}${NO_PREDICATE}|to start|at least`],
+    moq: [`(per [a-z]+ )?(is |as )?${DETERMINER}${MINIMUM}${NO_PREDICATE}|to start|at least`],
     tooling: [`${FOR}(${TOOLING}|set up)|(one (time|off) )?${TOOLING}${NO_PREDICATE}`],
     sample: [`${FOR}(N )?${SAMPLE}|${SAMPLE} (fee|charge|cost)${NO_PREDICATE}`],
     deposit: [
-      `((by )?t/?t |as an? |as |for the )?(${DEPOSIT}${NO_PREDICATE}|down|up front|(in )?advance|prepaid|(with|on|upon|at) ${DETERMINER}(order|po|signing)|to start production|when you (place|order)|before production)`,
+      `((by )?t/?t |as an? |as |for the )?(${DEPOSIT}${NO_PREDICATE}|down|up front|(in )?advance|prepaid|(with|on|upon|at) ${DETERMINER}(order|po|signing)|to start production|when (you (place|order)|the order)|before production)`,
     ],
     warranty: [
       `('s? |' )?(of )?((full|limited|standard|factory|free|parts|manufacturer's) )?(warranty|guarantee|wty)${NO_PREDICATE}`,
     ],
     leadTime: [
-      `('s? |' )?(of |for )?((production )?lead( time)?|l/?t|delivery|turn around|(mass )?production|bulk)${NO_PREDICATE}|aro|to (ship|deliver|produce|make|build|manufacture)`,
+      `('s? |' )?(of |for )?((production )?lead( time)?|l/?t|delivery|turn around|(mass )?production|bulk)${NO_PREDICATE}|aro|to (ship|deliver|produce|make|build|manufacture|get (it|them) (out|ready))`,
     ],
     price: [
       `(is )?${DETERMINER}(best |unit |list )?price${NO_PREDICATE}|(for|in) (volume|quantity)`,
     ],
   },
   noMinimum: [
-    `(no|zero|without( an?| any)?|(n't|not) (have|require|set|need)( an?| any)?|isn't (an?|any)) ${MINIMUM}(?!( order)? (value|amount|price|is|[0-9]))`,
+    `(no|zero|without( an?| any)?|([a-z]{2,6}n't|not) (have|require|set|need)( an?| any)?|isn't (an?|any)) ${MINIMUM}(?!( order)? (value|amount|price|is|[0-9]))`,
     `${MINIMUM}( is|:)? (none|not required)|any quantity is (fine|ok(ay)?)`,
   ],
   taxIncluded: [
     `(includ(ing|es?)|inclusive of|incl?|with|after) ${TAX}|${TAX} (is )?(included|inclusive|incl)`,
   ],
   taxExcluded: [
-    `(plus|[+]|exclud(ing|es?)|exclusive of|excl?|ex|without|before|pre|(not|n't) includ(ing|e)) ${TAX}|${TAX} (is )?(excluded|extra|not included|excl|on top)`,
+    `(plus|[+]|exclud(ing|es?)|exclusive of|excl?|ex|without|before|pre|(not|[a-z]{2,6}n't) includ(ing|e)) ${TAX}|${TAX} (is )?(excluded|extra|not included|excl|on top)`,
   ],
   clauseEndings: ['\\s(?=(but|however|although|though|whereas|while|because)\\s)'],
   topicMarkers: [],

@@ -6,6 +6,7 @@ import {
   defineTens,
   defineUnit,
   defineUnits,
+  FIFTY_PERCENT,
   type QuantityVocabulary,
 } from '../grammar/quantityVocabulary';
 
@@ -129,7 +130,8 @@ export const EN_QUANTITIES: QuantityVocabulary = {
       defineUnit('measure'),
     ],
   ],
-  durationIdioms: [
+  idioms: [
+    ['half(?= (up front|down|in advance|(as a )?deposit))', FIFTY_PERCENT],
     ['half a year', defineDuration('month', 6)],
     ['half a month', defineDuration('day', 15)],
     ['a fortnight', defineDuration('week', 2)],

@@ -6,6 +6,7 @@ import {
   defineMyriadMultipliers,
   defineUnit,
   defineUnits,
+  FIFTY_PERCENT,
   type QuantityVocabulary,
 } from '../grammar/quantityVocabulary';
 
@@ -53,7 +54,7 @@ export const JA_QUANTITIES: QuantityVocabulary = {
     }),
     ['パーセント|パー(?!ツ)', defineUnit('percent', 'percent')],
     ['割', defineUnit('percent', 'percent', 10)],
-    ['[個台本枚点組着足基式つ]|セット|ピース|ユニット', defineUnit('pieces')],
+    ['[個台本枚点組着足基式面つ]|セット|ピース|ユニット', defineUnit('pieces')],
     ...defineUnits('pieces', {
       kilogram: 'キロ(グラム)?(?![ワメ])',
       ton: 'トン',
@@ -68,7 +69,8 @@ export const JA_QUANTITIES: QuantityVocabulary = {
       defineUnit('measure'),
     ],
   ],
-  durationIdioms: [
+  idioms: [
+    ['半[額分](?=[をは]?(前金|前払|先払))|(?<=前金[はで])半[額分]', FIFTY_PERCENT],
     ['半年', defineDuration('month', 6)],
     ['半月', defineDuration('day', 15)],
     ['ひと月半', defineDuration('month', 1.5)],

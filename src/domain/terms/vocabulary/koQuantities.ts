@@ -7,6 +7,7 @@ import {
   defineTens,
   defineUnit,
   defineUnits,
+  FIFTY_PERCENT,
   type QuantityVocabulary,
 } from '../grammar/quantityVocabulary';
 
@@ -22,7 +23,7 @@ const UNIT = `(${NATIVE_UNIT}|${DAY}|${WEEK}|개월|년|영업일|원|달러|불
 const ENDING = '([^가-힣]|$|[이입인요에예은을도]|정도|부터|까지|쯤|으로|가량)';
 
 /** Numeral syllables are also ordinary words, so each requires a continuation of the quantity. */
-const DIGIT_CONTINUATION = `(?= ([${MULTIPLIERS}]|점 [영${DIGITS}]|${UNIT}|에서 [${DIGITS}십]))`;
+const DIGIT_CONTINUATION = `(?= ([${MULTIPLIERS}]|점 [영${DIGITS}]|${UNIT}|(?<![십백] 일)에서 [${DIGITS}십]))`;
 const MULTIPLIER_CONTINUATION = `(?=[${DIGITS}${MULTIPLIERS}점]|${UNIT}|${ENDING})`;
 
 export const KO_QUANTITIES: QuantityVocabulary = {
@@ -99,7 +100,8 @@ export const KO_QUANTITIES: QuantityVocabulary = {
     }),
     ['개[국사소]|시간|가지|군데|볼트|와트|밀리|센티|[명곳번평층축회분]', defineUnit('measure')],
   ],
-  durationIdioms: [
+  idioms: [
+    ['절반(?=[은을]? (선금|계약금))|(?<=(선금|계약금)[은이]? )절반', FIFTY_PERCENT],
     ['하루 이틀', defineDuration('day', 1, 2)],
     ['사나흘', defineDuration('day', 3, 4)],
     ...['하루', '이틀', '사흘', '나흘', '닷새', '엿새'].map(

@@ -6,6 +6,7 @@ import {
   defineMyriadMultipliers,
   defineUnit,
   defineUnits,
+  FIFTY_PERCENT,
   type QuantityVocabulary,
 } from '../grammar/quantityVocabulary';
 
@@ -17,7 +18,7 @@ const CLASSIFIER =
 const PER_UNIT = `(?<=[百千万]|[二三四五六七八九]十)一(${CLASSIFIER}(?!月|工作|点)|公斤|米|吨|箱|卷)`;
 /** In 起订量一千三周交货, the digit after 千 starts the next quantity. */
 const NEXT_QUANTITY = `(?<=[百千万]).(到?${NUMERAL})?(天|周|年|个月|个星期|成(?![本品交]))`;
-const WORDS_WITH_ONE = `一([般定下些直样共切旦致律边会体流半向]|起(?!订)|点(?!${DIGIT})|口价|次性|系列|方面|块儿|分钱)`;
+const WORDS_WITH_ONE = `一([般定下些直样共切旦致律边会体流向]|起(?!订)|点(?!${DIGIT})|口价|次性|系列|方面|块儿|分钱)`;
 
 export const ZH_QUANTITIES: QuantityVocabulary = {
   numerals: [
@@ -97,7 +98,8 @@ export const ZH_QUANTITIES: QuantityVocabulary = {
       defineUnit('measure'),
     ],
   ],
-  durationIdioms: [
+  idioms: [
+    ['一半(?=的?([定订]金|预付))|(?<=([定订]金|预付|先付)[是要]?)一半', FIFTY_PERCENT],
     ['十天半个?月', defineDuration('day', 10, 15)],
     ['(?<![上下])半个?月', defineDuration('day', 15)],
     ['(?<![上下大])半年', defineDuration('month', 6)],
