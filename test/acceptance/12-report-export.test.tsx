@@ -55,10 +55,10 @@ test('the PDF has a section for each exhibitor', async () => {
   expect(sections.map((section) => section.querySelector('h3').text)).toEqual(EXHIBITOR_NAMES);
 });
 
-test('each section has a summary, key points, photos and follow-ups', async () => {
+test('each section has a summary, terms, key points, photos and follow-ups', async () => {
   const sections = await exportExhibitorSections();
 
-  const expected = ['Summary', 'Key points', 'Photos', 'Follow-ups'];
+  const expected = ['Summary', 'Terms', 'Key points', 'Photos', 'Follow-ups'];
   expect(
     sections.map((section) => section.querySelectorAll('h4').map((heading) => heading.text)),
   ).toEqual([expected, expected]);
