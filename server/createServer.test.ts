@@ -1,5 +1,6 @@
 import waitForExpect from 'wait-for-expect';
 
+import { createSummaryService } from '../src/adapters/summaryService';
 import { MAX_REQUEST_BYTES } from '../src/domain/summary/summaryContract';
 import {
   buildCompletion,
@@ -47,6 +48,12 @@ async function startBackend({ environment, sendModelResponse } = {}) {
 
   return { url, server, model, logLines, postSummary };
 }
+
+test('serves a summary to the app’s HTTP adapter', async () => {
+  const { url } = await startBackend();
+
+  expect(await createSummaryService().summarize(REQUEST, url)).toEqual(MODEL_SUMMARY);
+});
 
 test('returns the summary from one bounded model request', async () => {
   const { model, postSummary } = await startBackend();
