@@ -15,6 +15,20 @@ test.each([
   ['en', 'Samples are $25 each, shipping is $40.', ['sampleCost 25 USD']],
   ['en', "We don't do DDP, only EXW or FOB.", ['EXW', 'FOB']],
   ['en', 'The quote is valid for 30 days.', []],
+  ['zh', '六块一个，两百个就是一千二百块', ['unitPrice 6 CNY']],
+  ['zh', '袜子二十打起订', ['moq 240']],
+  ['zh', '小单要全额预付', ['deposit 100 percent']],
+  ['zh', '不需要全款预付', []],
+  ['ja', '20本で9万円になります', []],
+  ['ja', '単価は300本で90円です', ['unitPrice 90 JPY']],
+  ['ja', '納期の確認に3日かかります', []],
+  ['ja', '50枚単位で、最小400枚です', ['moq 400']],
+  ['ko', '금형비는 2억 5천입니다', ['toolingCost 250000000']],
+  ['ko', '오십 대 미만은 어렵습니다', ['moq 50']],
+  ['ko', '첫 거래는 전액 선입금입니다', ['deposit 100 percent']],
+  ['en', 'The price is 70 euros per thousand.', []],
+  ['en', "We don't require full payment in advance.", []],
+  ['en', 'The warranty is two years and can be extended to five years.', ['warranty 2 year']],
 ] as const)('extracts the terms of %s %s', (language, text, expected) => {
   const terms = extractTerms({ text, language });
   expect(

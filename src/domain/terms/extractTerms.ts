@@ -21,6 +21,8 @@ export interface TermSourceText {
   readonly localCurrency?: string | null;
 }
 
+const MAX_TOTAL_ERROR = 0.005;
+
 function isDenied(masked: MaskedText, term: MaskedTerm): boolean {
   const { kind } = term.value;
   if (kind !== 'incoterm' && kind !== 'certification') return false;
@@ -38,13 +40,19 @@ function extractFixedTerms(masked: MaskedText): ExtractedTerm[] {
     .map(({ value, startIndex, endIndex }) => ({ ...value, startIndex, endIndex }));
 }
 
+/** Returns whether `term` is `other` multiplied by its quantity: "$500 for 100, so $5 each". */
+function isTotalOf(term: ExtractedTerm, other?: ExtractedTerm): boolean {
+  if (!term.min || !term.quantityBreak || other?.kind !== 'unitPrice' || !other.min) return false;
+  return Math.abs(other.min * term.quantityBreak - term.min) < MAX_TOTAL_ERROR;
+}
+
 function extractQuantityTerms(
   masked: MaskedText,
   { questionTermKinds = [], localCurrency }: TermSourceText,
 ): ExtractedTerm[] {
   const quantities = classifyQuantities(masked, questionTermKinds);
   const priceConditions = findPriceConditions(masked, quantities);
-  return quantities.flatMap((quantity) => {
+  const terms = quantities.flatMap((quantity) => {
     const { kind, min, max, startIndex, endIndex } = quantity;
     if (kind === null) return [];
     const unit =
@@ -60,6 +68,9 @@ function extractQuantityTerms(
       endIndex,
     };
   });
+  return terms.filter(
+    (term, index) => !isTotalOf(term, terms[index - 1]) && !isTotalOf(term, terms[index + 1]),
+  );
 }
 
 function removeRepetitions(terms: readonly ExtractedTerm[]): ExtractedTerm[] {

@@ -10,6 +10,7 @@ import { KO_KEYWORDS } from '../vocabulary/koKeywords';
 import { ZH_CONTEXTS } from '../vocabulary/zhContexts';
 import { ZH_KEYWORDS } from '../vocabulary/zhKeywords';
 import type { ContextVocabulary, KeywordVocabulary } from './cueVocabulary';
+import { memoizeByLanguage } from './memoizeByLanguage';
 import {
   compileContext,
   compilePatterns,
@@ -88,6 +89,7 @@ function compileContexts(tables: readonly ContextVocabulary[]) {
       correction: compileNamed('correction'),
       unrelated: compileNamed('unrelated'),
       perUnit: compileNamed('perUnit'),
+      lotPrice: compileNamed('lotPrice'),
       priceHint: compileNamed('priceHint'),
       leadTimeHint: compileNamed('leadTimeHint'),
       orderCondition: compileNamed('orderCondition'),
@@ -117,9 +119,22 @@ function compileCueGrammar(
 
 export type CueGrammar = ReturnType<typeof compileCueGrammar>;
 
-export const CUE_GRAMMARS: Readonly<Record<Language, CueGrammar>> = {
-  zh: compileCueGrammar([ZH_KEYWORDS, EN_KEYWORDS], [ZH_CONTEXTS, EN_CONTEXTS]),
-  ja: compileCueGrammar([JA_KEYWORDS, EN_KEYWORDS], [JA_CONTEXTS, EN_CONTEXTS]),
-  ko: compileCueGrammar([KO_KEYWORDS, EN_KEYWORDS], [KO_CONTEXTS, EN_CONTEXTS]),
-  en: compileCueGrammar([EN_KEYWORDS], [EN_CONTEXTS]),
+const VOCABULARIES: Readonly<Record<Language, Parameters<typeof compileCueGrammar>>> = {
+  zh: [
+    [ZH_KEYWORDS, EN_KEYWORDS],
+    [ZH_CONTEXTS, EN_CONTEXTS],
+  ],
+  ja: [
+    [JA_KEYWORDS, EN_KEYWORDS],
+    [JA_CONTEXTS, EN_CONTEXTS],
+  ],
+  ko: [
+    [KO_KEYWORDS, EN_KEYWORDS],
+    [KO_CONTEXTS, EN_CONTEXTS],
+  ],
+  en: [[EN_KEYWORDS], [EN_CONTEXTS]],
 };
+
+export const getCueGrammar = memoizeByLanguage((language) =>
+  compileCueGrammar(...VOCABULARIES[language]),
+);

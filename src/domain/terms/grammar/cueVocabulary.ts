@@ -28,6 +28,8 @@ export interface ContextVocabulary {
   /** A rate, a difference, a point in time or a package size, whatever keyword is near. */
   readonly unrelated: ContextPatterns;
   readonly perUnit: ContextPatterns;
+  /** The amount may be the total for a number of pieces, unless it is called a price. */
+  readonly lotPrice: ContextPatterns;
   /** Wording that marks a price or a lead time when no keyword applies. */
   readonly priceHint: ContextPatterns;
   readonly leadTimeHint: ContextPatterns;

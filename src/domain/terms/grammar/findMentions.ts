@@ -1,6 +1,6 @@
 import type { Language } from '../../language/language';
 import type { TermValue } from '../term';
-import { CUE_GRAMMARS } from './cueGrammar';
+import { getCueGrammar } from './cueGrammar';
 import type { Span, Token } from './patterns';
 import { type ScannedQuantity, scanQuantities } from './scanQuantities';
 
@@ -22,7 +22,7 @@ export function replaceSpans<Item extends Span>(
 
 /** Returns the mentions of `text`, a result of normalizeSpeech, in order and without overlap. */
 export function findMentions(text: string, language: Language): Mention[] {
-  const fixedTerms = CUE_GRAMMARS[language].fixedTerms.findAllTokens(text);
+  const fixedTerms = getCueGrammar(language).fixedTerms.findAllTokens(text);
   const remainingText = replaceSpans(text, fixedTerms, (term) =>
     '_'.repeat(term.endIndex - term.startIndex),
   );

@@ -48,7 +48,7 @@ function canInherit(masked: MaskedText, quantity: LabeledQuantity, kind: TermKin
 
 function inferUnlabeledKind(masked: MaskedText, quantity: LabeledQuantity): TermKind | null {
   if (quantity.dimension === 'money' && hasContext(masked, quantity, 'priceHint'))
-    return 'unitPrice';
+    return hasContext(masked, quantity, 'lotPrice') ? null : 'unitPrice';
   const canBeLeadTime = quantity.dimension === 'duration' && quantity.unit !== 'year';
   return canBeLeadTime && hasContext(masked, quantity, 'leadTimeHint') ? 'leadTime' : null;
 }

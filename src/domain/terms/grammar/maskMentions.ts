@@ -1,6 +1,6 @@
 import type { Language } from '../../language/language';
 import type { TermValue } from '../term';
-import { CUE_GRAMMARS, type CueGrammar } from './cueGrammar';
+import { type CueGrammar, getCueGrammar } from './cueGrammar';
 import { findMentions, type Mention, replaceSpans } from './findMentions';
 import { normalizeSpeech } from './normalizeSpeech';
 import { matchAt, type Token } from './patterns';
@@ -58,7 +58,7 @@ function normalizePunctuation(text: string, grammar: CueGrammar): string {
  * X measure, N bare number, I incoterm, K certification, Z "no minimum".
  */
 export function maskMentions(sourceText: string, language: Language): MaskedText {
-  const grammar = CUE_GRAMMARS[language];
+  const grammar = getCueGrammar(language);
   const normalizedText = normalizeSpeech(sourceText, language);
   const mentions = findMentions(normalizedText, language);
   const text = normalizePunctuation(

@@ -3,6 +3,7 @@ import { EN_QUANTITIES } from '../vocabulary/enQuantities';
 import { JA_QUANTITIES } from '../vocabulary/jaQuantities';
 import { KO_QUANTITIES } from '../vocabulary/koQuantities';
 import { ZH_QUANTITIES } from '../vocabulary/zhQuantities';
+import { memoizeByLanguage } from './memoizeByLanguage';
 import { compilePatterns, createLexicon, joinPatterns } from './patterns';
 import type { QuantityVocabulary } from './quantityVocabulary';
 
@@ -30,9 +31,13 @@ function compileQuantityGrammar(...vocabularies: QuantityVocabulary[]) {
 
 export type QuantityGrammar = ReturnType<typeof compileQuantityGrammar>;
 
-export const QUANTITY_GRAMMARS: Readonly<Record<Language, QuantityGrammar>> = {
-  zh: compileQuantityGrammar(ZH_QUANTITIES, EN_QUANTITIES),
-  ja: compileQuantityGrammar(JA_QUANTITIES, EN_QUANTITIES),
-  ko: compileQuantityGrammar(KO_QUANTITIES, EN_QUANTITIES),
-  en: compileQuantityGrammar(EN_QUANTITIES),
+const VOCABULARIES: Readonly<Record<Language, readonly QuantityVocabulary[]>> = {
+  zh: [ZH_QUANTITIES, EN_QUANTITIES],
+  ja: [JA_QUANTITIES, EN_QUANTITIES],
+  ko: [KO_QUANTITIES, EN_QUANTITIES],
+  en: [EN_QUANTITIES],
 };
+
+export const getQuantityGrammar = memoizeByLanguage((language) =>
+  compileQuantityGrammar(...VOCABULARIES[language]),
+);

@@ -92,6 +92,8 @@ export function defineUnits(
 
 export const FIFTY_PERCENT: Idiom = { min: 50, max: 50, unit: defineUnit('percent', 'percent') };
 
+export const HUNDRED_PERCENT: Idiom = { ...FIFTY_PERCENT, min: 100, max: 100 };
+
 export function defineDuration(unitName: string, min: number, max = min): Idiom {
   return { min, max, unit: defineUnit('duration', unitName) };
 }

@@ -29,6 +29,7 @@ interface NumberSource {
 }
 
 const MAX_DECIMAL_COUNT = 4;
+const MYRIAD = 10_000;
 
 function readNextNumeral({ text, grammar }: NumberSource, index: number): Token<Numeral> | null {
   const separatorLength = matchAt(grammar.numeralSeparator, text, index)?.[0].length ?? 0;
@@ -82,6 +83,13 @@ function sumGroups(groups: readonly Group[]): number {
   return groups.reduce((sum, group) => sum + group.value, 0);
 }
 
+/** Speech omits the 만 or 万 after a hundred million: 1억 2천 is 120,000,000. */
+function restoreOmittedMyriad(groups: readonly Group[]): readonly Group[] {
+  const [first, ...rest] = groups;
+  if (first?.factor !== MYRIAD ** 2 || rest[0]?.factor !== 1000) return groups;
+  return [first, { value: sumGroups(rest) * MYRIAD, factor: MYRIAD }];
+}
+
 /** Returns null when the multiplier starts another number, as 千 does in 五百一千. */
 function applyMultiplier(
   groups: readonly Group[],
@@ -132,7 +140,11 @@ function readBound(source: NumberSource, startIndex: number) {
     endIndex = coefficient.endIndex;
     break;
   }
-  return { value: sumGroups(groups), finalFactor: groups.at(-1)?.factor ?? 1, endIndex };
+  return {
+    value: sumGroups(restoreOmittedMyriad(groups)),
+    finalFactor: groups.at(-1)?.factor ?? 1,
+    endIndex,
+  };
 }
 
 /** Reads the longest well-formed number at `startIndex`, in digits, words or both. */

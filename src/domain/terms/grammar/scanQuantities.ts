@@ -2,7 +2,7 @@ import type { Language } from '../../language/language';
 import { resolveUnit } from './currencies';
 import { convertToDays } from './durations';
 import { matchAt, type Span } from './patterns';
-import { QUANTITY_GRAMMARS, type QuantityGrammar } from './quantityGrammar';
+import { getQuantityGrammar, type QuantityGrammar } from './quantityGrammar';
 import { defineUnit, type Dimension } from './quantityVocabulary';
 import { type Amount, readAmount } from './readAmount';
 
@@ -76,7 +76,7 @@ function removeRoundingError(value: number): number {
 
 /** Returns the quantities of `text`, a result of normalizeSpeech, in order and without overlap. */
 export function scanQuantities(text: string, language: Language): ScannedQuantity[] {
-  const grammar = QUANTITY_GRAMMARS[language];
+  const grammar = getQuantityGrammar(language);
   const quantities: ScannedQuantity[] = [];
   let candidate = grammar.candidates.findToken(text, 0);
   while (candidate) {

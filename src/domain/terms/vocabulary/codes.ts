@@ -7,7 +7,7 @@ export const INCOTERM_PATTERNS: Readonly<Record<string, Pattern>> = {
   CIF: 'c i f|到岸价|シーアイエフ|[씨시]아이에프',
   CFR: 'cfr|cnf|c & f',
   DDP: 'd d p|delivered duty paid|双清包税|完税后交货|디디피',
-  DAP: 'dap',
+  DAP: 'dap|delivered at place|目的地交货|仕向地持込渡し|도착(지| 장소) 인도',
   DDU: 'ddu',
   DPU: 'dpu',
   FCA: 'fca',

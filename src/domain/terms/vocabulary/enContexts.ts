@@ -25,7 +25,7 @@ export const EN_CONTEXTS: ContextVocabulary = {
   },
   unasserted: {
     before: [
-      `${NOT}( (do|be|offer|accept|make|meet|give|go to|sell|ship|deliver|promise|have))?( (it|you))?( (at|in|for|an?))?`,
+      `${NOT}( (do|be|offer|accept|make|meet|give|go to|sell|ship|deliver|promise|have|need|require))?( (it|you))?( (at|in|for|an?))?`,
       '(instead of|rather than|(down|up|increased|raised|reduced|dropped) from(?= . (to [A-Z]|[,.]|last)))',
       '(used to|previously|originally|formerly|last (year|time|month)|old (price|moq)|back in)((?!now)[^,.?A-Z]){0,30}',
       '(was|were|said)<12>(?=[^?]{1,50}(now|today|this year|currently|actually))|from(?= [MCNDP] (down )?to [MCNDP])',
@@ -46,10 +46,12 @@ export const EN_CONTEXTS: ContextVocabulary = {
   unrelated: {
     before: [
       `(extra|additional|another|adds?|adding|saves?|(up|down|cheaper|delayed|increased?|reduced?|it|price) by|every|past|last|since) ${APPROXIMATELY}?`,
+      '(extendable|extend( it)?|be extended) (up )?to(?=D)',
       '[MN](for|/)?(?=[UB])|[CN](?=D[,.])(?<=(make|produce|sell|ship|do|capacity|output)<16>.)|(per|each|every|a) (carton|box|pallet|reel|container) (holds|has|is|contains|fits)(?= [CN])',
     ],
     after: [
       `(?<![DU]) (per|/|every|each|an?) ${PERIOD}|monthly|annually|yearly|daily|ago|(?<=[MPD]) (${PER_UNIT} )?(off|discount|cheaper|less|more(?! or less)|extra(?! for (the )?(tool|mou?ld))|higher|lower|longer|faster|earlier|late|surcharge)`,
+      '(?<=M)(per[CN]|a dozen)',
       '(?<=[CN]) (per|/|in a|in each|to a|a) (carton|box|ctn|pallet|reel|bag|container|pack)|(?<=[UB])[MN]',
     ],
   },
@@ -60,6 +62,7 @@ export const EN_CONTEXTS: ContextVocabulary = {
     ],
     after: [`${PER_UNIT}(?! (colou?r|size|model|month))|U|(?<=M)B`],
   },
+  lotPrice: { before: ['C((will|would) )?(comes? to|adds? up to)'] },
   priceHint: {
     before: [
       `(costs?|sells?( it| them)? (for|at)|go(es)? for|runs?|charge|(it|that)('s| is| would be|'ll be)|they('re| are)|these are|(this|one|model|version|unit|product|item|kit|machine|robot|motor|sensor|module|board|system|(this|these) [a-z]+)('s| is| are)|(can|could) (do|offer|go to)|(give|offer) you|(drops?|down|falls?|goes|comes) to|start(s|ing)? (at|from)|(best|lowest)<16>|as low as|looking at|wholesale<4>) ${APPROXIMATELY}?`,

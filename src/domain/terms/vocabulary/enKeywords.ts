@@ -47,14 +47,14 @@ export const EN_KEYWORDS: KeywordVocabulary = {
     otherPercent: ['balance|remaining|remainder|the rest|vat|tax|exports?|interest'],
     moq: [
       `${MINIMUM}(?! (price|lead))|smallest (order|batch|run|quantity|lot)|(orders?|we) starts? (at|from)(?= [CNUB])`,
-      "(order|buy|take|need) (at least|as (few|little) as)(?= [CNUB])|([a-z]{2,6}n't|not|cannot)<24>(under|below|less than|fewer than)(?= [CNUB])",
+      "(order|buy|take|need|require|ask for|go|accept) (at least|as (few|little|low) as)(?!(?<=low as)N)(?= [CNUB])|([a-z]{2,6}n't|not|cannot)<24>(under|below|less than|fewer than)(?= [CNUB])",
     ],
     tooling: [TOOLING],
     sample: [SAMPLE],
     deposit: [DEPOSIT, '(up front|advance)(?= (is )?P)'],
     warranty: ['warrant(y|ies|ied|ed)?|guaranteed?(?! (delivery|ship|that|you))|wty|covered for'],
     leadTime: [
-      'lead times?|l/?t|deliver(y|ed|s)?|turn around|ships?|shipped|(?<!before )shipment|shipping|dispatch(ed)?|ready (with)?in|production time',
+      'lead times?|l/?t|deliver(y|ed|s)?|turn ((it|that|them|those) )?around|ships?|shipped|(?<!before )shipment|shipping|dispatch(ed)?|ready (with)?in|production time',
     ],
     price: [
       '(unit |piece )?pric(es?|ed|ing)|unit cost|(list|retail|msrp)(?= (is )?M)|cost per (unit|piece)|u/p|quoted?(?=<8>[MN])',
@@ -71,16 +71,16 @@ export const EN_KEYWORDS: KeywordVocabulary = {
       `${FOR}(${FREIGHT}|delivery|testing|certification|logo|printing|lot|whole order)|${FREIGHT}${NO_PREDICATE}(?! incl)|(in )?total|altogether`,
     ],
     otherDuration: [
-      `by (sea|air|rail|ship|boat|truck)|(in )?transit|on the water|credit|net(?! [ND])|validity|trial|notice|payment terms?${NO_PREDICATE}|to pay|(after|from) ${DETERMINER}(invoice|b/?l|bill of lading)`,
+      `by (sea|air|rail|ship|boat|truck)|(in )?transit|on the water|credit|net(?! [ND])|validity|trial|notice|payment terms?${NO_PREDICATE}|to (pay|confirm|check|quote|reply)|(after|from) ${DETERMINER}(invoice|b/?l|bill of lading)`,
     ],
     otherPercent: [
       `(t/?t )?(balance|(before|on|upon|after|against|at|prior to) ${DETERMINER}(ship(ment|ping)|we ship|delivery|dispatch|b/?l|bill|copy|sight|arrival|acceptance|completion)|(by )?l/?c|vat|tax)`,
     ],
-    moq: [`(per [a-z]+ )?(is |as )?${DETERMINER}${MINIMUM}${NO_PREDICATE}|to start|at least`],
+    moq: [`(per [a-z]+ )?(is |as )?${DETERMINER}${MINIMUM}${NO_PREDICATE}|(?<!P)to start|at least`],
     tooling: [`${FOR}(${TOOLING}|set up)|(one (time|off) )?${TOOLING}${NO_PREDICATE}`],
     sample: [`${FOR}(N )?${SAMPLE}|${SAMPLE} (fee|charge|cost)${NO_PREDICATE}`],
     deposit: [
-      `((by )?t/?t |as an? |as |for the )?(${DEPOSIT}${NO_PREDICATE}|down|up front|(in )?advance|prepaid|(with|on|upon|at) ${DETERMINER}(order|po|signing)|to start production|when (you (place|order)|the order)|before production)`,
+      `((by )?t/?t |as an? |as |for the )?(${DEPOSIT}${NO_PREDICATE}|down|up front|(in )?advance|prepaid|(with|on|upon|at) ${DETERMINER}(order|po|signing)|to start production|(?<=P)to (start|begin)|when (you (place|order)|the order)|before production)`,
     ],
     warranty: [
       `('s? |' )?(of )?((full|limited|standard|factory|free|parts|manufacturer's) )?(warranty|guarantee|wty)${NO_PREDICATE}`,

@@ -7,6 +7,7 @@ import {
   defineUnit,
   defineUnits,
   FIFTY_PERCENT,
+  HUNDRED_PERCENT,
   type QuantityVocabulary,
 } from '../grammar/quantityVocabulary';
 
@@ -132,6 +133,7 @@ export const EN_QUANTITIES: QuantityVocabulary = {
   ],
   idioms: [
     ['half(?= (up front|down|in advance|(as a )?deposit))', FIFTY_PERCENT],
+    ['(full payment|(?<=(pay|paid|payment) )in full)(?= (up front|in advance))', HUNDRED_PERCENT],
     ['half a year', defineDuration('month', 6)],
     ['half a month', defineDuration('day', 15)],
     ['a fortnight', defineDuration('week', 2)],
@@ -151,6 +153,7 @@ export const EN_QUANTITIES: QuantityVocabulary = {
     `(?<=[a-z]-?|#)(?<!(?<![a-z])${JOINED_WORDS}-?)[0-9]+([.][0-9]+)?`,
     `(a few|few|several|tens of) ${MULTIPLIERS}( ${MULTIPLIERS})?`,
     `(?<=(this|that|which|each|no|(the|a|this|that)\\s(?!moq|minimum)[a-z]{2,9})\\s)(?<!\\s(is|of|for|at)\\s)one(?! (${MULTIPLIERS}|point|year|month|week|dollar|euro))`,
+    '(?<=(dollars?|euros?|bucks?|[$€£][0-9.]{1,8})\\s)a dozen',
     'one (of|time|off|moment|second|more|thing)',
     // "Three fifty" is either 3.50 or 350.
     `(${DIGITS}|${TEENS})\\b ${TWO_DIGIT_WORDS}(?! days)|(${TENS})\\s${TWO_DIGIT_WORDS}`,

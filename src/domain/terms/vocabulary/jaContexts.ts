@@ -27,6 +27,7 @@ export const JA_CONTEXTS: ContextVocabulary = {
   },
   unrelated: {
     before: [
+      `C${PER}(?=M)`,
       '(プラス|追加で|さらに)(?=[MDP])|(月に?|年間|年に|毎月|月間|Dに)(?=[CM])|B(に|で|は)?(?=C)',
     ],
     after: [
@@ -40,6 +41,7 @@ export const JA_CONTEXTS: ContextVocabulary = {
     ],
     after: ['/([個台本枚]|セット)'],
   },
+  lotPrice: { before: ['C(セット|入り|まとめて)?で'] },
   priceHint: {
     before: [
       `((今|現在|こちら|これ|それ|本体|[こそ]の<6>|モデル|タイプ|付き|なし|もの|ほう|方|サイズ|品)(は|が|ですと|なら)|税込み?で?|税抜き?で?|税別で?)${ABOUT}?`,

@@ -7,6 +7,7 @@ import {
   defineUnit,
   defineUnits,
   FIFTY_PERCENT,
+  HUNDRED_PERCENT,
   type QuantityVocabulary,
 } from '../grammar/quantityVocabulary';
 
@@ -71,6 +72,7 @@ export const JA_QUANTITIES: QuantityVocabulary = {
   ],
   idioms: [
     ['半[額分](?=[をは]?(前金|前払|先払))|(?<=前金[はで])半[額分]', FIFTY_PERCENT],
+    ['全額(?=を?(前金|前払|先払))', HUNDRED_PERCENT],
     ['半年', defineDuration('month', 6)],
     ['半月', defineDuration('day', 15)],
     ['ひと月半', defineDuration('month', 1.5)],

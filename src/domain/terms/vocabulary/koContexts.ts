@@ -25,7 +25,7 @@ export const KO_CONTEXTS: ContextVocabulary = {
     ],
   },
   unrelated: {
-    before: ['추가로(?=[MDP])|(월|연간?|매달|매월|D에)(?=[CM])|B(에|당)?(?=C)'],
+    before: ['추가로(?=[MDP])|(월|연간?|매달|매월|D에)(?=[CM])|B(에|당)?(?=C)|C당(?=M)'],
     after: [
       `(?<=D)(전(?![후액])|에[CM]|마다)|(정도|씩)?[이가]?(할인|추가|더(?!라)|인상|인하|깎|빼|싸게|비싸|올랐|단축|연장|지연|늦)`,
       `(?<=[UB])(당|에?${ABOUT}?[MN]|가격)|/[월년일]`,
@@ -35,6 +35,7 @@ export const KO_CONTEXTS: ContextVocabulary = {
     before: [`(${PER_UNIT}|U(에|당)|B(에|당)(?=<3>M))(가격[은이]?)?${ABOUT}?`],
     after: ['/(개|대|장|세트)|씩'],
   },
+  lotPrice: { before: ['C(묶음|들이)?에'] },
   priceHint: {
     before: [
       `([이그저는은큰한]건|[이그저는은큰한]거는?|(제품|모델|타입|형)[은는이]|부가세(포함|별도)(해서|로)?|지금은)${ABOUT}?`,

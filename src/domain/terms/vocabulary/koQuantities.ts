@@ -8,6 +8,7 @@ import {
   defineUnit,
   defineUnits,
   FIFTY_PERCENT,
+  HUNDRED_PERCENT,
   type QuantityVocabulary,
 } from '../grammar/quantityVocabulary';
 
@@ -101,7 +102,11 @@ export const KO_QUANTITIES: QuantityVocabulary = {
     ['개[국사소]|시간|가지|군데|볼트|와트|밀리|센티|[명곳번평층축회분]', defineUnit('measure')],
   ],
   idioms: [
-    ['절반(?=[은을]? (선금|계약금))|(?<=(선금|계약금)[은이]? )절반', FIFTY_PERCENT],
+    [
+      '절반(?=[은을]? (선금|계약금))|(?<=(선금|계약금)[은이]? )(절반|반(?![드품도영환]))',
+      FIFTY_PERCENT,
+    ],
+    ['전액(?=을? 선(불|금|입금|결제))', HUNDRED_PERCENT],
     ['하루 이틀', defineDuration('day', 1, 2)],
     ['사나흘', defineDuration('day', 3, 4)],
     ...['하루', '이틀', '사흘', '나흘', '닷새', '엿새'].map(

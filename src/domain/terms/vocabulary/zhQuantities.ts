@@ -7,6 +7,7 @@ import {
   defineUnit,
   defineUnits,
   FIFTY_PERCENT,
+  HUNDRED_PERCENT,
   type QuantityVocabulary,
 } from '../grammar/quantityVocabulary';
 
@@ -83,6 +84,7 @@ export const ZH_QUANTITIES: QuantityVocabulary = {
       '个?(小时|人|国家|工厂|型号|颜色|车间|客户|系列|员工|工人)|条(生?产)?线',
       defineUnit('measure'),
     ],
+    ['打(?=起|[,.，。]|$)', defineUnit('pieces', null, 12)],
     [CLASSIFIER, defineUnit('pieces')],
     ...defineUnits('pieces', {
       kilogram: '公斤|千克',
@@ -100,6 +102,7 @@ export const ZH_QUANTITIES: QuantityVocabulary = {
   ],
   idioms: [
     ['一半(?=的?([定订]金|预付))|(?<=([定订]金|预付|先付)[是要]?)一半', FIFTY_PERCENT],
+    ['全[款额](?=预付)|(?<=预付|先付)全[款额]', HUNDRED_PERCENT],
     ['十天半个?月', defineDuration('day', 10, 15)],
     ['(?<![上下])半个?月', defineDuration('day', 15)],
     ['(?<![上下大])半年', defineDuration('month', 6)],
