@@ -2,8 +2,10 @@ import { activeVisit } from './activeVisit';
 import { clips } from './clips';
 import { cloudSummary } from './cloudSummary';
 import { common } from './common';
+import { comparison } from './comparison';
 import { exhibitors } from './exhibitors';
 import { floorPlan } from './floorPlan';
+import { followUps } from './followUps';
 import { interpreter } from './interpreter';
 import { languageModels } from './languageModels';
 import { offlineReadiness } from './offlineReadiness';
@@ -15,6 +17,7 @@ import { phrases } from './phrases';
 import { planImport } from './planImport';
 import { recovery } from './recovery';
 import { report } from './report';
+import { reportDocument } from './reportDocument';
 import { settings } from './settings';
 import { showHome } from './showHome';
 import { shows } from './shows';
@@ -31,8 +34,10 @@ export const ko = {
   clips,
   cloudSummary,
   common,
+  comparison,
   exhibitors,
   floorPlan,
+  followUps,
   interpreter,
   languageModels,
   offlineReadiness,
@@ -44,6 +49,7 @@ export const ko = {
   planImport,
   recovery,
   report,
+  reportDocument,
   settings,
   showHome,
   shows,

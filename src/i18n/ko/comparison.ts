@@ -1,0 +1,4 @@
+import type { comparison as english } from '../en/comparison';
+import type { KoreanCatalogue } from './KoreanCatalogue';
+
+export const comparison: KoreanCatalogue<typeof english> = {};
