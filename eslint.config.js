@@ -78,9 +78,11 @@ module.exports = defineConfig([
   { ignores: ['ios', 'android', 'dist', '**/.expo', 'e2e/output', 'bench/output'] },
   expoConfig,
   {
+    settings: { 'import/cache': { lifetime: Infinity }, 'import/ignore': ['node_modules'] },
     rules: {
       'no-empty': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The strongly connected components pass also parses every imported package.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/order': [
         'error',
         {
