@@ -4,9 +4,11 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 
+import { ComparisonScreen } from './features/comparison';
 import { ExhibitorFormSheet } from './features/exhibitorForm';
 import { ExhibitorDetailScreen, ExhibitorsScreen } from './features/exhibitors';
 import { FloorPlanScreen } from './features/floorPlan';
+import { DueDateSheet, FollowUpsScreen } from './features/followUps';
 import {
   InterpreterHistoryScreen,
   InterpreterScreen,
@@ -18,7 +20,7 @@ import { ImportScreen } from './features/packImport';
 import { CameraScreen, PhotoViewerScreen } from './features/photos';
 import { PhraseFormSheet, PhraseScreen, PhrasesScreen } from './features/phrases';
 import { PlanImportSheet } from './features/planImport';
-import { ReportScreen } from './features/report';
+import { ConclusionScreen, ReportDetailsSheet, ReportScreen } from './features/report';
 import { AboutScreen, SettingsScreen } from './features/settings';
 import { ShowFormSheet } from './features/showForm';
 import { ShowHomeScreen } from './features/showHome';
@@ -77,6 +79,9 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
           <Stack.Screen name="FloorPlan" component={FloorPlanScreen} />
           <Stack.Screen name="InterpreterHistory" component={InterpreterHistoryScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
+          <Stack.Screen name="ReportConclusion" component={ConclusionScreen} />
+          <Stack.Screen name="Comparison" component={ComparisonScreen} />
+          <Stack.Screen name="FollowUps" component={FollowUpsScreen} />
           <Stack.Screen name="Templates" component={TemplatesScreen} />
           <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
           <Stack.Screen name="Phrases" component={PhrasesScreen} />
@@ -110,6 +115,8 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
             <Stack.Screen name="QuestionForm" component={QuestionFormSheet} />
             <Stack.Screen name="PhraseForm" component={PhraseFormSheet} />
             <Stack.Screen name="TermForm" component={TermFormSheet} />
+            <Stack.Screen name="DueDate" component={DueDateSheet} />
+            <Stack.Screen name="ReportDetails" component={ReportDetailsSheet} />
             <Stack.Screen name="ShowForm" component={ShowFormSheet} />
             <Stack.Screen name="ExhibitorForm" component={ExhibitorFormSheet} />
           </Stack.Group>

@@ -4,6 +4,7 @@ import type { Side } from './domain/interpreter/interpreterTurn';
 import type { Language } from './domain/language/language';
 import type { PlanWarning } from './domain/pack/pack';
 import type { TermKind } from './domain/terms/term';
+import type { DateRange } from './domain/time/time';
 import type { ExternalFile } from './platform/FileSystem';
 
 export type RouteParameters = {
@@ -36,6 +37,10 @@ export type RouteParameters = {
   Settings: undefined;
   About: undefined;
   Report: { showId: string };
+  /** Without `dateRange` the screen compares every visit. */
+  Comparison: { showId: string; dateRange?: DateRange };
+  ReportConclusion: { showId: string; dateRange?: DateRange };
+  FollowUps: { showId: string };
   /** `showId` is the show from which the import started. */
   Import: { file: ExternalFile; showId?: string };
 
@@ -44,6 +49,8 @@ export type RouteParameters = {
   /** With `isCorrection` the form edits the displayed turn instead of adding one. */
   InterpreterText: { side: Side; isCorrection?: boolean };
   OptionPicker: undefined;
+  DueDate: { followUpId: string };
+  ReportDetails: { showId: string };
   /** Edits `phraseId`, or adds a phrase with `text` prefilled. */
   PhraseForm: { phraseId: string } | { targetLanguage: Language; text?: string };
   /** Without `questionId` the form adds a question. */

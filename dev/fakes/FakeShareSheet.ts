@@ -15,6 +15,7 @@ export interface SharedFile {
 export class FakeShareSheet extends ControllableFake<Error> implements ShareSheet {
   readonly sharedFiles: SharedFile[] = [];
   readonly visibleFile = new BehaviorSubject<SharedFile | null>(null);
+  readonly visibleText = new BehaviorSubject<string | null>(null);
 
   constructor(private readonly fileSystem: FileSystem) {
     super();
@@ -28,7 +29,13 @@ export class FakeShareSheet extends ControllableFake<Error> implements ShareShee
     this.visibleFile.next(file);
   }
 
+  async shareText(text: string): Promise<void> {
+    await this.simulateCall();
+    this.visibleText.next(text);
+  }
+
   closeSheet(): void {
+    this.visibleText.next(null);
     this.visibleFile.next(null);
   }
 }

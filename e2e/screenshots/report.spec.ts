@@ -24,3 +24,24 @@ registerScreenshots('report-exporting', {
   configureFakes: ({ platform }) => platform.pdfPrinter.pauseCalls(),
   runSteps: (page, t) => page.getByRole('button', { name: t('report.exportReport') }).click(),
 });
+
+registerScreenshots('report-active-visit', { scenario: 'longNames', screen: 'Report' });
+
+registerScreenshots('report-end', {
+  ...tripReport,
+  runSteps: (page, t) =>
+    page.getByText(t('reportDocument.sections.unvisitedTargets')).last().scrollIntoViewIfNeeded(),
+});
+
+registerScreenshots('report-details', {
+  ...tripReport,
+  runSteps: (page, t) => page.getByRole('button', { name: t('report.details.title') }).click(),
+});
+
+registerScreenshots('report-conclusion', { scenario: 'trip', screen: 'ReportConclusion' });
+
+registerScreenshots('comparison-default', { scenario: 'trip', screen: 'Comparison' });
+
+registerScreenshots('comparison-long-names', { scenario: 'longNames', screen: 'Comparison' });
+
+registerScreenshots('comparison-empty', { scenario: 'imported', screen: 'Comparison' });

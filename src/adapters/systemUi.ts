@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import type { FilePicker, ShareSheet, Toaster } from '../platform/systemUi';
 import { getDocumentUri } from './documentFiles';
@@ -38,7 +39,12 @@ export function createFilePicker(): FilePicker {
 }
 
 export function createShareSheet(): ShareSheet {
-  return { shareFile: (path, mimeType) => shareAsync(getDocumentUri(path), { mimeType }) };
+  return {
+    shareFile: (path, mimeType) => shareAsync(getDocumentUri(path), { mimeType }),
+    async shareText(message) {
+      await Share.share({ message });
+    },
+  };
 }
 
 export function createToaster(): Toaster {

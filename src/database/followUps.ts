@@ -3,8 +3,8 @@ import type { Observable } from 'rxjs';
 
 import type { FollowUp } from '../domain/followUp/followUp';
 import { generateId } from './generateId';
-import { getEntities, observeQuery } from './queries';
-import { followUpsTable } from './tables';
+import { getEntities, observeEntity, observeQuery } from './queries';
+import { followUpsTable, visitsTable } from './tables';
 import { insertVisitChild } from './visits';
 import { updateEntity, type Changes } from './writers';
 
@@ -20,6 +20,20 @@ export function getVisitFollowUps(database: Database, visitId: string): Promise<
 
 export function observeVisitFollowUps(database: Database, visitId: string): Observable<FollowUp[]> {
   return observeQuery(database, [followUpsTable], () => getVisitFollowUps(database, visitId));
+}
+
+export function observeShowFollowUps(database: Database, showId: string): Observable<FollowUp[]> {
+  return observeQuery(database, [followUpsTable], async () => {
+    const visitIds = await database
+      .get(visitsTable.name)
+      .query(Q.where('show_id', showId))
+      .fetchIds();
+    return getEntities(database, followUpsTable, Q.where('visit_id', Q.oneOf(visitIds)));
+  });
+}
+
+export function observeFollowUp(database: Database, id: string): Observable<FollowUp | null> {
+  return observeEntity(database, followUpsTable, id);
 }
 
 export function createFollowUp(

@@ -12,6 +12,7 @@ export interface FilePicker {
 export interface ShareSheet {
   /** `path` is relative to the document directory; its last segment is the shared file name. */
   shareFile(path: string, mimeType: string): Promise<void>;
+  shareText(text: string): Promise<void>;
 }
 
 export interface AlertRequest {

@@ -1,31 +1,34 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import FileCode from 'lucide-react-native/icons/file-code';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import Table from 'lucide-react-native/icons/table';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TripReport } from '../../domain/report/tripReport';
-import { useAction, useExclusiveAction, useServices } from '../../hooks';
-import {
-  exportReport,
-  REPORT_FORMATS,
-  type ReportFormat,
-} from '../../services/report/exportReport';
-import { BottomBar, Button } from '../../ui';
+import { useAction } from '../../hooks';
+import { REPORT_FORMATS, type ReportFormat } from '../../services/report/exportReport';
+import { BottomBar, Button, ProgressBar, spacing, Text } from '../../ui';
 import { useOptionPicker } from '../optionPicker';
+import { useReportExport } from './useReportExport';
 
-const FORMAT_ICONS = { pdf: FileText, markdown: FileCode, csv: Table };
+const FORMAT_ICONS = {
+  pdf: FileText,
+  word: FilePen,
+  excel: FileSpreadsheet,
+  markdown: FileCode,
+  csv: Table,
+};
 
 export function ExportBar({ report }: { report: TripReport }) {
   const { t } = useTranslation();
-  const services = useServices();
-  const { dialogs, logger, shareSheet } = services.platform;
   const pickOption = useOptionPicker();
   const [format, setFormat] = useState<ReportFormat>('pdf');
-  const [progress, setProgress] = useState(0);
+  const { progress, isCancelling, startExport, cancelExport } = useReportExport(report);
 
   const chooseFormat = useAction(async () => {
     const options = REPORT_FORMATS.map((value) => ({
@@ -40,33 +43,26 @@ export function ExportBar({ report }: { report: TripReport }) {
     );
   });
 
-  const [shareReport, isExporting] = useExclusiveAction(async () => {
-    setProgress(0);
-    try {
-      const { path, mimeType, missingPhotoCount } = await exportReport(
-        services,
-        report,
-        format,
-        setProgress,
-      );
-      setProgress(1);
-      if (missingPhotoCount > 0) {
-        await dialogs.showAlert({
-          title: t('report.missingPhotos.title', { count: missingPhotoCount }),
-          message: t('report.missingPhotos.message'),
-          confirmLabel: t('common.ok'),
-        });
-      }
-      await shareSheet.shareFile(path, mimeType);
-    } catch (error) {
-      logger.logError(`Failed to export the report as ${format}`, error);
-      await dialogs.showAlert({
-        title: t('report.exportFailed.title'),
-        message: t('report.exportFailed.message'),
-        confirmLabel: t('common.ok'),
-      });
-    }
-  });
+  if (progress !== null) {
+    return (
+      <BottomBar direction="row">
+        <View style={styles.progress}>
+          <Text variant="footnote" weight="semibold" isTabular>
+            {isCancelling
+              ? t('report.cancelling')
+              : t('report.exporting', { percentage: Math.round(progress * 100) })}
+          </Text>
+          <ProgressBar label={t('report.exportReport')} progress={progress} />
+        </View>
+        <Button
+          variant="neutral"
+          label={t('common.cancel')}
+          disabled={isCancelling}
+          onPress={cancelExport}
+        />
+      </BottomBar>
+    );
+  }
 
   const formatLabel = t(`report.formats.${format}.label`);
   return (
@@ -76,22 +72,19 @@ export function ExportBar({ report }: { report: TripReport }) {
         label={formatLabel}
         aria-label={`${t('report.chooseFormat')}, ${formatLabel}`}
         trailingIcon={ChevronDown}
-        disabled={isExporting}
         onPress={chooseFormat}
       />
       <Button
         icon={Share}
-        label={
-          isExporting
-            ? t('report.exporting', { percentage: Math.round(progress * 100) })
-            : t('report.exportReport')
-        }
-        isLoading={isExporting}
-        onPress={shareReport}
+        label={t('report.exportReport')}
+        onPress={() => startExport(format)}
         style={styles.exportButton}
       />
     </BottomBar>
   );
 }
 
-const styles = StyleSheet.create({ exportButton: { flex: 1 } });
+const styles = StyleSheet.create({
+  exportButton: { flex: 1 },
+  progress: { flex: 1, gap: spacing.sm, marginRight: spacing.sm },
+});

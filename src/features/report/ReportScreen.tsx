@@ -4,14 +4,15 @@ import { useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { observeShow } from '../../database/shows';
-import { observeShowVisitRecords } from '../../database/visitRecords';
+import { observeReportSource } from '../../database/reportSource';
 import { buildTripReport } from '../../domain/report/tripReport';
 import type { DateRange } from '../../domain/time/time';
 import { useQuery } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import {
+  Checkbox,
   EmptyState,
+  ListGroup,
   radii,
   Screen,
   SCREEN_MARGIN,
@@ -20,9 +21,13 @@ import {
   Skeleton,
   spacing,
 } from '../../ui';
+import { ComparisonPreview } from '../comparison';
 import { CompanyCard } from './CompanyCard';
 import { ExportBar } from './ExportBar';
+import { OverviewSection } from './OverviewSection';
+import { RemainingWork } from './RemainingWork';
 import { ReportFilters } from './ReportFilters';
+import { ReportNotices } from './ReportNotices';
 import { ReportTotals } from './ReportTotals';
 
 function ReportSkeleton() {
@@ -39,12 +44,12 @@ function ReportSkeleton() {
 export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
   const { t } = useTranslation();
   const { showId } = route.params;
-  const show = useQuery(observeShow, showId);
-  const records = useQuery(observeShowVisitRecords, showId);
+  const source = useQuery(observeReportSource, showId);
+  const [includesAnswers, setIncludesAnswers] = useState(false);
   const [dateRange, setDateRange] = useState<DateRange>();
   const report = useMemo(
-    () => show && records && buildTripReport(show, records, dateRange),
-    [show, records, dateRange],
+    () => source && buildTripReport(source, { dateRange, includesAnswers }),
+    [source, dateRange, includesAnswers],
   );
 
   useLayoutEffect(() => navigation.setOptions({ title: t('report.title') }), [navigation, t]);
@@ -57,7 +62,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
   if (!report) return <ReportSkeleton />;
 
   const hasCompanies = report.companies.length > 0;
-  const hasFinishedVisit = records?.some(({ visit }) => visit.status === 'finished');
+  const hasFinishedVisit = source?.records.some(({ visit }) => visit.status === 'finished');
   const emptyState = hasFinishedVisit ? (
     <EmptyState
       icon={CalendarSearch}
@@ -84,6 +89,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
         renderItem={({ item }) => <CompanyCard company={item} />}
         contentContainerStyle={styles.content}
         ListEmptyComponent={emptyState}
+        ListFooterComponent={hasCompanies ? <RemainingWork report={report} /> : null}
         ListHeaderComponent={
           <View style={styles.header}>
             <ReportFilters
@@ -91,8 +97,24 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
               onChangeShow={changeShow}
               onChangeDateRange={setDateRange}
             />
-            {hasCompanies && <ReportTotals report={report} />}
-            {hasCompanies && <SectionHeader title={t('report.sections.companies')} />}
+            <ReportNotices report={report} />
+            {hasCompanies && (
+              <>
+                <ReportTotals report={report} />
+                <OverviewSection report={report} />
+                <ComparisonPreview report={report} />
+                <View>
+                  <SectionHeader title={t('reportDocument.sections.companies')} />
+                  <ListGroup>
+                    <Checkbox
+                      label={t('report.includeAnswers')}
+                      isChecked={includesAnswers}
+                      onChange={setIncludesAnswers}
+                    />
+                  </ListGroup>
+                </View>
+              </>
+            )}
           </View>
         }
       />
@@ -101,6 +123,6 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
-  header: { gap: spacing.sm },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.lg },
+  header: { gap: spacing.sm, marginBottom: spacing.md },
 });

@@ -1,1 +1,3 @@
+export { ConclusionScreen } from './ConclusionScreen';
+export { ReportDetailsSheet } from './ReportDetailsSheet';
 export { ReportScreen } from './ReportScreen';

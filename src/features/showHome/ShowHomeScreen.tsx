@@ -4,6 +4,7 @@ import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { observeShowFollowUps } from '../../database/followUps';
 import { observeShowHalls } from '../../database/halls';
 import { observeShowSummary } from '../../database/showSummaries';
 import { observeActiveVisit } from '../../database/visits';
@@ -12,6 +13,7 @@ import { useQuery } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { Banner, IconButton, ListGroup, radii, ScrollScreen, Skeleton } from '../../ui';
 import { QuickVisitBar } from '../activeVisit';
+import { FollowUpsLink } from '../followUps';
 import { DownloadWarningBanner, ReadinessRow } from '../offlineReadiness';
 import { useShowMenu } from '../shows';
 import { LanguageRow } from './LanguageRow';
@@ -28,6 +30,7 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
   const summary = useQuery(observeShowSummary, showId);
   const hallWalks = useQuery(observeWalkingOrder, showId);
   const halls = useQuery(observeShowHalls, showId);
+  const followUps = useQuery(observeShowFollowUps, showId);
   const activeVisit = useQuery(observeActiveVisit);
   const openShowMenu = useShowMenu();
   const show = summary?.show;
@@ -56,7 +59,7 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
     });
   }, [navigation, t, show, openShowMenu]);
 
-  if (!summary || !hallWalks || !halls) {
+  if (!summary || !hallWalks || !halls || !followUps) {
     return (
       <ScrollScreen aria-busy>
         <Skeleton width="80%" height={36} />
@@ -97,6 +100,7 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
       )}
       <ShowLinks summary={summary} planCount={halls.filter((hall) => hall.planImagePath).length} />
       <ListGroup>
+        {followUps.length > 0 && <FollowUpsLink showId={showId} followUps={followUps} />}
         <ReadinessRow show={summary.show} />
         <LanguageRow show={summary.show} />
       </ListGroup>

@@ -11,12 +11,20 @@ interface EditableListProps {
   kind: EditableListKind;
   items: readonly EditableItem[];
   renderLeading?: (item: EditableItem) => ReactNode;
+  renderTrailing?: (item: EditableItem) => ReactNode;
   /** Must insert the item when `id` is new. */
   onSave: (id: string, text: string) => void;
   onDelete: (id: string) => void;
 }
 
-export function EditableList({ kind, items, renderLeading, onSave, onDelete }: EditableListProps) {
+export function EditableList({
+  kind,
+  items,
+  renderLeading,
+  renderTrailing,
+  onSave,
+  onDelete,
+}: EditableListProps) {
   const { t } = useTranslation();
   // A new row has its id before it is stored, so that its input stays mounted across the first save.
   const [draftId, setDraftId] = useState<string | null>(null);
@@ -63,6 +71,7 @@ export function EditableList({ kind, items, renderLeading, onSave, onDelete }: E
             item={item}
             rowNumber={index + 1}
             leading={renderLeading?.(item)}
+            trailing={renderTrailing?.(item)}
             isSelected={item.id === selectedId}
             onSelect={() => setSelectedId(item.id)}
             onSave={(text) => onSave(item.id, text)}

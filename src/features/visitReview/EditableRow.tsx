@@ -20,6 +20,7 @@ interface EditableRowProps {
   item: EditableItem;
   rowNumber: number;
   leading: ReactNode;
+  trailing: ReactNode;
   /** Only the selected row shows its delete button. */
   isSelected: boolean;
   onSelect: () => void;
@@ -33,6 +34,7 @@ export function EditableRow({
   item,
   rowNumber,
   leading,
+  trailing,
   isSelected,
   onSelect,
   onSave,
@@ -70,6 +72,7 @@ export function EditableRow({
         onBlur={isBlank ? onDelete : undefined}
         style={[styles.input, item.isDone && styles.doneInput]}
       />
+      {trailing}
       {isSelected && (
         <IconButton
           icon={Trash}

@@ -1,11 +1,7 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-
-import { updateFollowUp } from '../../database/followUps';
 import { deleteFollowUp, saveFollowUp } from '../../database/summaryEdits';
 import type { FollowUp } from '../../domain/followUp/followUp';
 import { useAction, useServices } from '../../hooks';
-import { Checkbox } from '../../ui';
+import { DueDateButton, FollowUpCheckbox } from '../followUps';
 import { EditableList } from './EditableList';
 
 interface FollowUpListProps {
@@ -14,16 +10,11 @@ interface FollowUpListProps {
 }
 
 export function FollowUpList({ visitId, followUps }: FollowUpListProps) {
-  const { t } = useTranslation();
   const { database, platform } = useServices();
   const saveItem = useAction((id: string, text: string) =>
     saveFollowUp(database, { id, visitId, text, createdAt: platform.clock.getTimestamp() }),
   );
   const deleteItem = useAction((id: string) => deleteFollowUp(database, visitId, id));
-  const setItemDone = useAction((id: string, isDone: boolean) => {
-    platform.haptics.playEffect('selection');
-    return updateFollowUp(database, id, { isDone });
-  });
 
   return (
     <EditableList
@@ -31,19 +22,11 @@ export function FollowUpList({ visitId, followUps }: FollowUpListProps) {
       items={followUps}
       onSave={saveItem}
       onDelete={deleteItem}
-      renderLeading={({ id, text, isDone = false }) => (
-        <Checkbox
-          isLabelHidden
-          label={t('visitReview.followUpDone', { text })}
-          isChecked={isDone}
-          disabled={text === ''}
-          onChange={(isChecked) => setItemDone(id, isChecked)}
-          style={styles.checkbox}
-        />
-      )}
+      renderLeading={(item) => <FollowUpCheckbox followUp={{ isDone: false, ...item }} />}
+      renderTrailing={(item) => {
+        const followUp = followUps.find(({ id }) => id === item.id);
+        return followUp && <DueDateButton followUp={followUp} />;
+      }}
     />
   );
 }
-
-// The negative margin aligns the box, not its touch target, with the card's padding.
-const styles = StyleSheet.create({ checkbox: { marginLeft: -10 } });

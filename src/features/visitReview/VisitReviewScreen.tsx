@@ -9,6 +9,7 @@ import { radii, ScrollScreen, Skeleton, spacing } from '../../ui';
 import { DeletedVisit } from '../visits';
 import { ReviewContent } from './ReviewContent';
 import { ReviewMenuButton } from './ReviewMenuButton';
+import { ShareVisitButton } from './ShareVisitButton';
 
 function ReviewSkeleton() {
   const { t } = useTranslation();
@@ -29,7 +30,13 @@ export function VisitReviewScreen({ navigation, route }: ScreenProps<'VisitRevie
   useLayoutEffect(() => {
     navigation.setOptions({
       title: t('visitReview.title'),
-      headerRight: () => record && <ReviewMenuButton record={record} />,
+      headerRight: () =>
+        record && (
+          <View style={styles.headerButtons}>
+            <ShareVisitButton record={record} />
+            <ReviewMenuButton record={record} />
+          </View>
+        ),
     });
   }, [navigation, t, record]);
 
@@ -37,4 +44,7 @@ export function VisitReviewScreen({ navigation, route }: ScreenProps<'VisitRevie
   return <ScrollScreen>{record === null ? <DeletedVisit /> : <ReviewSkeleton />}</ScrollScreen>;
 }
 
-const styles = StyleSheet.create({ skeleton: { gap: spacing.lg } });
+const styles = StyleSheet.create({
+  headerButtons: { flexDirection: 'row' },
+  skeleton: { gap: spacing.lg },
+});

@@ -1,1 +1,23 @@
-export const comparison = {};
+export const comparison = {
+  title: 'Compare suppliers',
+  previewTitle: '{{industry}} compared',
+  seeAll: 'See all',
+  unknownPrice: 'Price unknown',
+  columns: {
+    rating: 'Rating',
+    price: 'Price',
+    moq: 'MOQ',
+    leadTime: 'Lead time',
+    certifications: 'Certifications',
+  },
+  sort: {
+    unsorted: 'Sort by {{column}}',
+    ascending: '{{column}}, lowest first',
+    descending: '{{column}}, highest first',
+  },
+  empty: {
+    title: 'Nothing to compare yet',
+    message: 'Prices, minimum orders and lead times from your finished visits line up here.',
+    action: 'Go to visits',
+  },
+};

@@ -1,0 +1,2 @@
+export { ComparisonPreview } from './ComparisonPreview';
+export { ComparisonScreen } from './ComparisonScreen';
