@@ -13,6 +13,7 @@ import { seedScenario } from '../scenarios/seedScenario';
 import { parsePreviewOptions } from './parsePreviewOptions';
 import type { PreviewContext } from './PreviewContext';
 import { SharedFileDialog } from './SharedFileDialog';
+import { SharedTextDialog } from './SharedTextDialog';
 
 const TRANSCRIPTION_LATENCY_MS = 700;
 
@@ -59,6 +60,7 @@ export function createPreviewApp() {
       <>
         <App platform={platform} loadServices={loadServices} initialRoutes={routes} />
         <SharedFileDialog shareSheet={platform.shareSheet} />
+        <SharedTextDialog shareSheet={platform.shareSheet} />
         <FakeSystemUi platform={platform} />
       </>
     );
