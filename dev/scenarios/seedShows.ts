@@ -18,6 +18,8 @@ export async function seedEmptyShow(
     packVersion: null,
     counterpartLanguage: null,
     localCurrency: null,
+    reportPurpose: '',
+    reportConclusion: null,
   });
   return { showId: show.id };
 }

@@ -40,6 +40,8 @@ export const showsTable = defineTable<Show>({
     importedAt: 'number',
     counterpartLanguage: 'string?',
     localCurrency: 'string?',
+    reportPurpose: 'string',
+    reportConclusion: 'string?',
   },
 });
 
@@ -221,6 +223,8 @@ export const settingsTable = defineTable<Settings & Entity>({
     isCloudSummaryEnabled: 'boolean',
     consentAt: 'number?',
     backendUrl: 'string',
+    authorName: 'string',
+    department: 'string',
   },
 });
 

@@ -2,12 +2,12 @@ import { generateId } from '../../src/database/generateId';
 import type { Clip } from '../../src/domain/clip/clip';
 import type { Exhibitor } from '../../src/domain/exhibitor/exhibitor';
 import type { FollowUp } from '../../src/domain/followUp/followUp';
+import type { InterpreterTurn } from '../../src/domain/interpreter/interpreterTurn';
 import {
   getClipAudioPath,
   getPhotoPath,
   getThumbnailPath,
 } from '../../src/domain/media/mediaPaths';
-import type { InterpreterTurn } from '../../src/domain/interpreter/interpreterTurn';
 import type { Photo } from '../../src/domain/photo/photo';
 import type { Hall } from '../../src/domain/show/hall';
 import type { Show } from '../../src/domain/show/show';
@@ -28,6 +28,8 @@ export function buildShow(overrides: Partial<Show> = {}): Show {
     importedAt: DEFAULT_TIMESTAMP,
     counterpartLanguage: 'zh',
     localCurrency: null,
+    reportPurpose: '',
+    reportConclusion: null,
     ...overrides,
   };
 }

@@ -8,6 +8,9 @@ export interface Settings {
   readonly isCloudSummaryEnabled: boolean;
   readonly consentAt: Timestamp | null;
   readonly backendUrl: string;
+  /** Printed on every show's report, as is `department`. */
+  readonly authorName: string;
+  readonly department: string;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -16,4 +19,6 @@ export const DEFAULT_SETTINGS: Settings = {
   isCloudSummaryEnabled: false,
   consentAt: null,
   backendUrl: '',
+  authorName: '',
+  department: '',
 };

@@ -13,4 +13,7 @@ export interface Show {
   readonly counterpartLanguage: Language | null;
   /** ISO 4217 code that resolves ambiguous currency words such as 元 and "dollars". */
   readonly localCurrency: string | null;
+  readonly reportPurpose: string;
+  /** The user's text. Null uses the generated draft, and an empty string omits the section. */
+  readonly reportConclusion: string | null;
 }

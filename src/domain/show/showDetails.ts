@@ -42,5 +42,7 @@ export function buildNewShow(
     importedAt,
     packVersion: null,
     localCurrency: details.localCurrency ?? null,
+    reportPurpose: '',
+    reportConclusion: null,
   };
 }

@@ -1,141 +1,150 @@
-import { getTurnTexts } from '../../domain/interpreter/interpreterTurn';
+import { groupBy } from '../../domain/report/groupBy';
+import { splitPrintableLines } from '../../domain/report/plainText';
 import type { ReportBlock, ReportDocument } from '../../domain/report/reportDocument';
+import { countReportTotals, getVisitDate, type TripReport } from '../../domain/report/tripReport';
 import {
-  type CompanyReport,
-  countReportTotals,
-  getVisitDate,
-  type TripReport,
-} from '../../domain/report/tripReport';
-import { getLocalTime } from '../../domain/time/time';
-import type { VisitRecord } from '../../domain/visit/visitRecord';
-import {
-  formatDate,
   formatDateRange,
-  getCompanyName,
+  formatNumber,
   getInterfaceLanguage,
   type I18n,
   joinDetails,
 } from '../../i18n';
-import { buildTermsTable } from './buildTermsTable';
+import { buildList, buildSection, buildTable, buildText } from './buildBlocks';
+import { buildCompanyBlocks } from './buildCompanyBlocks';
+import { buildComparisonBlocks, buildTopRatedBlocks } from './buildComparisonBlocks';
+import { buildConclusionDraft } from './buildConclusionDraft';
+import {
+  formatBooth,
+  formatCompanyName,
+  formatRating,
+  formatReportDate,
+  formatStartTime,
+} from './formatVisitFields';
 
-const MAX_RATING = 5;
-const SCHEDULE_FIELDS = ['date', 'time', 'company', 'booth', 'rating'] as const;
+const LIST_MARKER = /^(?:[-*•·○□■]|\d+[.)])\s/;
 
-function formatRating(rating: number | null): string {
-  return rating === null ? '' : '★'.repeat(rating).padEnd(MAX_RATING, '☆');
-}
-
-function formatVisitStart(record: VisitRecord, i18n: I18n): [date: string, time: string] {
-  const { startedAt, utcOffsetMinutes } = record.visit;
+function buildOverview(report: TripReport, i18n: I18n): ReportBlock[] {
+  const { t } = i18n;
+  const { show, author, dateRange, records } = report;
+  const facts = [
+    { label: t('reportDocument.fields.show'), value: joinDetails([show.name, show.city]) },
+    {
+      label: t('reportDocument.fields.period'),
+      value: formatDateRange(dateRange.startDate, dateRange.endDate, getInterfaceLanguage(i18n)),
+    },
+    {
+      label: t('reportDocument.fields.author'),
+      value: joinDetails([author.authorName.trim(), author.department.trim()]),
+    },
+    { label: t('reportDocument.fields.purpose'), value: show.reportPurpose.trim() },
+  ];
+  const totals = [
+    { name: 'visitCount', count: records.length } as const,
+    ...countReportTotals(report),
+  ];
   return [
-    formatDate(getVisitDate(record), getInterfaceLanguage(i18n), 'report'),
-    getLocalTime(startedAt, utcOffsetMinutes),
+    { type: 'facts', items: facts.filter(({ value }) => value !== '') },
+    {
+      type: 'figures',
+      items: totals.map(({ name, count }) => ({
+        label: t(`reportDocument.totals.${name}`),
+        value: formatNumber(count),
+      })),
+    },
   ];
 }
 
-function hasText(text: string): boolean {
-  return text.trim() !== '';
-}
-
-function buildVisitBlocks(record: VisitRecord, i18n: I18n): ReportBlock[] {
-  const { summary, notes } = record.visit;
-  const keyPoints = (summary?.keyPoints ?? []).map((keyPoint) => keyPoint.text).filter(hasText);
-  const followUps = record.followUps.filter((followUp) => hasText(followUp.text));
-  const images = record.photos.map((photo) => ({
-    photo,
-    caption: i18n.t(`photos.kinds.${photo.kind}`),
-  }));
-  const conversation = record.turns.map(
-    (turn) =>
-      `${i18n.t(`interpreter.sides.${turn.side}`)}: ${getTurnTexts(turn, 'me').primary.text}`,
+/** Each line becomes a list item, unless there is only one or the user typed list markers. */
+function buildConclusion(report: TripReport, i18n: I18n): ReportBlock[] {
+  const lines = splitPrintableLines(
+    report.show.reportConclusion ?? buildConclusionDraft(report, i18n),
   );
-  const blocks: ReportBlock[] = [];
-
-  function appendField(
-    field: 'summary' | 'terms' | 'keyPoints' | 'notes' | 'conversation' | 'photos' | 'followUps',
-    block: ReportBlock,
-  ) {
-    blocks.push({ type: 'heading', level: 4, text: i18n.t(`report.fields.${field}`) }, block);
-  }
-
-  if (summary && hasText(summary.text))
-    appendField('summary', { type: 'paragraph', text: summary.text });
-  if (record.terms.length > 0) appendField('terms', buildTermsTable(record.terms, i18n.t));
-  if (keyPoints.length > 0) appendField('keyPoints', { type: 'list', items: keyPoints });
-  if (hasText(notes)) appendField('notes', { type: 'paragraph', text: notes });
-  if (conversation.length > 0) appendField('conversation', { type: 'list', items: conversation });
-  if (images.length > 0) appendField('photos', { type: 'images', images });
-  if (followUps.length > 0) appendField('followUps', { type: 'checklist', items: followUps });
-  return blocks;
+  return lines.length === 1 || lines.some((line) => LIST_MARKER.test(line))
+    ? buildText('paragraph', lines.join('\n'))
+    : buildList(lines);
 }
 
-function buildCompanyBlocks(
-  { exhibitor, records, latestRecord, rating }: CompanyReport,
-  i18n: I18n,
-): ReportBlock[] {
-  const profile = joinDetails([
-    formatRating(rating),
-    exhibitor?.localName,
-    exhibitor?.hallName,
-    exhibitor?.boothCode,
-    exhibitor?.country,
-    exhibitor?.categories.join(', '),
-    exhibitor?.website,
+function buildDailyVisits({ records }: TripReport, i18n: I18n): ReportBlock[] {
+  const { t } = i18n;
+  return [...groupBy(records, getVisitDate)].flatMap(([date, dayRecords]) =>
+    buildSection(
+      4,
+      joinDetails([
+        formatReportDate(date, i18n),
+        t('reportDocument.visitCount', { count: dayRecords.length }),
+      ]),
+      buildTable(dayRecords, [
+        [t('reportDocument.fields.time'), 8, formatStartTime],
+        [t('reportDocument.fields.company'), 35, (record) => formatCompanyName(record, i18n)],
+        [t('reportDocument.fields.booth'), 19, ({ exhibitor }) => formatBooth(exhibitor)],
+        [
+          t('reportDocument.fields.categories'),
+          26,
+          ({ exhibitor }) => exhibitor?.categories.join(', ') ?? '',
+        ],
+        [t('reportDocument.fields.rating'), 12, ({ visit }) => formatRating(visit.rating) ?? ''],
+      ]),
+    ),
+  );
+}
+
+function buildCompanies({ companies, includesAnswers }: TripReport, i18n: I18n): ReportBlock[] {
+  return companies.flatMap((company) => buildCompanyBlocks(company, includesAnswers, i18n));
+}
+
+function buildFollowUps({ followUps }: TripReport, i18n: I18n): ReportBlock[] {
+  const { t } = i18n;
+  return buildTable(followUps, [
+    [t('reportDocument.fields.action'), 43, ({ followUp }) => followUp.text],
+    [t('reportDocument.fields.company'), 28, ({ record }) => formatCompanyName(record, i18n)],
+    [
+      t('reportDocument.fields.dueDate'),
+      20,
+      ({ followUp: { dueDate } }) =>
+        dueDate ? formatReportDate(dueDate, i18n) : t('reportDocument.noDueDate'),
+    ],
+    [
+      t('terms.status'),
+      9,
+      ({ followUp }) => t(followUp.isDone ? 'reportDocument.done' : 'reportDocument.open'),
+    ],
   ]);
-  return [
-    { type: 'heading', level: 3, text: getCompanyName(latestRecord, i18n.t) },
-    ...records.flatMap((record, index): ReportBlock[] => {
-      const visitStart = formatVisitStart(record, i18n).join(' ');
-      return [
-        { type: 'caption', text: index === 0 ? `${profile}\n${visitStart}` : visitStart },
-        ...buildVisitBlocks(record, i18n),
-      ];
-    }),
-  ];
 }
 
-function buildScheduleTable({ records }: TripReport, i18n: I18n): ReportBlock {
-  return {
-    type: 'table',
-    header: SCHEDULE_FIELDS.map((field) => i18n.t(`report.fields.${field}`)),
-    rows: records.map((record) => [
-      ...formatVisitStart(record, i18n),
-      getCompanyName(record, i18n.t),
-      joinDetails([record.exhibitor?.hallName, record.exhibitor?.boothCode]),
-      formatRating(record.visit.rating),
-    ]),
-  };
+function buildUnvisitedTargets({ unvisitedTargets }: TripReport, { t }: I18n): ReportBlock[] {
+  return buildTable(unvisitedTargets, [
+    [t('reportDocument.fields.company'), 31, ({ name }) => name],
+    [t('reportDocument.fields.booth'), 19, formatBooth],
+    [t('reportDocument.fields.categories'), 23, ({ categories }) => categories.join(', ')],
+    [t('reportDocument.fields.website'), 27, ({ website }) => website ?? ''],
+  ]);
 }
 
-/** Lays out `report` in the interface language. Fields without content are omitted. */
+const SECTION_BUILDERS = [
+  ['overview', buildOverview],
+  ['conclusion', buildConclusion],
+  ['topRated', buildTopRatedBlocks],
+  ['visits', buildDailyVisits],
+  ['comparison', buildComparisonBlocks],
+  ['companies', buildCompanies],
+  ['followUps', buildFollowUps],
+  ['unvisitedTargets', buildUnvisitedTargets],
+] as const;
+
+/** Lays out `report` in the interface language. Empty sections are omitted before numbering. */
 export function buildReportDocument(report: TripReport, i18n: I18n): ReportDocument {
-  const { show, dateRange, companies } = report;
-  const language = getInterfaceLanguage(i18n);
-  const title = i18n.t('report.documentTitle', { showName: show.name });
-  const totals = countReportTotals(report);
-
+  const title = i18n.t('reportDocument.title', { showName: report.show.name });
+  const sectionBlocks = SECTION_BUILDERS.map(([name, buildContent]) => ({
+    name,
+    blocks: buildContent(report, i18n),
+  }))
+    .filter(({ blocks }) => blocks.length > 0)
+    .flatMap(({ name, blocks }, index) =>
+      buildSection(2, `${index + 1}. ${i18n.t(`reportDocument.sections.${name}`)}`, blocks),
+    );
   return {
     title,
-    language,
-    blocks: [
-      { type: 'heading', level: 1, text: title },
-      {
-        type: 'caption',
-        text: joinDetails([
-          formatDateRange(dateRange.startDate, dateRange.endDate, language),
-          show.city,
-        ]),
-      },
-      { type: 'heading', level: 2, text: i18n.t('report.sections.overview') },
-      {
-        type: 'table',
-        header: totals.map(({ name }) => i18n.t(`report.totals.${name}`)),
-        rows: [totals.map(({ count }) => String(count))],
-      },
-      { type: 'heading', level: 2, text: i18n.t('report.sections.visits') },
-      buildScheduleTable(report, i18n),
-      { type: 'heading', level: 2, text: i18n.t('report.sections.companies') },
-      ...companies.flatMap((company) => buildCompanyBlocks(company, i18n)),
-    ],
+    language: getInterfaceLanguage(i18n),
+    blocks: [{ type: 'heading', level: 1, text: title }, ...sectionBlocks],
   };
 }

@@ -17,7 +17,7 @@ test('lists a term with its conditions, original words and unconfirmed mark', ()
     isConfirmed: false,
   };
 
-  expect(buildTermsTable([term], createI18n('en').t)).toMatchObject({
+  expect(buildTermsTable([term], createI18n('en').t)[0]).toMatchObject({
     rows: [
       [
         'Unit price · Servo',

@@ -1,0 +1,88 @@
+import { getLocalizedText } from '../../domain/language/language';
+import { buildComparison } from '../../domain/report/comparison';
+import {
+  buildCompanyRows,
+  type ComparisonRow,
+  listRowTerms,
+} from '../../domain/report/comparisonRow';
+import type { ReportBlock } from '../../domain/report/reportDocument';
+import { hasUnconfirmedTerms, type TripReport } from '../../domain/report/tripReport';
+import { getInterfaceLanguage, type I18n } from '../../i18n';
+import { buildSection, buildTable, buildText } from './buildBlocks';
+import { type ComparisonRowTexts, formatComparisonRow } from './formatComparisonRow';
+import { formatCompanyName, formatRating } from './formatVisitFields';
+
+/** Keeps the table on the first page. */
+const MAX_TOP_RATED_COUNT = 5;
+
+function formatPrices({ prices }: ComparisonRowTexts, { t }: I18n): string {
+  return prices
+    .flatMap(({ amount, basis, isBest }) => [
+      isBest ? `${amount} ▼ ${t('reportDocument.bestPrice')}` : amount,
+      `(${basis})`,
+    ])
+    .join('\n');
+}
+
+function buildOffersTable(rows: readonly ComparisonRow[], i18n: I18n): ReportBlock[] {
+  const { t } = i18n;
+  const unknown = t('reportDocument.unknown');
+  const offers = rows.map((row) => ({ ...formatComparisonRow(row, t), company: row.company }));
+  return buildTable(offers, [
+    [
+      t('reportDocument.fields.company'),
+      17,
+      ({ company }) => formatCompanyName(company.latestRecord, i18n),
+    ],
+    [t('reportDocument.fields.product'), 14, ({ product }) => product ?? unknown],
+    [
+      t('reportDocument.fields.priceWithBasis'),
+      25,
+      (offer) => formatPrices(offer, i18n) || unknown,
+    ],
+    [t('terms.kinds.moq'), 11, ({ moq }) => moq ?? unknown],
+    [t('terms.kinds.leadTime'), 11, ({ leadTime }) => leadTime ?? unknown],
+    [
+      t('reportDocument.fields.certifications'),
+      13,
+      ({ certifications }) => certifications ?? unknown,
+    ],
+    [
+      t('reportDocument.fields.rating'),
+      12,
+      ({ company }) => formatRating(company.rating) ?? t('reportDocument.unrated'),
+    ],
+  ]);
+}
+
+function buildLegend(rows: readonly ComparisonRow[], { t }: I18n): ReportBlock[] {
+  const lines = [
+    rows.some(({ prices }) => prices.some(({ isBest }) => isBest)) &&
+      `▼ ${t('reportDocument.bestPriceLegend')}`,
+    hasUnconfirmedTerms({ terms: rows.flatMap(listRowTerms) }) &&
+      t('reportDocument.unconfirmedLegend'),
+  ];
+  return buildText('caption', lines.filter(Boolean).join('\n'));
+}
+
+export function buildTopRatedBlocks({ topRatedCompanies }: TripReport, i18n: I18n): ReportBlock[] {
+  const rows = topRatedCompanies.slice(0, MAX_TOP_RATED_COUNT).flatMap(buildCompanyRows);
+  return [...buildOffersTable(rows, i18n), ...buildLegend(rows, i18n)];
+}
+
+export function buildComparisonBlocks({ companies }: TripReport, i18n: I18n): ReportBlock[] {
+  const groups = buildComparison(companies);
+  return [
+    ...buildLegend(
+      groups.flatMap(({ rows }) => rows),
+      i18n,
+    ),
+    ...groups.flatMap(({ title, rows }) =>
+      buildSection(
+        3,
+        getLocalizedText(title, getInterfaceLanguage(i18n)),
+        buildOffersTable(rows, i18n),
+      ),
+    ),
+  ];
+}
