@@ -1,12 +1,11 @@
 import Papa from 'papaparse';
 
 import { splitPrintableLines } from './plainText';
+import type { CellValue } from './reportDocument';
 
 /** Without a byte order mark, Korean Excel decodes a CSV file as CP949. */
 const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_PREFIX = /^[=+\-@]/;
-
-export type CellValue = string | number | null;
 
 function toPrintableCell(value: CellValue): CellValue {
   return typeof value === 'string' ? splitPrintableLines(value).join('\n') : value;

@@ -1,5 +1,6 @@
 import { splitPrintableLines } from './plainText';
 import { getImagePath, type ReportBlock, type ReportDocument } from './reportDocument';
+import { toTableBlock } from './tableLayout';
 
 const INLINE_SYNTAX = /[\\`*_[\]<>|~#]|&(?=\w+;)/g;
 const BLOCK_MARKER = /^[-+=:]/;
@@ -17,6 +18,10 @@ function escapeText(text: string, lineSeparator = HARD_LINE_BREAK): string {
   return splitPrintableLines(text).map(escapeLine).join(lineSeparator);
 }
 
+function escapeListItem(text: string): string {
+  return escapeText(text, `${HARD_LINE_BREAK}  `);
+}
+
 function renderTableRow(cells: readonly string[]): string {
   return `| ${cells.map((cell) => escapeText(cell, '<br>')).join(' | ')} |`;
 }
@@ -30,11 +35,19 @@ function renderBlockLines(block: ReportBlock): string[] {
     case 'caption':
       return [`> ${escapeText(block.text, `${HARD_LINE_BREAK}> `)}`];
     case 'list':
-      return block.items.map((item) => `- ${escapeText(item, `${HARD_LINE_BREAK}  `)}`);
+      return block.items.map((item) => `- ${escapeListItem(item)}`);
     case 'checklist':
       return block.items.map(
-        (item) => `- [${item.isDone ? 'x' : ' '}] ${escapeText(item.text, `${HARD_LINE_BREAK}  `)}`,
+        (item) => `- [${item.isDone ? 'x' : ' '}] ${escapeListItem(item.text)}`,
       );
+    case 'facts':
+      return block.items.map(
+        ({ label, value }) => `- **${escapeText(label, ' ')}:** ${escapeListItem(value)}`,
+      );
+    case 'figures':
+      return renderBlockLines(toTableBlock(block));
+    case 'pageBreak':
+      return ['---'];
     case 'table':
       return [
         renderTableRow(block.header),
@@ -48,7 +61,11 @@ function renderBlockLines(block: ReportBlock): string[] {
   }
 }
 
+export function renderBlockMarkdown(block: ReportBlock): string {
+  return renderBlockLines(block).join('\n');
+}
+
 /** Renders GitHub Flavored Markdown in which no text of the document is read as markup. */
 export function renderMarkdown(document: ReportDocument): string {
-  return `${document.blocks.map((block) => renderBlockLines(block).join('\n')).join('\n\n')}\n`;
+  return `${document.blocks.map(renderBlockMarkdown).join('\n\n')}\n`;
 }

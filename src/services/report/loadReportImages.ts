@@ -1,13 +1,15 @@
-import { getTemporaryPath } from '../../domain/media/mediaPaths';
+import { assertNotAborted } from '../../domain/pack/forEachInChunks';
+import type { ParseOptions } from '../../domain/pack/pack';
 import {
+  filterDocumentPhotos,
   getImagePath,
   listDocumentPhotos,
   type ReportDocument,
 } from '../../domain/report/reportDocument';
 import type { Platform } from '../../platform/Platform';
 
-/** About 300 dpi at the printed width of a third of the page. */
-const REPORT_PHOTO_ENCODING = { maxEdgePx: 680, quality: 0.65 };
+/** About 265 dpi at the printed width of a third of the page. */
+const REPORT_PHOTO_ENCODING = { maxEdgePx: 600, quality: 0.6 };
 
 export interface IllustratedDocument {
   /** The input document without the photos that could not be read. */
@@ -20,14 +22,14 @@ export interface IllustratedDocument {
 export async function loadReportImages(
   { fileSystem, imageProcessor, logger }: Platform,
   document: ReportDocument,
-  onProgress: (completedFraction: number) => void,
+  workingDirectory: string,
+  { signal, onProgress }: ParseOptions,
 ): Promise<IllustratedDocument> {
   const photos = listDocumentPhotos(document);
-  const outputPath = getTemporaryPath('report-photo.jpg');
+  const outputPath = `${workingDirectory}/photo.jpg`;
   const jpegsByImagePath = new Map<string, Uint8Array>();
 
   for (const [index, photo] of photos.entries()) {
-    onProgress(index / photos.length);
     try {
       await imageProcessor.resizeImage({
         sourceUri: fileSystem.getUri(photo.path),
@@ -38,19 +40,13 @@ export async function loadReportImages(
     } catch (error) {
       logger.logError(`Failed to downscale photo ${photo.id}`, error);
     }
+    onProgress?.((index + 1) / photos.length);
+    assertNotAborted(signal);
   }
   await fileSystem.deletePath(outputPath);
 
-  const blocks = document.blocks.map((block) =>
-    block.type === 'images'
-      ? {
-          ...block,
-          images: block.images.filter(({ photo }) => jpegsByImagePath.has(getImagePath(photo))),
-        }
-      : block,
-  );
   return {
-    document: { ...document, blocks },
+    document: filterDocumentPhotos(document, (photo) => jpegsByImagePath.has(getImagePath(photo))),
     jpegsByImagePath,
     missingPhotoCount: photos.length - jpegsByImagePath.size,
   };
