@@ -12,7 +12,7 @@ export const reportDocument: KoreanCatalogue<typeof english> = {
     comparison: '업체 비교표',
     companies: '업체별 상담 내용',
     followUps: '향후 계획',
-    unvisitedTargets: '미방문 관심 업체',
+    unvisitedTargets: '미방문 대상 업체',
   },
   sheets: { visits: '방문 내역', comparison: '업체 비교', followUps: '후속 조치' },
   totals: {
@@ -23,7 +23,7 @@ export const reportDocument: KoreanCatalogue<typeof english> = {
   },
   conclusion: {
     visits_other: '{{days}}간 총 {{count}}개 업체 방문 상담',
-    unvisitedTargets_other: '(관심 업체 중 {{count}}곳 미방문)',
+    unvisitedTargets_other: '(방문 대상 중 {{count}}곳 미방문)',
     shortlist: '우선 검토 대상',
     rating: '({{rating}}점)',
     more: '외 {{count}}곳',
