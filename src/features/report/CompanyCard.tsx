@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { CompanyReport } from '../../domain/report/tripReport';
+import { type CompanyReport, hasUnconfirmedTerms } from '../../domain/report/tripReport';
 import { getCompanyName, joinDetails } from '../../i18n';
-import { BoothBadge, Card, Rating, spacing, Text } from '../../ui';
+import { Badge, BoothBadge, Card, Rating, spacing, Text } from '../../ui';
 
 export function CompanyCard({ company }: { company: CompanyReport }) {
   const { t } = useTranslation();
@@ -36,6 +36,9 @@ export function CompanyCard({ company }: { company: CompanyReport }) {
           {summary.text}
         </Text>
       ) : null}
+      {records.some(hasUnconfirmedTerms) && (
+        <Badge tone="warning" label={t('report.unconfirmedTerms')} />
+      )}
       {contents.length > 0 && (
         <Text variant="caption" color="accent">
           {joinDetails(contents.map(({ label, items }) => `${label} ${items.length}`))}

@@ -37,6 +37,8 @@ export const report = {
     openFollowUpCount: 'Open follow-ups',
   },
   ratingLabel: 'Rated {{rating}} of 5',
+  fields: { keyPoints: 'Key points', photos: 'Photos', followUps: 'Follow-ups' },
+  unconfirmedTerms: 'Unconfirmed terms',
   shareVisit: 'Share visit as text',
   includeAnswers: 'Include questions and answers',
   activeVisit: {

@@ -5,7 +5,7 @@ export const comparison: KoreanCatalogue<typeof english> = {
   title: '업체 비교',
   previewTitle: '{{industry}} 업체 비교',
   seeAll: '전체 보기',
-  unknownPrice: '단가 정보 없음',
+  unknownPrice: '단가 미확인',
   columns: { rating: '평가', price: '단가', moq: 'MOQ', leadTime: '납기', certifications: '인증' },
   sort: {
     unsorted: '{{column}} 기준 정렬',

@@ -39,6 +39,8 @@ export const report: KoreanCatalogue<typeof english> = {
     openFollowUpCount: '남은 후속 조치',
   },
   ratingLabel: '5점 만점에 {{rating}}점',
+  fields: { keyPoints: '핵심 내용', photos: '사진', followUps: '후속 조치' },
+  unconfirmedTerms: '확인할 거래 조건이 있어요',
   shareVisit: '방문 내용을 글로 공유',
   includeAnswers: '질문과 답변도 넣기',
   activeVisit: {
@@ -56,7 +58,7 @@ export const report: KoreanCatalogue<typeof english> = {
   },
   conclusion: {
     hint: '초안은 방문 기록에 따라 바뀌어요. 직접 고치면 고친 그대로 남아요.',
-    placeholder: '종합 의견을 적어 보세요',
+    placeholder: '출장 결과와 의견을 적어 보세요',
     omitted: '내용이 없어 보고서에서 빠져요',
     restore: {
       action: '기록으로 초안 다시 쓰기',
