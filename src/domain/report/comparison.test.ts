@@ -150,6 +150,13 @@ describe('best price', () => {
     expect(listBestIds(...offers)).toEqual([]);
   });
 
+  test('is not marked for unnamed products of different categories in one industry', () => {
+    const stepperOffer = buildOffer('a', [buildPrice(8)], { categories: ['Stepper motors'] });
+    const servoOffer = buildOffer('b', [buildPrice(90)], { categories: ['Servo motors'] });
+
+    expect(listBestIds(stepperOffer, servoOffer)).toEqual([]);
+  });
+
   test('is the minimum of any distinct prices on one basis', () => {
     fc.assert(
       fc.property(fc.uniqueArray(fc.nat(999), { minLength: 2, maxLength: 6 }), (amounts) => {

@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '../search/normalizeText';
 import type { Industry } from '../template/template';
 import { findNamedUnit } from '../terms/termUnits';
 import type { Term } from '../terms/visitTerm';
@@ -10,6 +11,8 @@ interface Offer {
   readonly max: number;
   readonly companyId: string;
   readonly productKey: string;
+  /** The exhibitor's first category, which the comparison displays for an unnamed product. */
+  readonly categoryKey: string;
   /** Equal when currency, order unit, quantity break, tax basis and Incoterm are equal. */
   readonly basisKey: string;
 }
@@ -20,22 +23,42 @@ function listOffers(row: ComparisonRow): Offer[] {
   const orderUnits = [...new Set(row.moqs.map(({ value }) => findNamedUnit(value.unit)))];
   if (row.incoterms.length > 1 || orderUnits.length > 1) return [];
   const incoterm = row.incoterms[0]?.value.code?.toUpperCase();
+  const categoryKey = normalizeSearchText(row.company.exhibitor?.categories[0] ?? '');
   return row.prices.flatMap(({ term }) => {
     const { min, max, unit, quantityBreak, taxBasis } = term.value;
     if (min === null || max === null || unit === null) return [];
     const basisKey = [unit, orderUnits[0], quantityBreak, taxBasis, incoterm].join();
-    return { term, min, max, companyId: row.company.id, productKey: getProductKey(row), basisKey };
+    return {
+      term,
+      min,
+      max,
+      companyId: row.company.id,
+      productKey: getProductKey(row),
+      categoryKey,
+      basisKey,
+    };
   });
 }
 
+function groupByNonEmptyKey(
+  offers: readonly Offer[],
+  key: 'productKey' | 'categoryKey',
+): Offer[][] {
+  const groups = groupBy(offers, (offer) => offer[key]);
+  groups.delete('');
+  return [...groups.values()];
+}
+
 /**
- * An unnamed product is comparable only when `offers` name at most one product and `industry`
- * identifies what is sold, which `general` does not.
+ * Returns all offers as one group when no product names or categories differ, except in `general`,
+ * which mixes unrelated goods. Otherwise groups by product name, and unnamed products by category.
  */
 function groupByProduct(offers: readonly Offer[], industry: Industry): (readonly Offer[])[] {
-  const namedGroups = groupBy(offers, ({ productKey }) => productKey);
-  namedGroups.delete('');
-  return namedGroups.size <= 1 && industry !== 'general' ? [offers] : [...namedGroups.values()];
+  const namedGroups = groupByNonEmptyKey(offers, 'productKey');
+  const categoryCount = groupByNonEmptyKey(offers, 'categoryKey').length;
+  if (industry !== 'general' && namedGroups.length <= 1 && categoryCount <= 1) return [offers];
+  const unnamedOffers = offers.filter(({ productKey }) => productKey === '');
+  return [...namedGroups, ...groupByNonEmptyKey(unnamedOffers, 'categoryKey')];
 }
 
 /** Returns no offer when no other company is more expensive, or when price ranges overlap. */

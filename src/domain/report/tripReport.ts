@@ -96,6 +96,11 @@ function groupByCompany(records: readonly VisitRecord[]): CompanyReport[] {
   });
 }
 
+function compareDueDates(first: FollowUp, second: FollowUp): number {
+  if (first.dueDate === second.dueDate) return 0;
+  return (first.dueDate ?? MAX_ISO_DATE) < (second.dueDate ?? MAX_ISO_DATE) ? -1 : 1;
+}
+
 /** Returns the non-blank follow-ups of `records` in the order of TripReport.followUps. */
 export function listReportFollowUps(records: readonly VisitRecord[]): ReportFollowUp[] {
   return records
@@ -103,8 +108,7 @@ export function listReportFollowUps(records: readonly VisitRecord[]): ReportFoll
     .filter(({ followUp }) => followUp.text.trim() !== '')
     .sort(
       ({ followUp: first }, { followUp: second }) =>
-        Number(first.isDone) - Number(second.isDone) ||
-        Date.parse(first.dueDate ?? MAX_ISO_DATE) - Date.parse(second.dueDate ?? MAX_ISO_DATE),
+        Number(first.isDone) - Number(second.isDone) || compareDueDates(first, second),
     );
 }
 

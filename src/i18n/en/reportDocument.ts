@@ -24,6 +24,7 @@ export const reportDocument = {
     unvisitedTargets_other: '({{count}} targets not visited)',
     shortlist: 'Shortlist for further review',
     rating: ' ({{rating}}/5)',
+    separator: '; ',
     more: 'and {{count}} more',
     bestPrices: 'Lowest price on the same stated terms',
     unconfirmedTerms_one:
@@ -79,12 +80,15 @@ export const reportDocument = {
   unknown: 'Unknown',
   unrated: 'Not rated',
   bestPrice: 'Best price',
+  bestOnBasis: 'Best price on this basis',
   bestPriceLegend:
     'Best price: the lowest among quotes with the same stated currency, unit, quantity, tax basis and Incoterm. Specifications may differ.',
   unconfirmedLegend: '† Unconfirmed: taken from a recording or notes and not yet checked.',
   unconfirmedNotice: '(This visit has unconfirmed terms.)',
   visitCount_one: '{{count}} visit',
   visitCount_other: '{{count}} visits',
+  moreTopRated_one: '{{count}} more company is rated 4 or 5.',
+  moreTopRated_other: '{{count}} more companies are rated 4 or 5.',
   visitNumber: 'Visit {{number}}',
   freeRecording: 'Open discussion',
   noTranscript: '(No transcript)',

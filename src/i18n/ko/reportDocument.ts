@@ -26,6 +26,7 @@ export const reportDocument: KoreanCatalogue<typeof english> = {
     unvisitedTargets_other: '(방문 대상 중 {{count}}곳 미방문)',
     shortlist: '우선 검토 대상',
     rating: '({{rating}}점)',
+    separator: ' / ',
     more: '외 {{count}}곳',
     bestPrices: '동일 제시 조건 기준 최저가',
     unconfirmedTerms_other:
@@ -78,11 +79,13 @@ export const reportDocument: KoreanCatalogue<typeof english> = {
   unknown: '미확인',
   unrated: '미평가',
   bestPrice: '최저가',
+  bestOnBasis: '동일 조건 최저가',
   bestPriceLegend:
     '최저가: 제시된 통화, 단위, 수량, 세금, 인도 조건이 같은 견적 중 최저 단가. 사양은 다를 수 있음.',
   unconfirmedLegend: '† 확인 필요: 녹음이나 메모에서 추출한 뒤 아직 검증하지 않은 값.',
   unconfirmedNotice: '(※ 확인이 필요한 거래 조건 있음)',
   visitCount_other: '상담 {{count}}건',
+  moreTopRated_other: '이 밖에 평점 4점 이상 {{count}}곳은 업체별 상담 내용 참조.',
   visitNumber: '{{number}}차 상담',
   freeRecording: '자유 상담',
   noTranscript: '(녹취 내용 없음)',

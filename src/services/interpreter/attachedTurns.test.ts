@@ -66,7 +66,7 @@ test.each(['编码器', 'encoder'])('visit search finds %s in a turn', async (qu
 });
 
 test("the report lists the conversation in the user's language", async () => {
-  const { services, database, showId, record } = await finishVisitWithTurns(
+  const { services, database, showId } = await finishVisitWithTurns(
     buildUserTurn('Is it in stock?'),
     { translation: 'Yes.' },
   );

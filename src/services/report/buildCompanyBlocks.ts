@@ -9,7 +9,7 @@ import { buildTermsTable } from './buildTermsTable';
 import {
   formatCompanyName,
   formatCompanyProfile,
-  formatNotes,
+  formatDistinctNotes,
   formatSummary,
   formatVisitStart,
   listFollowUpItems,
@@ -76,7 +76,7 @@ function buildVisitBlocks(
     [t('reportDocument.fields.summary'), buildText('paragraph', formatSummary(record, i18n))],
     [t('terms.title'), setCounterpartLanguage(record, buildTermsTable(record.terms, t))],
     [t('reportDocument.fields.keyPoints'), buildList(listKeyPoints(record))],
-    [t('reportDocument.fields.notes'), buildText('paragraph', formatNotes(record, i18n))],
+    [t('reportDocument.fields.notes'), buildText('paragraph', formatDistinctNotes(record, i18n))],
     [t('reportDocument.fields.answers'), setCounterpartLanguage(record, answers)],
     [t('reportDocument.fields.conversation'), setCounterpartLanguage(record, conversation)],
     [t('reportDocument.fields.photos'), images.length > 0 ? [{ type: 'images', images }] : []],

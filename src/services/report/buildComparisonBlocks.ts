@@ -18,8 +18,9 @@ const MAX_TOP_RATED_COUNT = 5;
 function formatPrices({ prices }: ComparisonRowTexts, { t }: I18n): string {
   return prices
     .flatMap(({ amount, basis, isBest }) => [
-      isBest ? `${amount} ▼ ${t('reportDocument.bestPrice')}` : amount,
+      amount,
       `(${basis})`,
+      ...(isBest ? [`▼ ${t('reportDocument.bestOnBasis')}`] : []),
     ])
     .join('\n');
 }
@@ -34,7 +35,7 @@ function buildOffersTable(rows: readonly ComparisonRow[], i18n: I18n): ReportBlo
       17,
       ({ company }) => formatCompanyName(company.latestRecord, i18n),
     ],
-    [t('reportDocument.fields.product'), 14, ({ product }) => product ?? unknown],
+    [t('reportDocument.fields.product'), 16, ({ product }) => product ?? unknown],
     [
       t('reportDocument.fields.priceWithBasis'),
       25,
@@ -65,9 +66,17 @@ function buildLegend(rows: readonly ComparisonRow[], { t }: I18n): ReportBlock[]
   return buildText('caption', lines.filter(Boolean).join('\n'));
 }
 
+/** Ends with a page break, so that the first page can be read without the rest. */
 export function buildTopRatedBlocks({ topRatedCompanies }: TripReport, i18n: I18n): ReportBlock[] {
+  if (topRatedCompanies.length === 0) return [];
+  const count = topRatedCompanies.length - MAX_TOP_RATED_COUNT;
   const rows = topRatedCompanies.slice(0, MAX_TOP_RATED_COUNT).flatMap(buildCompanyRows);
-  return [...buildOffersTable(rows, i18n), ...buildLegend(rows, i18n)];
+  return [
+    ...buildOffersTable(rows, i18n),
+    ...buildText('caption', count > 0 ? i18n.t('reportDocument.moreTopRated', { count }) : ''),
+    ...buildLegend(rows, i18n),
+    { type: 'pageBreak' },
+  ];
 }
 
 export function buildComparisonBlocks({ companies }: TripReport, i18n: I18n): ReportBlock[] {

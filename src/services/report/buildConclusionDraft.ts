@@ -1,5 +1,5 @@
-import { getLocalizedText } from '../../domain/language/language';
 import { buildComparison } from '../../domain/report/comparison';
+import { sortComparisonRows } from '../../domain/report/comparisonSort';
 import {
   getVisitDate,
   hasUnconfirmedTerms,
@@ -13,12 +13,14 @@ import {
   type I18n,
   joinDetails,
 } from '../../i18n';
+import { formatComparisonRow } from './formatComparisonRow';
 import { formatCompanyName, formatReportDate } from './formatVisitFields';
 
 const MAX_LISTED_ITEM_COUNT = 3;
 
 function formatItemList(items: readonly string[], { t }: I18n): string {
-  const list = items.slice(0, MAX_LISTED_ITEM_COUNT).join(', ');
+  // Company names contain commas, as in "Co., Ltd.".
+  const list = items.slice(0, MAX_LISTED_ITEM_COUNT).join(t('reportDocument.conclusion.separator'));
   const count = items.length - MAX_LISTED_ITEM_COUNT;
   return count > 0 ? `${list} ${t('reportDocument.conclusion.more', { count })}` : list;
 }
@@ -48,19 +50,19 @@ function describeShortlist({ topRatedCompanies }: TripReport, i18n: I18n): strin
 
 function describeBestPrices({ companies }: TripReport, i18n: I18n): string {
   const { t } = i18n;
-  const items = buildComparison(companies).flatMap(({ title, rows }) =>
-    rows.flatMap(({ company, product, prices }) => {
-      const term = prices.find(({ isBest }) => isBest)?.term;
-      if (!term) return [];
-      const details = joinDetails([
-        product || getLocalizedText(title, getInterfaceLanguage(i18n)),
-        formatTermValue(t, term.value),
-        formatTermConditions(t, term.value),
-        !term.isConfirmed && t('terms.unconfirmed'),
-      ]);
-      return `${formatCompanyName(company.latestRecord, i18n)} (${details})`;
-    }),
-  );
+  const rows = buildComparison(companies).flatMap((group) => group.rows);
+  const items = sortComparisonRows(rows, 'rating').flatMap((row) => {
+    const term = row.prices.find(({ isBest }) => isBest)?.term;
+    if (!term) return [];
+    const details = joinDetails([
+      formatComparisonRow(row, t).product,
+      formatTermValue(t, term.value),
+      row.incoterms[0]?.value.code,
+      formatTermConditions(t, term.value),
+      hasUnconfirmedTerms({ terms: [term, ...row.incoterms] }) && t('terms.unconfirmed'),
+    ]);
+    return `${formatCompanyName(row.company.latestRecord, i18n)} (${details})`;
+  });
   return items.length > 0
     ? `${t('reportDocument.conclusion.bestPrices')}: ${formatItemList(items, i18n)}`
     : '';

@@ -85,7 +85,7 @@ describe('buildReportDocument', () => {
     expect(listTableRows()).toContainEqual([
       'Hengli',
       'Motors',
-      'CNY 790† ▼ Best price\n(tax, Incoterm unknown)',
+      'CNY 790†\n(tax, Incoterm unknown)\n▼ Best price on this basis',
       '50 units',
       'Unknown',
       'Unknown',
@@ -98,6 +98,15 @@ describe('buildReportDocument', () => {
 
     expect(listTableRows()).not.toContainEqual(expectedRow);
     expect(listTableRows({}, { includesAnswers: true })).toContainEqual(expectedRow);
+  });
+
+  test('omits notes that only repeat the key points', () => {
+    const visit = {
+      notes: 'Own factory',
+      summary: { text: '', keyPoints: [{ text: 'Own factory' }] },
+    };
+
+    expect(listHeadings(4, { records: [buildVisitRecord({ visit })] })).not.toContain('Notes');
   });
 
   test('identifies an unnamed quick visit by its start time', () => {

@@ -3,7 +3,7 @@ import type { VisitRecord } from '../../domain/visit/visitRecord';
 import { getCompanyName, type I18n } from '../../i18n';
 import {
   formatCompanyProfile,
-  formatNotes,
+  formatDistinctNotes,
   formatSummary,
   formatVisitStart,
   listFollowUpLines,
@@ -27,7 +27,7 @@ export function buildVisitText(record: VisitRecord, i18n: I18n): string {
     [t('reportDocument.fields.summary'), formatSummary(record, i18n)],
     [t('terms.title'), formatBulletList(listTermLines(record, i18n))],
     [t('reportDocument.fields.keyPoints'), formatBulletList(listKeyPoints(record))],
-    [t('reportDocument.fields.notes'), formatNotes(record, i18n)],
+    [t('reportDocument.fields.notes'), formatDistinctNotes(record, i18n)],
     [t('reportDocument.fields.followUps'), listFollowUpLines(record, i18n).join('\n')],
   ]
     .filter(([, text]) => text !== '')

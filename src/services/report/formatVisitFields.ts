@@ -1,4 +1,5 @@
 import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
+import { splitPrintableLines } from '../../domain/report/plainText';
 import {
   getVisitDate,
   hasUnconfirmedTerms,
@@ -80,6 +81,13 @@ export function formatNotes({ visit, clips }: VisitRecord, { t }: I18n): string 
     clips.filter(({ kind }) => kind === 'memo').map(({ transcript }) => transcript),
   ).map((memo) => `${t('reportDocument.fields.voiceMemo')}: ${memo}`);
   return removeBlankTexts([visit.notes, ...memos]).join('\n');
+}
+
+/** Like formatNotes, but returns an empty string when every line is also a key point. */
+export function formatDistinctNotes(record: VisitRecord, i18n: I18n): string {
+  const notes = formatNotes(record, i18n);
+  const keyPoints = listKeyPoints(record);
+  return splitPrintableLines(notes).every((line) => keyPoints.includes(line)) ? '' : notes;
 }
 
 export function listTermLines({ terms }: VisitRecord, { t }: I18n): string[] {
