@@ -6,13 +6,7 @@ import {
   listOpenFollowUps,
   type TripReport,
 } from '../../domain/report/tripReport';
-import {
-  formatTermConditions,
-  formatTermValue,
-  getInterfaceLanguage,
-  type I18n,
-  joinDetails,
-} from '../../i18n';
+import { formatTermConditions, formatTermValue, type I18n, joinDetails } from '../../i18n';
 import { formatComparisonRow } from './formatComparisonRow';
 import { formatCompanyName, formatReportDate } from './formatVisitFields';
 

@@ -6,7 +6,7 @@ import type { TermValue } from '../../domain/terms/term';
 import type { Term } from '../../domain/terms/visitTerm';
 import { formatTermConditions, formatTermValue, getCompanyName, joinDetails } from '../../i18n';
 
-const UNCONFIRMED_MARK = '†';
+export const UNCONFIRMED_MARK = '†';
 const MAX_CATEGORY_COUNT = 2;
 
 /** A null text is unknown. An unconfirmed value ends with UNCONFIRMED_MARK. */
