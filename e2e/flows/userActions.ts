@@ -39,11 +39,15 @@ export async function recordAnswer(page: Page, question: string) {
   await getButton(page, 'Stop recording').click();
 }
 
-/** Exports the report and returns the tab in which the shared file opens. */
-export async function openExportedReport(page: Page, format: 'PDF' | 'Markdown' | 'CSV') {
+export async function exportReport(page: Page, format: string) {
   await getButton(page, /^File format/).click();
   await page.getByRole('dialog').getByText(format, { exact: true }).click();
   await getButton(page, 'Export report').click();
+}
+
+/** Exports the report and returns the tab in which the shared file opens. */
+export async function openExportedReport(page: Page, format: 'PDF' | 'Markdown' | 'CSV') {
+  await exportReport(page, format);
   const [reportPage] = await Promise.all([
     page.waitForEvent('popup'),
     getButton(page, 'Open').click(),

@@ -1,3 +1,4 @@
+import { navigateBack } from '../flows/userActions';
 import { registerScreenshots } from '../registerScreenshots';
 
 const tripReport = { scenario: 'trip', screen: 'Report' };
@@ -45,3 +46,20 @@ registerScreenshots('comparison-default', { scenario: 'trip', screen: 'Compariso
 registerScreenshots('comparison-long-names', { scenario: 'longNames', screen: 'Comparison' });
 
 registerScreenshots('comparison-empty', { scenario: 'imported', screen: 'Comparison' });
+
+registerScreenshots('comparison-best-price', {
+  scenario: 'trip',
+  screen: 'Comparison',
+  runSteps: async (page, t) => {
+    for (const [name, price] of [
+      ['Suzhou Yunsong', 790],
+      ['苏州拓澜', 820],
+    ]) {
+      await page.getByRole('button', { name }).click();
+      const notes = page.getByRole('textbox', { name: t('visitReview.notes'), exact: true });
+      await notes.fill(`The unit price is CNY ${price} including tax, FOB Shanghai.`);
+      await notes.blur();
+      await navigateBack(page, 1);
+    }
+  },
+});

@@ -39,13 +39,12 @@ export function ComparisonCard({ row }: { row: ComparisonRow }) {
       {texts.prices.map(({ amount, basis, isBest }, index) => (
         <View key={index}>
           <View style={styles.price}>
-            <Text
+            <ValueText
               variant={index === 0 ? 'title' : 'headline'}
               color={isBest ? 'success' : 'textPrimary'}
               isTabular
-            >
-              {amount}
-            </Text>
+              value={amount}
+            />
             {isBest && <BestPriceBadge />}
           </View>
           {basis ? (

@@ -1,9 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ComparisonRow } from '../../domain/report/comparison';
-import { formatComparisonRow } from '../../services/report/formatComparisonRow';
+import { formatComparisonRow, UNCONFIRMED_MARK } from '../../services/report/formatComparisonRow';
 import { Badge, spacing, Text, type TextProps } from '../../ui';
 
 /** Displays `value`, or the word for unknown when it is null. */
@@ -14,13 +15,26 @@ export function ValueText({ value, ...textProps }: TextProps & { value: string |
       {t('reportDocument.unknown')}
     </Text>
   ) : (
-    <Text {...textProps}>{value}</Text>
+    <Text {...textProps}>
+      {value.split(UNCONFIRMED_MARK).map((part, index) => (
+        <Fragment key={index}>
+          {index > 0 && (
+            <Text
+              variant={textProps.variant}
+              weight="regular"
+              color="targetText"
+            >{`\u00A0${UNCONFIRMED_MARK}`}</Text>
+          )}
+          {part}
+        </Fragment>
+      ))}
+    </Text>
   );
 }
 
 export function BestPriceBadge() {
   const { t } = useTranslation();
-  return <Badge tone="success" icon={Check} label={t('reportDocument.bestPrice')} />;
+  return <Badge tone="success" icon={Check} label={t('reportDocument.bestOnBasis')} />;
 }
 
 /** Explains the marks that occur in `rows`. */

@@ -105,7 +105,13 @@ export function ConclusionScreen({ navigation, route }: ScreenProps<'ReportConcl
       {source ? (
         <ConclusionEditor
           show={source.show}
-          buildDraft={() => buildConclusionDraft(buildTripReport(source, { dateRange }), i18n)}
+          // Blank lines separate wrapped points in the input; the document ignores them.
+          buildDraft={() =>
+            buildConclusionDraft(buildTripReport(source, { dateRange }), i18n).replaceAll(
+              '\n',
+              '\n\n',
+            )
+          }
         />
       ) : (
         <Skeleton height={240} radius={radii.card} />

@@ -29,7 +29,7 @@ export function OverviewSection({ report }: { report: TripReport }) {
       <ListRow
         icon={PenLine}
         title={t('reportDocument.sections.conclusion')}
-        subtitle={conclusion.trim() || t('report.conclusion.omitted')}
+        subtitle={joinDetails(conclusion.trim().split('\n')) || t('report.conclusion.omitted')}
         onPress={() => navigation.navigate('ReportConclusion', { showId: show.id, dateRange })}
       />
     </ListGroup>

@@ -1,4 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Scale from 'lucide-react-native/icons/scale';
 import Search from 'lucide-react-native/icons/search';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import { observeActiveVisit } from '../../database/visits';
 import { observeWalkingOrder } from '../../database/walkingOrder';
 import { useQuery } from '../../hooks';
 import type { ScreenProps } from '../../routes';
-import { Banner, IconButton, ListGroup, radii, ScrollScreen, Skeleton } from '../../ui';
+import { Banner, IconButton, ListGroup, ListRow, radii, ScrollScreen, Skeleton } from '../../ui';
 import { QuickVisitBar } from '../activeVisit';
 import { FollowUpsLink } from '../followUps';
 import { DownloadWarningBanner, ReadinessRow } from '../offlineReadiness';
@@ -101,6 +102,14 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
       <ShowLinks summary={summary} planCount={halls.filter((hall) => hall.planImagePath).length} />
       <ListGroup>
         {followUps.length > 0 && <FollowUpsLink showId={showId} followUps={followUps} />}
+        {summary.visitCount > 1 && (
+          <ListRow
+            icon={Scale}
+            title={t('comparison.title')}
+            subtitle={t('comparison.description')}
+            onPress={() => navigation.navigate('Comparison', { showId })}
+          />
+        )}
         <ReadinessRow show={summary.show} />
         <LanguageRow show={summary.show} />
       </ListGroup>

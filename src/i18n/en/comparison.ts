@@ -1,5 +1,6 @@
 export const comparison = {
   title: 'Compare suppliers',
+  description: 'Price, MOQ and lead time',
   previewTitle: '{{industry}} compared',
   seeAll: 'See all',
   unknownPrice: 'Price unknown',

@@ -3,6 +3,7 @@ import type { KoreanCatalogue } from './KoreanCatalogue';
 
 export const comparison: KoreanCatalogue<typeof english> = {
   title: '업체 비교',
+  description: '단가, MOQ, 납기',
   previewTitle: '{{industry}} 업체 비교',
   seeAll: '전체 보기',
   unknownPrice: '단가 미확인',
