@@ -40,18 +40,14 @@ export function ComparisonCard({ row }: { row: ComparisonRow }) {
         <View key={index}>
           <View style={styles.price}>
             <ValueText
-              variant={index === 0 ? 'title' : 'headline'}
+              variant={texts.prices.length === 1 ? 'title' : 'headline'}
               color={isBest ? 'success' : 'textPrimary'}
               isTabular
               value={amount}
             />
             {isBest && <BestPriceBadge />}
           </View>
-          {basis ? (
-            <Text variant="footnote" color="textSecondary">
-              {basis}
-            </Text>
-          ) : null}
+          {basis ? <ValueText variant="footnote" color="textSecondary" value={basis} /> : null}
         </View>
       ))}
       <Divider inset={0} />

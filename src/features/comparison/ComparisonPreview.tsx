@@ -39,9 +39,7 @@ function PreviewRow({ row }: { row: ComparisonRow }) {
         <ValueText variant="footnote" value={leadTime} style={styles.cell} />
       </View>
       {details !== '' && (
-        <Text variant="caption" weight="regular" color="textSecondary">
-          {details}
-        </Text>
+        <ValueText variant="caption" weight="regular" color="textSecondary" value={details} />
       )}
     </Pressable>
   );
@@ -94,7 +92,7 @@ export function ComparisonPreview({
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   name: { flexShrink: 1 },
   cells: { flexDirection: 'row', gap: spacing.sm },
   cell: { flex: 1 },
