@@ -6,6 +6,8 @@ import { type DialogAction, SystemDialog } from '../fakes/SystemDialog';
 import { downloadFile } from './downloadFile';
 
 const PDF_MIME_TYPE = 'application/pdf';
+/** A browser cannot display Word or Excel files. */
+const OFFICE_MIME_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.';
 const PDF_NOTE = 'The phone shares a PDF. The preview has the same pages as printable HTML.';
 
 /** FakePdfPrinter writes HTML, and browsers display other text formats only as text/plain. */
@@ -32,11 +34,12 @@ export function SharedFileDialog({ shareSheet }: { readonly shareSheet: FakeShar
   const sharedFile = useObservableValue(shareSheet.visibleFile);
   if (!sharedFile) return null;
 
+  const openAction: DialogAction = {
+    label: 'Open',
+    onPress: () => window.open(URL.createObjectURL(createReadableFile(sharedFile))),
+  };
   const actions: DialogAction[] = [
-    {
-      label: 'Open',
-      onPress: () => window.open(URL.createObjectURL(createReadableFile(sharedFile))),
-    },
+    ...(sharedFile.mimeType.startsWith(OFFICE_MIME_TYPE_PREFIX) ? [] : [openAction]),
     { label: 'Save file', onPress: () => downloadFile(createBrowserFile(sharedFile)) },
     { label: 'Close', onPress: () => shareSheet.closeSheet() },
   ];

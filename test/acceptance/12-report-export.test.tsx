@@ -45,7 +45,10 @@ async function exportExhibitorSections() {
     expect(platform.shareSheet.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]),
   );
 
-  const [, ...sections] = platform.pdfPrinter.calls[0].html.split(/(?=<h3)/);
+  const companiesHtml = platform.pdfPrinter.calls[0].html
+    .split('<h2>')
+    .find((html) => /^\d\. Companies/.test(html));
+  const [, ...sections] = companiesHtml.split(/(?=<h3)/);
   return sections.map((html) => parse(html));
 }
 

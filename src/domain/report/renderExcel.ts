@@ -4,7 +4,7 @@ import writeExcelFile, { type CellObject } from 'write-excel-file/universal-sing
 import { splitPrintableLines } from './plainText';
 import type { CellValue, ReportSheet } from './reportDocument';
 import { REPORT_COLORS } from './reportStyles';
-import { measureColumnWidths } from './tableLayout';
+import { estimateLineCount, measureColumnWidths } from './tableLayout';
 
 /** Excel cannot display a date before 1900. */
 const ISO_DATE = /^(19|2\d)\d\d-\d\d-\d\d$/;
@@ -12,6 +12,8 @@ const ISO_DATE = /^(19|2\d)\d\d-\d\d-\d\d$/;
 const MAX_CELL_LENGTH = 32_767;
 const MAX_COLUMN_WIDTH = 50;
 const FILTER_BUTTON_WIDTH = 1;
+const LINE_HEIGHT_PT = 17;
+const MAX_ROW_HEIGHT_PT = 409;
 
 const CELL_STYLE = {
   wrap: true,
@@ -32,31 +34,40 @@ function truncateText(text: string): string {
 function createCell(value: CellValue): CellObject {
   if (value === null) return {};
   if (typeof value === 'number')
-    return { type: Number, value, format: Number.isInteger(value) ? '#,##0' : '#,##0.00####' };
+    return { type: Number, value, format: Number.isInteger(value) ? '#,##0' : undefined };
   if (ISO_DATE.test(value) && isMatch(value, 'yyyy-MM-dd'))
     return { type: Date, value: new Date(value), format: 'yyyy-mm-dd', align: 'left' };
   return { type: String, value: truncateText(splitPrintableLines(value).join('\n')) };
 }
 
+function createSheet({ name, rows }: ReportSheet) {
+  const columnWidths = measureColumnWidths(rows).map((width) =>
+    Math.min(width + FILTER_BUTTON_WIDTH, MAX_COLUMN_WIDTH),
+  );
+  const data = rows.map((row, rowIndex) => {
+    const style = rowIndex === 0 ? HEADER_STYLE : CELL_STYLE;
+    // Not every spreadsheet application fits a row to its wrapped text on opening.
+    const height = Math.min(
+      estimateLineCount(row, columnWidths) * LINE_HEIGHT_PT,
+      MAX_ROW_HEIGHT_PT,
+    );
+    return row.map((value) => ({ ...createCell(value), ...style, height }));
+  });
+  return {
+    sheet: name,
+    data,
+    columns: columnWidths.map((width) => ({ width })),
+    stickyRowsCount: 1,
+    autoFilter: {
+      from: { row: 1, column: 1 },
+      to: { row: rows.length, column: columnWidths.length },
+    },
+    orientation: 'landscape' as const,
+  };
+}
+
 /** Renders an .xlsx file with frozen, filterable headers. No cell holds a formula. */
 export async function renderExcel(sheets: readonly ReportSheet[]): Promise<Uint8Array> {
-  const workbook = writeExcelFile(
-    sheets.map(({ name, rows }) => ({
-      sheet: name,
-      data: rows.map((row, rowIndex) =>
-        row.map((value) => ({
-          ...createCell(value),
-          ...(rowIndex === 0 ? HEADER_STYLE : CELL_STYLE),
-        })),
-      ),
-      columns: measureColumnWidths(rows).map((width) => ({
-        width: Math.min(width + FILTER_BUTTON_WIDTH, MAX_COLUMN_WIDTH),
-      })),
-      stickyRowsCount: 1,
-      autoFilter: true,
-      orientation: 'landscape' as const,
-    })),
-    { fontFamily: 'Calibri', fontSize: 11 },
-  );
+  const workbook = writeExcelFile(sheets.map(createSheet), { fontFamily: 'Arial', fontSize: 10 });
   return new Uint8Array(await workbook.toArrayBuffer());
 }

@@ -5,7 +5,7 @@ import { splitPrintableLines } from './plainText';
 import { renderHtml } from './renderHtml';
 
 const MARKUP_FRAGMENTS = [
-  ...'\\`*_[]()<>|~#&!-+=:.;"\n\t 1a가',
+  ...'\\`*_[]()<>|~#&!-+=:.;"\n\t 1a가直',
   '<script>',
   '&amp;',
   '&#60;',
@@ -40,6 +40,7 @@ test.each([
   ['caption', (text) => ({ type: 'caption', text })],
   ['list', (text) => ({ type: 'list', items: [text] })],
   ['checklist', (text) => ({ type: 'checklist', items: [{ text, isDone: false }] })],
+  ['facts', (text) => ({ type: 'facts', items: [{ label: '', value: text }] })],
   ['table', (text) => ({ type: 'table', header: [''], rows: [[text]] })],
 ])('displays any text in a %s unchanged', (_type, createBlock) => {
   fc.assert(
@@ -73,4 +74,24 @@ test('inlines a photo from its data URI', () => {
   );
 
   expect(body.querySelector('img').getAttribute('src')).toBe('data:image/jpeg;base64,AAAA');
+});
+
+test('groups consecutive headings with the block that they introduce', () => {
+  const body = renderBody([
+    { type: 'heading', level: 3, text: 'Hengli' },
+    { type: 'heading', level: 4, text: 'Notes' },
+    { type: 'paragraph', text: 'Quiet' },
+    { type: 'heading', level: 3, text: 'Ruida' },
+  ]);
+
+  expect(body.querySelectorAll('section').map(({ text }) => removeWhitespace(text))).toEqual([
+    'HengliNotesQuiet',
+    'Ruida',
+  ]);
+});
+
+test('tags Chinese text in a Korean document', () => {
+  const body = renderBody([{ type: 'paragraph', text: '원문 起订量' }]);
+
+  expect(body.querySelector('[lang="zh-Hans"]').text).toBe('起订量');
 });

@@ -7,9 +7,13 @@ const BLOCK_MARKER = /^[-+=:]/;
 const ORDERED_LIST_MARKER = /^(\d+)([.)])(?=\s|$)/;
 const HARD_LINE_BREAK = '  \n';
 
+/** For text that cannot start a block, such as a heading's. Joins its lines. */
+function escapeInlineText(text: string): string {
+  return splitPrintableLines(text).join(' ').replace(INLINE_SYNTAX, '\\$&');
+}
+
 function escapeLine(line: string): string {
-  return line
-    .replace(INLINE_SYNTAX, '\\$&')
+  return escapeInlineText(line)
     .replace(BLOCK_MARKER, '\\$&')
     .replace(ORDERED_LIST_MARKER, '$1\\$2');
 }
@@ -29,7 +33,7 @@ function renderTableRow(cells: readonly string[]): string {
 function renderBlockLines(block: ReportBlock): string[] {
   switch (block.type) {
     case 'heading':
-      return [`${'#'.repeat(block.level)} ${escapeText(block.text, ' ')}`];
+      return [`${'#'.repeat(block.level)} ${escapeInlineText(block.text)}`];
     case 'paragraph':
       return [escapeText(block.text)];
     case 'caption':
@@ -42,7 +46,7 @@ function renderBlockLines(block: ReportBlock): string[] {
       );
     case 'facts':
       return block.items.map(
-        ({ label, value }) => `- **${escapeText(label, ' ')}:** ${escapeListItem(value)}`,
+        ({ label, value }) => `- **${escapeInlineText(label)}:** ${escapeListItem(value)}`,
       );
     case 'figures':
       return renderBlockLines(toTableBlock(block));
@@ -56,7 +60,7 @@ function renderBlockLines(block: ReportBlock): string[] {
       ];
     case 'images':
       return block.images.map(
-        (image) => `![${escapeText(image.caption, ' ')}](${getImagePath(image.photo)})`,
+        (image) => `![${escapeInlineText(image.caption)}](${getImagePath(image.photo)})`,
       );
   }
 }

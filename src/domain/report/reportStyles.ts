@@ -10,8 +10,8 @@ export const REPORT_COLORS = {
 /** Android reads the page margin from `@page`; on iOS the PDF adapter passes the same value. */
 export const PAGE_MARGIN_MM = 15;
 
-/** Three landscape photos or five portrait photos fill a row. */
-export const PHOTO_HEIGHT_MM = 43;
+/** Six portrait photos fill a row. */
+export const PHOTO_HEIGHT_MM = 37.5;
 
 const { text, secondaryText, accent, highlight, border, fill } = REPORT_COLORS;
 
@@ -41,7 +41,7 @@ blockquote { margin: 0; color: ${secondaryText}; font-size: 8.5pt; }
 .checkbox { display: inline-block; width: 3mm; height: 3mm; margin: 0 2mm -0.4mm -5mm; border: 0.75pt solid ${secondaryText}; border-radius: 0.5mm; }
 .checked::after { content: ''; display: block; width: 1.1mm; height: 2mm; margin: 0 auto; border: solid; border-width: 0 1pt 1pt 0; transform: rotate(45deg); }
 .images p { margin: 0; font-size: 0; orphans: 1; widows: 1; }
-.photo { display: inline-block; max-width: 98%; margin: 0.5mm 2mm 1mm 0; color: ${secondaryText}; font-size: 7.5pt; vertical-align: top; }
+.photo { display: inline-block; max-width: 98%; margin: 0.5mm 1.6mm 1mm 0; color: ${secondaryText}; font-size: 7.5pt; vertical-align: top; }
 .photo img { display: block; max-width: 100%; height: ${PHOTO_HEIGHT_MM}mm; margin-bottom: 0.5mm; object-fit: contain; }
 `;
 
@@ -72,6 +72,7 @@ const PAGINATION_STYLES = `
 header, tr, li, .figures { break-inside: avoid; }
 header:not(:last-child) { --reserved-height: 16mm; margin-bottom: calc(-1 * var(--reserved-height)); padding-bottom: var(--reserved-height); break-after: avoid; }
 header:has(+ .images) { --reserved-height: ${PHOTO_HEIGHT_MM + 7}mm; }
+section:has(> .table):not(:has(tr:nth-child(5))) { break-inside: avoid; }
 hr { margin: 0; border: 0; }
 .pageBreak { break-after: page; }
 @supports (font: -apple-system-body) { section:has(> .table) { break-inside: avoid; } }

@@ -73,24 +73,29 @@ export function toTableBlock(block: TabularBlock): TableBlock {
   }
 }
 
-function estimateRowHeight(row: Row, columnFractions: readonly number[]): number {
-  const lineCounts = columnFractions.map((fraction, columnIndex) => {
-    const textWidth = Math.max(1, Math.round(fraction * PAGE_WIDTH) - CELL_PADDING_WIDTH);
+/** Estimates the wrapped line count of the tallest cell. `columnWidths` include padding. */
+export function estimateLineCount(
+  row: readonly CellValue[],
+  columnWidths: readonly number[],
+): number {
+  const lineCounts = columnWidths.map((columnWidth, columnIndex) => {
+    const textWidth = Math.max(1, columnWidth - CELL_PADDING_WIDTH);
     return sumValues(
       measureLineWidths(row[columnIndex]).map((width) => Math.ceil(width / textWidth)),
     );
   });
-  return Math.max(1, ...lineCounts) + ROW_PADDING_HEIGHT;
+  return Math.max(1, ...lineCounts);
 }
 
 /** Splits `table` into tables that each fit a page and have the same header and column widths. */
 export function paginateTable(table: TableBlock): TableBlock[] {
   const columnWeights = calculateColumnFractions(table);
+  const columnWidths = columnWeights.map((fraction) => Math.round(fraction * PAGE_WIDTH));
   let pageRows: Row[] = [];
   let pageHeight = 0;
   const pages = [pageRows];
   for (const row of table.rows) {
-    const rowHeight = estimateRowHeight(row, columnWeights);
+    const rowHeight = estimateLineCount(row, columnWidths) + ROW_PADDING_HEIGHT;
     if (pageRows.length > 0 && pageHeight + rowHeight > MAX_TABLE_HEIGHT) {
       pageRows = [];
       pageHeight = 0;

@@ -8,7 +8,7 @@ import {
 } from '../../domain/report/reportDocument';
 import type { Platform } from '../../platform/Platform';
 
-/** About 265 dpi at the printed width of a third of the page. */
+/** At least 300 dpi for a 4:3 photo at its printed size. */
 const REPORT_PHOTO_ENCODING = { maxEdgePx: 600, quality: 0.6 };
 
 export interface IllustratedDocument {

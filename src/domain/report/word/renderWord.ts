@@ -89,7 +89,7 @@ function createFooter(): Footer {
 
 /** Renders a .docx file that is formatted through named styles, so that it stays editable. */
 export function renderWord(
-  { title, language, blocks }: ReportDocument,
+  { title, blocks }: ReportDocument,
   jpegsByImagePath: ReadonlyMap<string, Uint8Array>,
 ): Promise<Uint8Array> {
   const children = blocks.flatMap((block, index) =>
@@ -99,7 +99,7 @@ export function renderWord(
     title: splitPrintableLines(title).join(' '),
     creator: '',
     lastModifiedBy: '',
-    styles: createWordStyles(language),
+    styles: createWordStyles(),
     numbering: { config: [{ reference: BULLET_NUMBERING.reference, levels: [BULLET_LEVEL] }] },
     sections: [
       {

@@ -4,7 +4,6 @@ import {
   type IStylesOptions,
 } from 'docx';
 
-import type { InterfaceLanguage } from '../../language/language';
 import { PAGE_MARGIN_MM, REPORT_COLORS } from '../reportStyles';
 
 // Font sizes are in half-points, border sizes in eighths of a point, and other lengths in twips.
@@ -31,7 +30,7 @@ export const EAST_ASIAN_RUN_OPTIONS = {
   ja: { font: { eastAsia: 'Yu Gothic' }, language: { eastAsia: 'ja-JP' } },
 };
 
-const CELL_PARAGRAPH = { spacing: { after: 0, line: 240 } };
+const CELL_PARAGRAPH = { spacing: { after: 0, line: 240, lineRule: 'auto' } } as const;
 const CENTERED_PARAGRAPH = { ...CELL_PARAGRAPH, alignment: 'center' } as const;
 
 const PARAGRAPH_STYLES = {
@@ -62,7 +61,7 @@ function createHeadingStyle(
   };
 }
 
-export function createWordStyles(language: InterfaceLanguage): IStylesOptions {
+export function createWordStyles(): IStylesOptions {
   const korean = EAST_ASIAN_RUN_OPTIONS.ko;
   return {
     default: {
@@ -70,9 +69,15 @@ export function createWordStyles(language: InterfaceLanguage): IStylesOptions {
         run: {
           size: 19,
           font: { ascii: 'Arial', hAnsi: 'Arial', ...korean.font },
-          language: { value: language === 'ko' ? 'ko-KR' : 'en-GB', ...korean.language },
+          language: { value: 'en-GB', ...korean.language },
         },
-        paragraph: { spacing: { after: 80, line: 264 } },
+        // Without lineRule, LibreOffice uses an exact line height, which crops inline photos.
+        paragraph: {
+          spacing: { after: 80, line: 252, lineRule: 'auto' },
+          // Korean attaches units and particles to digits and Latin letters without a space.
+          autoSpaceEastAsianText: false,
+          autoSpaceLatinAndEastAsianText: false,
+        },
       },
       title: createHeadingStyle(42, 0, 80, {}),
       heading1: createHeadingStyle(27, 400, 160, {

@@ -1,13 +1,14 @@
 import { ImageRun, type ITableOptions, Table, TableBorders, TableCell, TableRow } from 'docx';
 
+import type { Photo } from '../../photo/photo';
 import { getImagePath, type ReportImage } from '../reportDocument';
 import { PHOTO_HEIGHT_MM, REPORT_COLORS } from '../reportStyles';
 import { calculateColumnFractions, type TabularBlock, toTableBlock } from '../tableLayout';
 import { CONTENT_WIDTH_TWIPS, type ParagraphStyleId } from './wordStyles';
 import { createParagraph } from './wordText';
 
-const PHOTO_COLUMN_FRACTIONS = [1 / 3, 1 / 3, 1 / 3];
-const MAX_PHOTO_WIDTH_MM = 56;
+const PHOTO_COLUMN_COUNT = 6;
+const PHOTO_COLUMN_WIDTH_MM = 28.2;
 const PIXELS_PER_MM = 96 / 25.4;
 
 const CELL_MARGINS_TWIPS = { top: 60, right: 90, bottom: 60, left: 90 };
@@ -61,14 +62,20 @@ export function createTextTable(block: TabularBlock): Table {
   return createFullWidthTable(rows, calculateColumnFractions(table), borders);
 }
 
+function getColumnSpan({ widthPx, heightPx }: Photo): number {
+  return widthPx > heightPx ? 2 : 1;
+}
+
 function createPhotoCell(
   { photo, caption }: ReportImage,
   jpegsByImagePath: ReadonlyMap<string, Uint8Array>,
 ): TableCell {
   const data = jpegsByImagePath.get(getImagePath(photo));
   if (!data) throw new Error(`jpegsByImagePath has no entry for photo ${photo.id}`);
+  const columnSpan = getColumnSpan(photo);
+  const maxWidthMm = columnSpan * PHOTO_COLUMN_WIDTH_MM;
   const scale =
-    PIXELS_PER_MM * Math.min(MAX_PHOTO_WIDTH_MM / photo.widthPx, PHOTO_HEIGHT_MM / photo.heightPx);
+    PIXELS_PER_MM * Math.min(maxWidthMm / photo.widthPx, PHOTO_HEIGHT_MM / photo.heightPx);
   const image = new ImageRun({
     type: 'jpg',
     data,
@@ -76,6 +83,8 @@ function createPhotoCell(
     altText: { name: caption, description: caption },
   });
   return new TableCell({
+    columnSpan,
+    margins: { left: 0, right: 0 },
     verticalAlign: 'bottom',
     children: [
       createParagraph('', { style: 'Label', children: [image] }),
@@ -84,22 +93,33 @@ function createPhotoCell(
   });
 }
 
+/** Fills each row from the left. A landscape photo takes two columns. */
+function groupIntoRows(images: readonly ReportImage[]) {
+  const rows: { images: ReportImage[]; freeColumnCount: number }[] = [];
+  for (const image of images) {
+    const columnSpan = getColumnSpan(image.photo);
+    let row = rows.at(-1);
+    if (!row || row.freeColumnCount < columnSpan) {
+      row = { images: [], freeColumnCount: PHOTO_COLUMN_COUNT };
+      rows.push(row);
+    }
+    row.images.push(image);
+    row.freeColumnCount -= columnSpan;
+  }
+  return rows;
+}
+
 /** Lays out captioned photos in a borderless grid. */
 export function createPhotoTable(
   images: readonly ReportImage[],
   jpegsByImagePath: ReadonlyMap<string, Uint8Array>,
 ): Table {
-  const rows: TableRow[] = [];
-  for (
-    let startIndex = 0;
-    startIndex < images.length;
-    startIndex += PHOTO_COLUMN_FRACTIONS.length
-  ) {
-    const children = PHOTO_COLUMN_FRACTIONS.map((_, columnIndex) => {
-      const image = images[startIndex + columnIndex];
-      return image ? createPhotoCell(image, jpegsByImagePath) : new TableCell({ children: [] });
-    });
-    rows.push(new TableRow({ cantSplit: true, children }));
-  }
-  return createFullWidthTable(rows, PHOTO_COLUMN_FRACTIONS, TableBorders.NONE);
+  const rows = groupIntoRows(images).map((row) => {
+    const children = row.images.map((image) => createPhotoCell(image, jpegsByImagePath));
+    if (row.freeColumnCount > 0)
+      children.push(new TableCell({ columnSpan: row.freeColumnCount, children: [] }));
+    return new TableRow({ cantSplit: true, children });
+  });
+  const columnFractions = Array<number>(PHOTO_COLUMN_COUNT).fill(1 / PHOTO_COLUMN_COUNT);
+  return createFullWidthTable(rows, columnFractions, TableBorders.NONE);
 }
