@@ -28,6 +28,7 @@ export { SheetLayout } from './SheetLayout';
 export { Skeleton } from './Skeleton';
 export { StarIcon } from './StarIcon';
 export { StatusRow } from './StatusRow';
+export { TaskProgressBar } from './TaskProgressBar';
 export { Text, type TextProps } from './Text';
 export { TextField } from './TextField';
 export {

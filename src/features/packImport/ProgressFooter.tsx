@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { BottomBar, Button, ProgressBar, spacing, Text } from '../../ui';
+import { TaskProgressBar } from '../../ui';
 
 interface ProgressFooterProps {
   /** At 1, only the final transaction remains, which cannot be cancelled. */
@@ -14,26 +13,15 @@ export function ProgressFooter({ progress, onCancel }: ProgressFooterProps) {
   const isFinishing = progress === 1;
 
   return (
-    <BottomBar direction="row" style={styles.bar}>
-      <View style={styles.status}>
-        <Text variant="footnote" weight="semibold" isTabular>
-          {isFinishing
-            ? t('packImport.progress.finishing')
-            : t('packImport.progress.percentage', { percentage: Math.round(progress * 100) })}
-        </Text>
-        <ProgressBar label={t('packImport.progress.label')} progress={progress} />
-      </View>
-      <Button
-        label={t('common.cancel')}
-        variant="neutral"
-        disabled={isFinishing}
-        onPress={onCancel}
-      />
-    </BottomBar>
+    <TaskProgressBar
+      label={t('packImport.progress.label')}
+      statusText={
+        isFinishing
+          ? t('packImport.progress.finishing')
+          : t('packImport.progress.percentage', { percentage: Math.round(progress * 100) })
+      }
+      progress={progress}
+      cancelAction={{ label: t('common.cancel'), disabled: isFinishing, onPress: onCancel }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { gap: spacing.lg },
-  status: { flex: 1, gap: spacing.sm },
-});

@@ -7,12 +7,12 @@ import Share from 'lucide-react-native/icons/share';
 import Table from 'lucide-react-native/icons/table';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { TripReport } from '../../domain/report/tripReport';
 import { useAction } from '../../hooks';
 import { REPORT_FORMATS, type ReportFormat } from '../../services/report/exportReport';
-import { BottomBar, Button, ProgressBar, spacing, Text } from '../../ui';
+import { BottomBar, Button, TaskProgressBar } from '../../ui';
 import { useOptionPicker } from '../optionPicker';
 import { useReportExport } from './useReportExport';
 
@@ -45,22 +45,16 @@ export function ExportBar({ report }: { report: TripReport }) {
 
   if (progress !== null) {
     return (
-      <BottomBar direction="row">
-        <View style={styles.progress}>
-          <Text variant="footnote" weight="semibold" isTabular>
-            {isCancelling
-              ? t('report.cancelling')
-              : t('report.exporting', { percentage: Math.round(progress * 100) })}
-          </Text>
-          <ProgressBar label={t('report.exportReport')} progress={progress} />
-        </View>
-        <Button
-          variant="neutral"
-          label={t('common.cancel')}
-          disabled={isCancelling}
-          onPress={cancelExport}
-        />
-      </BottomBar>
+      <TaskProgressBar
+        label={t('report.exportReport')}
+        statusText={
+          isCancelling
+            ? t('report.cancelling')
+            : t('report.exporting', { percentage: Math.round(progress * 100) })
+        }
+        progress={progress}
+        cancelAction={{ label: t('common.cancel'), disabled: isCancelling, onPress: cancelExport }}
+      />
     );
   }
 
@@ -84,7 +78,4 @@ export function ExportBar({ report }: { report: TripReport }) {
   );
 }
 
-const styles = StyleSheet.create({
-  exportButton: { flex: 1 },
-  progress: { flex: 1, gap: spacing.sm, marginRight: spacing.sm },
-});
+const styles = StyleSheet.create({ exportButton: { flex: 1 } });
