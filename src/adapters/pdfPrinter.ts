@@ -2,11 +2,12 @@ import { printToFileAsync } from 'expo-print';
 import { firstValueFrom, from, timeout } from 'rxjs';
 
 import { MS_PER_MINUTE } from '../domain/time/time';
+import { PAGE_MARGIN_MM } from '../domain/report/reportStyles';
 import type { PdfPrinter } from '../platform/PdfPrinter';
 import { moveToDocuments } from './documentFiles';
 
 const POINTS_PER_MM = 72 / 25.4;
-const MARGIN_PT = 15 * POINTS_PER_MM;
+const MARGIN_PT = PAGE_MARGIN_MM * POINTS_PER_MM;
 
 /** Only iOS reads `margins`; Android uses the document's `@page` rule. */
 const A4_PAGE = {
