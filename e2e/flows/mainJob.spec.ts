@@ -68,6 +68,7 @@ test('imports a pack, records a visit and exports the trip report', async ({ pag
   });
 
   await test.step('read the report in each format', async () => {
+    await page.getByRole('checkbox', { name: 'Include questions and answers' }).click();
     const pdfPage = await openExportedReport(page, 'PDF');
     await expect(pdfPage.getByRole('heading', { name: EXHIBITOR_NAME })).toBeVisible();
     await expect(pdfPage.locator('body')).toContainText('The minimum order is 50 units');
