@@ -5,9 +5,9 @@ import { getTimedSentences } from '../clip/timedSentences';
 import { detectScriptLanguage } from '../language/detectScriptLanguage';
 import type { Language } from '../language/language';
 import type { VisitRecord } from '../visit/visitRecord';
-import { truncateQuote } from './termQuote';
 import { extractTerms } from './extractTerms';
 import type { TermKind, TermValue } from './term';
+import { truncateQuote } from './termQuote';
 import { buildTermSourceKey, type TermEvidence } from './visitTerm';
 
 export type TermSources = Pick<VisitRecord, 'visit' | 'clips' | 'turns'>;

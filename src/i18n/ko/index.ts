@@ -1,8 +1,10 @@
 import { activeVisit } from './activeVisit';
+import { backup } from './backup';
 import { clips } from './clips';
 import { cloudSummary } from './cloudSummary';
 import { common } from './common';
 import { comparison } from './comparison';
+import { contacts } from './contacts';
 import { exhibitors } from './exhibitors';
 import { floorPlan } from './floorPlan';
 import { followUps } from './followUps';
@@ -31,10 +33,12 @@ import { visits } from './visits';
 
 export const ko = {
   activeVisit,
+  backup,
   clips,
   cloudSummary,
   common,
   comparison,
+  contacts,
   exhibitors,
   floorPlan,
   followUps,
