@@ -1,6 +1,7 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 
 import { getVisitDirectory } from '../domain/media/mediaPaths';
+import { preparePhotoDetachment } from './businessCards';
 import type { Entity, Table } from './defineTable';
 import { prepareUnusedHallDelete } from './exhibitorHalls';
 import { getExhibitorVisitIds } from './exhibitors';
@@ -9,6 +10,7 @@ import { prepareDelete, prepareDeleteWhere, type Operation } from './operations'
 import { preparePendingDeletion } from './pendingDeletions';
 import {
   clipsTable,
+  contactsTable,
   exhibitorsTable,
   followUpsTable,
   hallsTable,
@@ -29,6 +31,7 @@ const VISIT_CHILD_TABLES = [
   followUpsTable,
   interpreterTurnsTable,
   termsTable,
+  contactsTable,
 ];
 const SHOW_CHILD_TABLES = [hallsTable, exhibitorsTable];
 
@@ -56,7 +59,8 @@ async function prepareVisitDeletes(database: Database, visitIds: string[]): Prom
 }
 
 export function deletePhotoRow(database: Database, id: string): Promise<void> {
-  return writeForEntity(database, photosTable, id, (photo) => [
+  return writeForEntity(database, photosTable, id, async (photo) => [
+    ...(await preparePhotoDetachment(database, id)),
     prepareDelete(photosTable, id),
     preparePendingDeletion(photo.path),
     preparePendingDeletion(photo.thumbnailPath),

@@ -20,9 +20,10 @@ export function observeVisitPhotos(database: Database, visitId: string): Observa
 /** Use MediaStore.savePhoto, which writes the files and supplies `keepFileOperations`. */
 export function createPhoto(
   database: Database,
-  photo: Photo,
+  fields: Omit<Photo, 'isCardRead'>,
   keepFileOperations: readonly Operation[],
 ): Promise<Photo> {
+  const photo = { ...fields, isCardRead: false };
   return insertVisitChild(database, photosTable, photo, keepFileOperations);
 }
 

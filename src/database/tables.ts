@@ -18,6 +18,7 @@ import type { Show } from '../domain/show/show';
 import type { CustomTemplate } from '../domain/template/template';
 import type { Term } from '../domain/terms/visitTerm';
 import type { Visit } from '../domain/visit/visit';
+import type { Contact } from '../domain/visit/visitContact';
 import { defineTable, type Entity } from './defineTable';
 
 // Every value exported from this module is a table of the schema. A change needs a migration.
@@ -152,7 +153,32 @@ export const photosTable = defineTable<Photo>({
     widthPx: 'number',
     heightPx: 'number',
     kind: 'string',
+    isCardRead: 'boolean',
     takenAt: 'number',
+  },
+  indexedFields: ['visitId'],
+});
+
+export const contactsTable = defineTable<Contact>({
+  name: 'contacts',
+  fields: {
+    visitId: 'string',
+    photoId: 'string?',
+    source: 'string',
+    qrPayload: 'string?',
+    isConfirmed: 'boolean',
+    name: 'string',
+    localName: 'string',
+    title: 'string',
+    company: 'string',
+    localCompany: 'string',
+    phones: 'json',
+    emails: 'json',
+    website: 'string',
+    wechatId: 'string',
+    wechatNickname: 'string',
+    note: 'string',
+    createdAt: 'number',
   },
   indexedFields: ['visitId'],
 });

@@ -5,6 +5,7 @@ import type { VisitRecord } from '../domain/visit/visitRecord';
 import { getEntities, observeQuery } from './queries';
 import {
   clipsTable,
+  contactsTable,
   exhibitorsTable,
   followUpsTable,
   interpreterTurnsTable,
@@ -21,6 +22,7 @@ export const RECORD_TABLES = [
   followUpsTable,
   interpreterTurnsTable,
   termsTable,
+  contactsTable,
 ];
 
 function groupByVisitId<T extends { readonly visitId: string | null }>(entities: readonly T[]) {
@@ -33,7 +35,7 @@ function groupByVisitId<T extends { readonly visitId: string | null }>(entities:
   return groups;
 }
 
-/** Oldest first. Runs seven queries, regardless of how many visits match `visitClause`. */
+/** Oldest first. Runs eight queries, regardless of how many visits match `visitClause`. */
 export async function getVisitRecords(
   database: Database,
   visitClause: Q.Clause,
@@ -41,7 +43,7 @@ export async function getVisitRecords(
   const visits = await getEntities(database, visitsTable, visitClause, Q.sortBy('started_at'));
   const exhibitorIds = visits.map(({ exhibitorId }) => exhibitorId).filter((id) => id !== null);
   const childClause = Q.where('visit_id', Q.oneOf(visits.map(({ id }) => id)));
-  const [exhibitors, clips, photos, followUps, turns, terms] = await Promise.all([
+  const [exhibitors, clips, photos, followUps, turns, terms, contacts] = await Promise.all([
     getEntities(database, exhibitorsTable, Q.where('id', Q.oneOf(exhibitorIds))),
     getEntities(database, clipsTable, childClause, Q.sortBy('recorded_at')).then(groupByVisitId),
     getEntities(database, photosTable, childClause, Q.sortBy('taken_at')).then(groupByVisitId),
@@ -50,6 +52,7 @@ export async function getVisitRecords(
       groupByVisitId,
     ),
     getEntities(database, termsTable, childClause, Q.sortBy('sort_index')).then(groupByVisitId),
+    getEntities(database, contactsTable, childClause, Q.sortBy('created_at')).then(groupByVisitId),
   ]);
   const exhibitorsById = new Map(exhibitors.map((exhibitor) => [exhibitor.id, exhibitor]));
   return visits.map((visit) => ({
@@ -60,6 +63,7 @@ export async function getVisitRecords(
     photos: photos.get(visit.id) ?? [],
     followUps: followUps.get(visit.id) ?? [],
     terms: terms.get(visit.id) ?? [],
+    contacts: contacts.get(visit.id) ?? [],
   }));
 }
 
@@ -76,6 +80,15 @@ export function observeVisitRecord(
   visitId: string,
 ): Observable<VisitRecord | null> {
   return observeQuery(database, RECORD_TABLES, () => getVisitRecord(database, visitId));
+}
+
+export function observeExhibitorVisitRecords(
+  database: Database,
+  exhibitorId: string,
+): Observable<VisitRecord[]> {
+  return observeQuery(database, RECORD_TABLES, () =>
+    getVisitRecords(database, Q.where('exhibitor_id', exhibitorId)),
+  );
 }
 
 /** Oldest first, including an active visit. */

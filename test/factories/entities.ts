@@ -13,6 +13,7 @@ import type { Hall } from '../../src/domain/show/hall';
 import type { Show } from '../../src/domain/show/show';
 import { MS_PER_MINUTE } from '../../src/domain/time/time';
 import type { Visit } from '../../src/domain/visit/visit';
+import { type Contact, EMPTY_CONTACT_DETAILS } from '../../src/domain/visit/visitContact';
 
 /** 10:00 in Shanghai on the first day of the default show. */
 const DEFAULT_TIMESTAMP = Date.UTC(2027, 2, 16, 2);
@@ -124,7 +125,23 @@ export function buildPhoto(overrides: Partial<Photo> = {}): Photo {
     widthPx: 1600,
     heightPx: 1200,
     kind: 'booth',
+    isCardRead: false,
     takenAt: DEFAULT_TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function buildContact(overrides: Partial<Contact> = {}): Contact {
+  return {
+    ...EMPTY_CONTACT_DETAILS,
+    id: generateId(),
+    visitId: 'visit',
+    photoId: null,
+    source: 'manual',
+    qrPayload: null,
+    isConfirmed: true,
+    name: 'Li Wei',
+    createdAt: DEFAULT_TIMESTAMP,
     ...overrides,
   };
 }

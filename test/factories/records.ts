@@ -12,8 +12,10 @@ import type { Photo } from '../../src/domain/photo/photo';
 import type { Hall } from '../../src/domain/show/hall';
 import type { Show } from '../../src/domain/show/show';
 import type { Visit } from '../../src/domain/visit/visit';
+import type { Contact } from '../../src/domain/visit/visitContact';
 import {
   buildClip,
+  buildContact,
   buildExhibitor,
   buildFollowUp,
   buildHall,
@@ -70,6 +72,11 @@ export async function createTestClip(database: Database, overrides: Partial<Clip
 export async function createTestPhoto(database: Database, overrides: Partial<Photo> = {}) {
   const visitId = overrides.visitId ?? (await createTestVisit(database)).id;
   return insertEntity(database, tables.photosTable, buildPhoto({ ...overrides, visitId }));
+}
+
+export async function createTestContact(database: Database, overrides: Partial<Contact> = {}) {
+  const visitId = overrides.visitId ?? (await createTestVisit(database)).id;
+  return insertEntity(database, tables.contactsTable, buildContact({ ...overrides, visitId }));
 }
 
 export async function createTestFollowUp(database: Database, overrides: Partial<FollowUp> = {}) {

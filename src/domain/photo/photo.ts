@@ -12,5 +12,11 @@ export interface Photo {
   readonly widthPx: number;
   readonly heightPx: number;
   readonly kind: PhotoKind;
+  /** True once text recognition has run, whether or not it succeeded. */
+  readonly isCardRead: boolean;
   readonly takenAt: Timestamp;
+}
+
+export function isUnreadCard({ kind, isCardRead }: Photo): boolean {
+  return kind === 'card' && !isCardRead;
 }

@@ -5,6 +5,7 @@ import type { InterpreterTurn } from '../interpreter/interpreterTurn';
 import type { Photo } from '../photo/photo';
 import type { Term } from '../terms/visitTerm';
 import type { Visit } from './visit';
+import type { Contact } from './visitContact';
 
 /** A visit with everything recorded during it. Each list is in chronological order. */
 export interface VisitRecord {
@@ -16,4 +17,5 @@ export interface VisitRecord {
   readonly photos: readonly Photo[];
   readonly followUps: readonly FollowUp[];
   readonly terms: readonly Term[];
+  readonly contacts: readonly Contact[];
 }
