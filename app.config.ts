@@ -81,7 +81,7 @@ const config: ExpoConfig = {
     ],
     ['@morrowdigital/watermelondb-expo-plugin', { disableJsi: true }],
     ['expo-audio', { enableBackgroundPlayback: false }],
-    ['expo-camera', { barcodeScannerEnabled: false }],
+    'expo-camera',
     'expo-image-picker',
     ['expo-speech-recognition', { androidSpeechServicePackages: ['com.google.android.as'] }],
     './plugins/withLocalOnlyData',

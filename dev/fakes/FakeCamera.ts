@@ -1,3 +1,5 @@
+import { Subject } from 'rxjs';
+
 import type { CameraHandle } from '../../src/platform/views';
 import { PICTURE_URIS } from './cameraPictures';
 import { ControllableFake } from './ControllableFake';
@@ -11,6 +13,12 @@ export class FakeCamera extends ControllableFake<Error> implements CameraHandle 
     PICTURE_URIS.product,
   ]);
   nextPictureUri = this.pictureUris.next().value;
+  readonly qrPayloads = new Subject<string>();
+
+  /** Reports a QR code to the mounted preview. */
+  emitQrCode(payload: string): void {
+    this.qrPayloads.next(payload);
+  }
 
   async takePicture(): Promise<string> {
     await this.simulateCall();

@@ -1,3 +1,33 @@
+import type { RecognizedLine } from '../../src/domain/contact/contact';
+
+const PIXELS_PER_UNIT = 4;
+const CARD_TEXT_X = 48;
+const CARD_TEXTS = [
+  { text: 'Lin Wei', baselineY: 166, fontSize: 19 },
+  { text: 'Export Sales Manager', baselineY: 183, fontSize: 10 },
+  { text: 'Suzhou Servo Systems Co., Ltd.', baselineY: 212, fontSize: 11 },
+  { text: 'Mobile: +86 138 0013 8000', baselineY: 229, fontSize: 9 },
+  { text: 'Email: lin.wei@sales.example', baselineY: 242, fontSize: 9 },
+  { text: 'WeChat: linwei_servo', baselineY: 255, fontSize: 9 },
+];
+
+/** The text of the card picture, with approximate boxes. */
+export const CARD_LINES: readonly RecognizedLine[] = CARD_TEXTS.map(
+  ({ text, baselineY, fontSize }) => ({
+    text,
+    box: {
+      x: CARD_TEXT_X * PIXELS_PER_UNIT,
+      y: (baselineY - fontSize) * PIXELS_PER_UNIT,
+      width: ((text.length * fontSize) / 2) * PIXELS_PER_UNIT,
+      height: fontSize * PIXELS_PER_UNIT,
+    },
+  }),
+);
+
+function drawCardText({ text, baselineY, fontSize }: (typeof CARD_TEXTS)[number]): string {
+  return `<text x="${CARD_TEXT_X}" y="${baselineY}" font-size="${fontSize}" fill="#1b222c">${text}</text>`;
+}
+
 function createPictureUri(shapes: string): string {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="1600" viewBox="0 0 300 400" font-family="sans-serif">${shapes}</svg>`;
   return `data:image/svg+xml,${encodeURIComponent(svg)}`;
@@ -41,11 +71,7 @@ export const PICTURE_URIS = {
       <rect x="33" y="135" width="240" height="140" rx="5" opacity=".2"/>
       <rect x="30" y="130" width="240" height="140" rx="5" fill="#fff"/>
       <circle cx="238" cy="162" r="12" fill="none" stroke="#0f6e7c" stroke-width="6"/>
-      <text x="48" y="172" font-size="19" font-weight="700" fill="#1b222c">Lin Wei</text>
-      <text x="48" y="190" font-size="10" fill="#596273">Export Sales Manager</text>
-      <path d="M48 208h204" stroke="#0f6e7c"/>
-      <text x="48" y="230" font-size="10" fill="#1b222c">lin.wei@sales.example</text>
-      <text x="48" y="247" font-size="10" fill="#1b222c">Suzhou Industrial Park</text>
+      <path d="M48 194h204" stroke="#0f6e7c"/>${CARD_TEXTS.map(drawCardText).join('')}
     </g>`),
   product: createPictureUri(`
     <rect width="300" height="400" fill="#d3e2e6"/>

@@ -13,6 +13,7 @@ import { FakePermissions } from './FakePermissions';
 import { FakeShareSheet } from './FakeShareSheet';
 import { FakeSpeechSynthesizer } from './FakeSpeechSynthesizer';
 import { FakeSummaryService } from './FakeSummaryService';
+import { FakeTextRecognizer } from './FakeTextRecognizer';
 import { FakeToaster } from './FakeToaster';
 import { FakeTranscriber } from './FakeTranscriber';
 import { FakeTranslator } from './FakeTranslator';
@@ -56,6 +57,7 @@ function createFakes(overrides: PlatformOverrides) {
     shareSheet: new FakeShareSheet(fileSystem),
     speechSynthesizer: new FakeSpeechSynthesizer(),
     summaryService: new FakeSummaryService(),
+    textRecognizer: new FakeTextRecognizer(),
     toaster: new FakeToaster(),
     transcriber: new FakeTranscriber(network, permissions),
     translator: new FakeTranslator(network),
@@ -66,5 +68,7 @@ function createFakes(overrides: PlatformOverrides) {
 export function createFakePlatform<Overrides extends PlatformOverrides>(
   overrides: Overrides,
 ): FakePlatform<Overrides> {
-  return { ...createFakes(overrides), ...overrides };
+  const fakes = createFakes(overrides);
+  const imageProcessor = fakes.textRecognizer.trackImageSources(overrides.imageProcessor);
+  return { ...fakes, ...overrides, imageProcessor };
 }

@@ -6,7 +6,7 @@ import type { FakeCamera } from './FakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
 
 function createCameraPreview(camera: FakeCamera) {
-  return function FakeCameraPreview({ ref, onReady }: CameraPreviewProps) {
+  return function FakeCameraPreview({ ref, onReady, onQrCode }: CameraPreviewProps) {
     const [previewUri, setPreviewUri] = useState(camera.nextPictureUri);
 
     useImperativeHandle(ref, () => ({
@@ -19,6 +19,10 @@ function createCameraPreview(camera: FakeCamera) {
     useEffect(() => {
       onReady();
     }, [onReady]);
+    useEffect(() => {
+      const subscription = camera.qrPayloads.subscribe(onQrCode);
+      return () => subscription.unsubscribe();
+    }, [onQrCode]);
 
     return <Image source={{ uri: previewUri }} style={StyleSheet.absoluteFill} />;
   };

@@ -7,8 +7,8 @@ import { PHONE_PLATFORMS, type PhonePlatform, runExpoTool } from './runExpoTool'
 
 /** Native code that is not a direct dependency in package.json. WatermelonDB's pod needs simdjson. */
 const INDIRECT_MODULE_NAMES: Record<PhonePlatform, string[]> = {
-  ios: ['on-device-language', 'backup-exclusion', '@nozbe/simdjson'],
-  android: ['on-device-language'],
+  ios: ['on-device-language', 'text-recognition', 'backup-exclusion', '@nozbe/simdjson'],
+  android: ['on-device-language', 'text-recognition'],
 };
 
 /** The project template links react-native. On Android, burnt calls React Native's ToastAndroid. */

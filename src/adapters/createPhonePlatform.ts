@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 
 import { getOnDeviceLanguageModule } from '../../modules/on-device-language';
+import { getTextRecognitionModule } from '../../modules/text-recognition';
 import type { Platform } from '../platform/Platform';
 import { createAudioPlayer } from './audioPlayer';
 import {
@@ -23,11 +24,13 @@ import { createPdfPrinter } from './pdfPrinter';
 import { createPermissions } from './permissions';
 import { createSummaryService } from './summaryService';
 import { createFilePicker, createShareSheet, createToaster } from './systemUi';
+import { createTextRecognizer } from './textRecognizer';
 import { CameraPreview } from './views/CameraPreview';
 import { DatePicker } from './views/DatePicker';
 
 export function createPhonePlatform(): Platform {
   const logger = createLogger();
+  const fileSystem = createFileSystem();
   const languageModule = getOnDeviceLanguageModule();
   const speechRecognition = createSpeechRecognition();
 
@@ -38,7 +41,7 @@ export function createPhonePlatform(): Platform {
     device: createDevice(logger),
     dialogs: createDialogs(),
     filePicker: createFilePicker(),
-    fileSystem: createFileSystem(),
+    fileSystem,
     haptics: createHaptics(logger),
     imageProcessor: createImageProcessor(),
     incomingFiles: createIncomingFiles(),
@@ -50,6 +53,7 @@ export function createPhonePlatform(): Platform {
     shareSheet: createShareSheet(),
     speechSynthesizer: createSpeechSynthesizer(languageModule, logger),
     summaryService: createSummaryService(),
+    textRecognizer: createTextRecognizer(getTextRecognitionModule(), fileSystem),
     toaster: createToaster(),
     transcriber: speechRecognition.transcriber,
     translator: createTranslator(languageModule),

@@ -9,6 +9,7 @@ import type { Permissions } from './Permissions';
 import type { SpeechSynthesizer } from './SpeechSynthesizer';
 import type { SummaryService } from './SummaryService';
 import type { Dialogs, FilePicker, Haptics, ShareSheet, Toaster } from './systemUi';
+import type { TextRecognizer } from './TextRecognizer';
 import type { Transcriber } from './Transcriber';
 import type { Translator } from './Translator';
 import type { PlatformViews } from './views';
@@ -33,6 +34,7 @@ export interface Platform {
   readonly shareSheet: ShareSheet;
   readonly speechSynthesizer: SpeechSynthesizer;
   readonly summaryService: SummaryService;
+  readonly textRecognizer: TextRecognizer;
   readonly toaster: Toaster;
   readonly transcriber: Transcriber;
   readonly translator: Translator;

@@ -12,6 +12,8 @@ export interface CameraHandle {
 export interface CameraPreviewProps {
   readonly ref: Ref<CameraHandle>;
   readonly onReady: () => void;
+  /** Receives a QR code's unparsed text, repeatedly while the code is in view. */
+  readonly onQrCode?: (payload: string) => void;
 }
 
 /** Mounted while a date is being chosen: an inline calendar on iOS, a dialog on Android. */

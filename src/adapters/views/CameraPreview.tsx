@@ -6,7 +6,7 @@ import type { CameraPreviewProps } from '../../platform/views';
 
 const JPEG_QUALITY = 0.9;
 
-export function CameraPreview({ ref, onReady }: CameraPreviewProps) {
+export function CameraPreview({ ref, onReady, onQrCode }: CameraPreviewProps) {
   const cameraRef = useRef<CameraView>(null);
 
   useImperativeHandle(ref, () => ({
@@ -26,6 +26,9 @@ export function CameraPreview({ ref, onReady }: CameraPreviewProps) {
       mute
       responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
+      barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+      // On Android, `data` is ML Kit's display value, which omits most of a vCard.
+      onBarcodeScanned={onQrCode && (({ raw, data }) => onQrCode(raw ?? data))}
     />
   );
 }
