@@ -2,12 +2,13 @@ import { generateId } from '../database/generateId';
 import { clearHallPlan, commitManualPlan, type PlanDestination } from '../database/hallPlans';
 import { getPlanDirectory } from '../domain/media/mediaPaths';
 import { assertNotAborted } from '../domain/pack/forEachInChunks';
-import type { ParseOptions, PlanImage } from '../domain/pack/pack';
+import type { ParseOptions, PlanImage, TiledPlan } from '../domain/pack/pack';
 import { PackError } from '../domain/pack/PackError';
 import { assertPlanByteCount, validatePlanImage } from '../domain/pack/validatePlanImage';
 import { listPlanTiles } from '../domain/plan/planTiles';
 import type { Hall, StoredPlan } from '../domain/show/hall';
 import type { DecodedImage } from '../platform/ImageProcessor';
+import type { Platform } from '../platform/Platform';
 import type { Services } from './Services';
 
 export interface PlanFile {
@@ -17,7 +18,7 @@ export interface PlanFile {
 }
 
 interface PlanWriteRequest {
-  readonly image: PlanImage;
+  readonly image: PlanImage | TiledPlan;
   readonly hallName: string;
   /** Must be staged with the media store, which deletes it after a failure. */
   readonly outputDirectory: string;
@@ -46,19 +47,46 @@ async function writeTiles(
   }
 }
 
+function decodePlanFile(
+  { fileSystem, imageProcessor }: Platform,
+  path: string,
+  hallName: string,
+): Promise<DecodedImage> {
+  return imageProcessor.decodeImage(fileSystem.getUri(path)).catch((cause: unknown) => {
+    throw new PackError('invalidPlan', { subject: hallName }, { cause });
+  });
+}
+
+/** Writes each tile unchanged, and decodes it only to detect corruption. */
+async function copyTiles(
+  platform: Platform,
+  { widthPx, heightPx, tiles }: TiledPlan,
+  { hallName, outputDirectory }: PlanWriteRequest,
+  { signal, onProgress }: ParseOptions,
+): Promise<StoredPlan> {
+  for (const [index, { fileName, bytes }] of tiles.entries()) {
+    assertNotAborted(signal);
+    const tilePath = `${outputDirectory}/${fileName}`;
+    await platform.fileSystem.writeFile(tilePath, bytes);
+    (await decodePlanFile(platform, tilePath, hallName)).release();
+    onProgress?.((index + 1) / tiles.length);
+  }
+  return { planImagePath: outputDirectory, widthPx, heightPx };
+}
+
 /** Decodes the image once and writes its tiles. A corrupt image rejects with a PackError. */
 export async function writePlanFiles(
-  { platform: { fileSystem, imageProcessor } }: Pick<Services, 'platform'>,
-  { image, hallName, outputDirectory }: PlanWriteRequest,
+  { platform }: Pick<Services, 'platform'>,
+  request: PlanWriteRequest,
   options: ParseOptions,
 ): Promise<StoredPlan> {
+  const { image, hallName, outputDirectory } = request;
+  if ('tiles' in image) return copyTiles(platform, image, request, options);
+
+  const { fileSystem } = platform;
   const sourcePath = `${outputDirectory}/source.${image.extension}`;
   await fileSystem.writeFile(sourcePath, image.bytes);
-  const decodedImage = await imageProcessor
-    .decodeImage(fileSystem.getUri(sourcePath))
-    .catch((cause: unknown) => {
-      throw new PackError('invalidPlan', { subject: hallName }, { cause });
-    });
+  const decodedImage = await decodePlanFile(platform, sourcePath, hallName);
   // EXIF rotation can make this size differ from the one in the image's header.
   const { widthPx, heightPx } = decodedImage;
   try {

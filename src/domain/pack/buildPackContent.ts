@@ -1,6 +1,7 @@
 import type { BoothPosition } from '../exhibitor/exhibitor';
 import { buildIdentityKey } from '../show/identityKey';
 import { decodePlanImage } from './decodePlanImage';
+import { decodePlanTiles } from './decodePlanTiles';
 import { forEachInChunks } from './forEachInChunks';
 import {
   MAX_ROW_COUNT,
@@ -9,7 +10,7 @@ import {
   type PackHall,
   type ParseOptions,
 } from './pack';
-import { PackError } from './PackError';
+import { PackError, type PackPath } from './PackError';
 import { type ExhibitorRow, exhibitorRowSchema, type HallRow, parsePackValue } from './packSchema';
 import { parseBoothCell } from './parseBoothCell';
 
@@ -19,6 +20,12 @@ const HALL_LIST_SEPARATOR = /[;；，、]|(?<=\d),/;
 interface HallIndex {
   readonly hallsById: Map<string, PackHall>;
   readonly hallsByName: Map<string, PackHall>;
+}
+
+function decodeHallPlan(row: HallRow, hallName: string, path: PackPath): PackHall['plan'] {
+  if (row.planTiles) return decodePlanTiles(row.planTiles, hallName, [...path, 'planTiles']);
+  if (!row.planImageBase64) return null;
+  return decodePlanImage(row.planImageBase64, hallName, [...path, 'planImageBase64']);
 }
 
 function buildHallIndex(rows: readonly HallRow[]): HallIndex {
@@ -33,10 +40,7 @@ function buildHallIndex(rows: readonly HallRow[]): HallIndex {
     if (hallsById.has(idKey) || hallsByName.has(nameKey)) {
       throw new PackError('duplicateHall', { path, subject: name });
     }
-    const plan = row.planImageBase64
-      ? decodePlanImage(row.planImageBase64, name, [...path, 'planImageBase64'])
-      : null;
-    const hall = { name, plan };
+    const hall = { name, plan: decodeHallPlan(row, name, path) };
     hallsById.set(idKey, hall);
     hallsByName.set(nameKey, hall);
   });
@@ -100,7 +104,8 @@ export async function buildPackContent(
 ): Promise<PackContent> {
   if (exhibitorRows.length > MAX_ROW_COUNT) throw new PackError('tooManyRows');
   const hallIndex = buildHallIndex(hallRows);
-  const [onlyHall = null] = hallRows.length === 1 ? hallIndex.hallsByName.values() : [];
+  const hasDefaultHall = hallRows.length === 1 && hallRows[0]?.isDefault !== false;
+  const [onlyHall = null] = hasDefaultHall ? hallIndex.hallsByName.values() : [];
 
   const namedRows: PackExhibitor[] = [];
   const addRow = (value: unknown, index: number) => {

@@ -21,6 +21,13 @@ export interface PlanImage {
   readonly heightPx: number;
 }
 
+/** A plan in its stored form, from a pack that the app exported. */
+export interface TiledPlan {
+  readonly widthPx: number;
+  readonly heightPx: number;
+  readonly tiles: readonly { readonly fileName: string; readonly bytes: Uint8Array }[];
+}
+
 /** A problem with a hall's plan or coordinates that does not prevent the import. */
 export interface PlanWarning {
   readonly code: 'outsidePlan' | 'missingPlan' | 'manualPlanKept';
@@ -31,7 +38,7 @@ export interface PlanWarning {
 
 export interface PackHall {
   readonly name: string;
-  readonly plan: PlanImage | null;
+  readonly plan: PlanImage | TiledPlan | null;
 }
 
 export type PackExhibitor = Pick<

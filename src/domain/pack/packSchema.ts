@@ -80,7 +80,15 @@ export const exhibitorRowSchema = z.object({
 const hallRowSchema = z.object({
   id: textSchema,
   name: textSchema,
+  isDefault: z.boolean().nullish(),
   planImageBase64: z.string().nullish(),
+  planTiles: z
+    .object({
+      widthPx: z.int().positive(),
+      heightPx: z.int().positive(),
+      files: z.record(z.string(), z.string()),
+    })
+    .nullish(),
 });
 
 /** Exhibitor rows are validated one at a time, so that validation stops at the first failure. */

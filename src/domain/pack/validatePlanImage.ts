@@ -1,5 +1,6 @@
 import { imageDimensionsFromData } from 'image-dimensions';
 
+import type { PlanSize } from '../show/hall';
 import {
   BYTES_PER_MEGABYTE,
   MAX_PLAN_MEGABYTES,
@@ -16,13 +17,18 @@ export function assertPlanByteCount(byteCount: number, errorDetails: PackErrorDe
   }
 }
 
+export function assertPlanResolution(size: PlanSize, errorDetails: PackErrorDetails): void {
+  if (size.widthPx * size.heightPx > MAX_PLAN_MEGAPIXELS * PIXELS_PER_MEGAPIXEL) {
+    throw new PackError('planResolutionTooHigh', errorDetails);
+  }
+}
+
 /** Checks the size and the header, so that an image too large for memory is never decoded. */
 export function validatePlanImage(bytes: Uint8Array, errorDetails: PackErrorDetails): PlanImage {
   assertPlanByteCount(bytes.length, errorDetails);
   const header = imageDimensionsFromData(bytes);
   if (!header?.width || !header.height) throw new PackError('invalidPlan', errorDetails);
-  if (header.width * header.height > MAX_PLAN_MEGAPIXELS * PIXELS_PER_MEGAPIXEL) {
-    throw new PackError('planResolutionTooHigh', errorDetails);
-  }
-  return { bytes, extension: header.type, widthPx: header.width, heightPx: header.height };
+  const size = { widthPx: header.width, heightPx: header.height };
+  assertPlanResolution(size, errorDetails);
+  return { bytes, extension: header.type, ...size };
 }
