@@ -6,6 +6,7 @@ import type { VisitRecord } from '../../domain/visit/visitRecord';
 import { getInterfaceLanguage, type I18n, joinDetails } from '../../i18n';
 import { buildList, buildSection, buildTable, buildText } from './buildBlocks';
 import { buildTermsTable } from './buildTermsTable';
+import { listContactLines } from './formatContacts';
 import {
   formatCompanyName,
   formatCompanyProfile,
@@ -73,6 +74,10 @@ function buildVisitBlocks(
   const answers = includesAnswers ? buildAnswersTable(record, i18n) : [];
   const conversation = includesAnswers ? buildConversationTable(record, i18n) : [];
   const fields: [title: string, blocks: ReportBlock[]][] = [
+    [
+      t('reportDocument.fields.contacts'),
+      setCounterpartLanguage(record, buildList(listContactLines(record, i18n))),
+    ],
     [t('reportDocument.fields.summary'), buildText('paragraph', formatSummary(record, i18n))],
     [t('terms.title'), setCounterpartLanguage(record, buildTermsTable(record.terms, t))],
     [t('reportDocument.fields.keyPoints'), buildList(listKeyPoints(record))],

@@ -12,6 +12,7 @@ import { formatTermValue, getInterfaceLanguage, type I18n } from '../../i18n';
 import { buildSheetRows } from './buildSheetRows';
 import { buildVisitRows } from './buildVisitRows';
 import { formatComparisonRow } from './formatComparisonRow';
+import { buildContactRows } from './formatContacts';
 import { formatBooth, formatCompanyName } from './formatVisitFields';
 
 function formatTermsCell(terms: readonly Term[], t: TFunction): string {
@@ -111,11 +112,12 @@ function buildFollowUpRows({ followUps }: TripReport, i18n: I18n): CellValue[][]
   ]);
 }
 
-/** Always returns all three sheets; one without data has only its header row. */
+/** Always returns all four sheets; one without data has only its header row. */
 export function buildReportSheets(report: TripReport, i18n: I18n): ReportSheet[] {
   return [
     { name: i18n.t('reportDocument.sheets.visits'), rows: buildVisitRows(report, i18n) },
     { name: i18n.t('reportDocument.sheets.comparison'), rows: buildComparisonRows(report, i18n) },
     { name: i18n.t('reportDocument.sheets.followUps'), rows: buildFollowUpRows(report, i18n) },
+    { name: i18n.t('reportDocument.fields.contacts'), rows: buildContactRows(report, i18n) },
   ];
 }

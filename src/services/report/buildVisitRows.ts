@@ -3,6 +3,7 @@ import { getVisitDate, type TripReport } from '../../domain/report/tripReport';
 import { MS_PER_MINUTE } from '../../domain/time/time';
 import type { I18n } from '../../i18n';
 import { buildSheetRows } from './buildSheetRows';
+import { listContactLines } from './formatContacts';
 import {
   formatCompanyName,
   formatNotes,
@@ -30,6 +31,7 @@ export function buildVisitRows({ records }: TripReport, i18n: I18n): CellValue[]
     [t('reportDocument.fields.country'), ({ exhibitor }) => exhibitor?.country],
     [t('reportDocument.fields.categories'), ({ exhibitor }) => exhibitor?.categories.join(', ')],
     [t('reportDocument.fields.website'), ({ exhibitor }) => exhibitor?.website],
+    [t('reportDocument.fields.contacts'), (record) => listContactLines(record, i18n).join('\n')],
     [t('reportDocument.fields.rating'), ({ visit }) => visit.rating],
     [t('reportDocument.fields.summary'), (record) => formatSummary(record, i18n)],
     [t('terms.title'), (record) => listTermLines(record, i18n).join('\n')],

@@ -1,6 +1,7 @@
 import { splitPrintableLines } from '../../domain/report/plainText';
 import type { VisitRecord } from '../../domain/visit/visitRecord';
 import { getCompanyName, type I18n } from '../../i18n';
+import { listContactLines } from './formatContacts';
 import {
   formatCompanyProfile,
   formatDistinctNotes,
@@ -24,6 +25,7 @@ export function buildVisitText(record: VisitRecord, i18n: I18n): string {
     formatVisitStart(record, i18n),
   ].join('\n');
   const fields = [
+    [t('reportDocument.fields.contacts'), formatBulletList(listContactLines(record, i18n))],
     [t('reportDocument.fields.summary'), formatSummary(record, i18n)],
     [t('terms.title'), formatBulletList(listTermLines(record, i18n))],
     [t('reportDocument.fields.keyPoints'), formatBulletList(listKeyPoints(record))],

@@ -5,7 +5,7 @@ import waitForExpect from 'wait-for-expect';
 
 import { PICTURE_URIS } from '../../../dev/fakes/cameraPictures';
 import { createTestContext } from '../../../test/createTestContext';
-import { createTestVisit } from '../../../test/factories/records';
+import { createTestContact, createTestVisit } from '../../../test/factories/records';
 import { getReportSource } from '../../database/reportSource';
 import { TEMPORARY_DIRECTORY } from '../../domain/media/mediaPaths';
 import { buildTripReport } from '../../domain/report/tripReport';
@@ -22,13 +22,17 @@ async function setUpFinishedVisit(visitFields = {}) {
     return services.mediaStore.savePhoto({ visitId, sourceUri: PICTURE_URIS.booth, kind: 'booth' });
   }
 
+  function addContact(fields) {
+    return createTestContact(database, { visitId, ...fields });
+  }
+
   async function exportFile(format, options = {}) {
     const report = buildTripReport(await getReportSource(database, showId));
     const file = await exportReport(services, report, format, options);
     return { ...file, bytes: await platform.fileSystem.readFile(file.path) };
   }
 
-  return { services, platform, addPhoto, exportFile };
+  return { services, platform, addPhoto, addContact, exportFile };
 }
 
 function listFieldHeadings(markdown) {
@@ -116,6 +120,7 @@ test('exports sheets for visits, comparison and follow-ups', async () => {
     'Visits',
     'Comparison',
     'Follow-ups',
+    'Contacts',
   ]);
 });
 
@@ -155,4 +160,45 @@ test('an export aborted while printing deletes only its own file', async () => {
 
   const { path } = await nextExport;
   expect(await platform.fileSystem.listFiles(TEMPORARY_DIRECTORY)).toMatchObject([{ path }]);
+});
+
+test.each([
+  ['pdf', null],
+  ['markdown', null],
+  ['csv', null],
+  ['word', 'word/document.xml'],
+  ['excel', 'xl/sharedStrings.xml'],
+])('includes contacts in the %s report', async (format, entryPath) => {
+  const { addContact, exportFile } = await setUpFinishedVisit();
+  await addContact({ localName: '李伟', phones: ['+86 138 0013 8000'], wechatId: 'liwei88' });
+
+  const { bytes } = await exportFile(format);
+
+  expect(strFromU8(entryPath ? unzipSync(bytes)[entryPath] : bytes)).toMatch(
+    /Li Wei.*李伟.*86 138 0013 8000.*WeChat ID liwei88/s,
+  );
+});
+
+test('marks a contact that the user has not confirmed', async () => {
+  const { addContact, exportFile } = await setUpFinishedVisit();
+  await addContact({ isConfirmed: false });
+
+  expect(strFromU8((await exportFile('csv')).bytes)).toContain('Li Wei (Unconfirmed)');
+});
+
+test('omits a contact that has only QR text', async () => {
+  const { addContact, exportFile } = await setUpFinishedVisit();
+  await addContact({ name: '', source: 'qrText', note: 'https://kita.example' });
+
+  expect(strFromU8((await exportFile('markdown')).bytes)).not.toContain('Contacts');
+});
+
+test('keeps a phone number and a formula as text in the Contacts sheet', async () => {
+  const { addContact, exportFile } = await setUpFinishedVisit();
+  await addContact({ name: '=1+1', phones: ['01012345678'] });
+
+  expect(read((await exportFile('excel')).bytes).Sheets.Contacts).toMatchObject({
+    B2: { t: 's', v: '=1+1' },
+    E2: { t: 's', v: '01012345678' },
+  });
 });
