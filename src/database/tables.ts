@@ -251,6 +251,7 @@ export const settingsTable = defineTable<Settings & Entity>({
     backendUrl: 'string',
     authorName: 'string',
     department: 'string',
+    backupTimestamps: 'json',
   },
 });
 

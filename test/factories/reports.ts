@@ -43,6 +43,7 @@ export function buildVisitRecord({
     turns: [],
     photos: [],
     followUps: [],
+    contacts: [],
     terms: terms.map((term) => ({ ...term, visitId: visit.id })),
     ...overrides,
   };

@@ -11,6 +11,8 @@ export interface Settings {
   /** Printed on every show's report, as is `department`. */
   readonly authorName: string;
   readonly department: string;
+  /** The time of each show's latest backup, by show id. */
+  readonly backupTimestamps: Readonly<Record<string, Timestamp>>;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -21,4 +23,5 @@ export const DEFAULT_SETTINGS: Settings = {
   backendUrl: '',
   authorName: '',
   department: '',
+  backupTimestamps: {},
 };
