@@ -33,7 +33,23 @@ export const shows = {
     edit: 'Edit show',
     import: 'Import exhibitors',
     importDescription: 'Targets and visits are kept',
+    share: 'Share as a pack',
+    shareDescription: 'Exhibitors and floor plans, without visits or notes',
     delete: 'Delete show',
+  },
+  sharing: {
+    preparing: 'Preparing the pack…',
+    noExhibitors: { title: 'Nothing to share yet', message: 'Import or add exhibitors first.' },
+    tooLarge: {
+      title: 'This show is too large for a pack',
+      message:
+        'A pack holds up to {{megabytes}} MB and {{rowCount, number}} exhibitors. Remove some floor plans or exhibitors and try again.',
+    },
+    plansReduced: {
+      title: 'Floor plans will be less sharp',
+      message:
+        'The plans in the pack were made smaller to fit its {{megabytes}} MB limit. Yours are unchanged.',
+    },
   },
   deletion: {
     title: 'Delete “{{name}}”?',

@@ -29,7 +29,26 @@ export const shows: KoreanCatalogue<typeof english> = {
     edit: '전시회 정보 수정',
     import: '참가업체 가져오기',
     importDescription: '방문 대상과 기록은 그대로 남아요',
+    share: '전시회 팩으로 공유',
+    shareDescription: '방문 기록과 메모 없이 참가업체와 배치도만 보내요',
     delete: '전시회 삭제',
+  },
+  sharing: {
+    preparing: '전시회 팩을 만들고 있어요…',
+    noExhibitors: {
+      title: '아직 공유할 내용이 없어요',
+      message: '참가업체를 먼저 가져오거나 추가해 주세요.',
+    },
+    tooLarge: {
+      title: '전시회 팩에 담기에는 너무 커요',
+      message:
+        '팩에는 {{megabytes}}MB, 참가업체 {{rowCount, number}}곳까지 담을 수 있어요. 배치도나 참가업체를 줄인 뒤 다시 시도해 주세요.',
+    },
+    plansReduced: {
+      title: '배치도 화질을 낮춰서 보내요',
+      message:
+        '{{megabytes}}MB 제한에 맞추려고 팩의 배치도 크기를 줄였어요. 이 휴대폰의 배치도는 그대로예요.',
+    },
   },
   deletion: {
     title: '‘{{name}}’ 전시회를 삭제할까요?',
