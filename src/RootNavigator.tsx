@@ -4,6 +4,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 
+import { BackupScreen, RestoreScreen } from './features/backup';
 import { ComparisonScreen } from './features/comparison';
 import { ExhibitorFormSheet } from './features/exhibitorForm';
 import { ExhibitorDetailScreen, ExhibitorsScreen } from './features/exhibitors';
@@ -87,6 +88,8 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
           <Stack.Screen name="Phrases" component={PhrasesScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="Restore" component={RestoreScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
 
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom', headerShown: false }}>

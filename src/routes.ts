@@ -36,6 +36,9 @@ export type RouteParameters = {
   OfflineReadiness: { showId: string };
   Settings: undefined;
   About: undefined;
+  /** The parameters preselect the scope. The default is every show, with audio. */
+  Backup: { showId?: string; includesAudio?: boolean };
+  Restore: { file: ExternalFile };
   Report: { showId: string };
   /** Without `dateRange` the screen compares every visit. */
   Comparison: { showId: string; dateRange?: DateRange };

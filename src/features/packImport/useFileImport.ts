@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,7 @@ import { isSameShow, type ShowDetails } from '../../domain/show/showDetails';
 import { useAction, useServices, useCancellableTask } from '../../hooks';
 import { formatDateRange, useInterfaceLanguage } from '../../i18n';
 import type { RouteParameters } from '../../routes';
+import { isBackupFile } from '../../services/backup/isBackupFile';
 import { readImportFile, type TableDraft } from '../../services/readImportFile';
 import { useCommitPack } from './useCommitPack';
 
@@ -20,7 +21,7 @@ type FileImportState =
   | { readonly status: 'preview'; readonly draft: TableDraft }
   | { readonly status: 'failed'; readonly error: unknown };
 
-/** Reads `file` on mount. A pack is imported at once; a table becomes a draft for the preview. */
+/** Reads `file` on mount. A pack is imported, a table is previewed, and a backup opens Restore. */
 export function useFileImport({ file, showId }: RouteParameters['Import']) {
   const { t } = useTranslation();
   const language = useInterfaceLanguage();
@@ -61,6 +62,11 @@ export function useFileImport({ file, showId }: RouteParameters['Import']) {
     setState({ status: 'pending' });
     try {
       await runTask(async (options) => {
+        if (await isBackupFile(services.platform.fileSystem, file)) {
+          if (!options.signal.aborted)
+            navigation.dispatch(StackActions.replace('Restore', { file }));
+          return;
+        }
         const source = await readImportFile(services, file, {
           ...scaleProgress(options, 0, READ_PROGRESS_SHARE),
           encoding,
