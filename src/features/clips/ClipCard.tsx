@@ -12,7 +12,9 @@ import { ClipNoticeView } from './ClipNoticeView';
 import { ClipPlayer } from './ClipPlayer';
 import { ClipTextEditor } from './ClipTextEditor';
 import { ClipTranscript } from './ClipTranscript';
+import { MissingAudioLabel } from './MissingAudioLabel';
 import { useClipMenu } from './useClipMenu';
+import { useIsAudioMissing } from './useIsAudioMissing';
 
 interface ClipCardProps {
   clip: Clip;
@@ -20,8 +22,9 @@ interface ClipCardProps {
   isEditable?: boolean;
 }
 
-function ClipContent({ clip }: { clip: Clip }) {
-  const notice = getClipNotice(clip);
+function ClipContent({ clip, isAudioMissing }: { clip: Clip; isAudioMissing: boolean }) {
+  // Every notice of a clip without a transcript assumes that the audio file exists.
+  const notice = isAudioMissing && clip.transcript === '' ? null : getClipNotice(clip);
   return (
     <>
       {clip.translation !== '' && (
@@ -46,12 +49,13 @@ function ClipContent({ clip }: { clip: Clip }) {
 export function ClipCard({ clip, isEditable = false }: ClipCardProps) {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
+  const isAudioMissing = useIsAudioMissing(clip.audioPath);
   const openMenu = useClipMenu(clip);
 
   return (
     <Card variant="inset" style={styles.card}>
       <View style={[styles.controls, !isEditing && styles.controlsWithMenu]}>
-        <ClipPlayer clip={clip} />
+        {isAudioMissing ? <MissingAudioLabel /> : <ClipPlayer clip={clip} />}
         {isEditable && !isEditing && (
           <Pressable
             aria-label={t('clips.edit.label')}
@@ -71,7 +75,7 @@ export function ClipCard({ clip, isEditable = false }: ClipCardProps) {
       {isEditing ? (
         <ClipTextEditor clip={clip} onClose={() => setIsEditing(false)} />
       ) : (
-        <ClipContent clip={clip} />
+        <ClipContent clip={clip} isAudioMissing={isAudioMissing} />
       )}
     </Card>
   );

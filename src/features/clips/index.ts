@@ -1,2 +1,3 @@
 export { ClipCard } from './ClipCard';
 export { useClipPlayback } from './useClipPlayback';
+export { useIsAudioMissing } from './useIsAudioMissing';

@@ -9,8 +9,14 @@ export function useClipPlayback(clip: Pick<Clip, 'id' | 'audioPath'>) {
   const { platform, playback, recorder } = useServices();
   const isRecording = useObservableSelector(recorder.state, ({ status }) => status === 'recording');
 
+  async function startPlayback(startMs?: number) {
+    if (await platform.fileSystem.fileExists(clip.audioPath))
+      await playback.playClip(clip, startMs);
+    else platform.toaster.showToast(t('backup.missingAudio.title'), 'neutral');
+  }
+
   function playClip(startMs?: number) {
-    playback.playClip(clip, startMs).catch((error: unknown) => {
+    startPlayback(startMs).catch((error: unknown) => {
       platform.logger.logError(`Failed to play clip ${clip.id}`, error);
       platform.toaster.showToast(t('clips.playbackFailed'), 'error');
     });

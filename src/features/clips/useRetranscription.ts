@@ -12,6 +12,15 @@ export function useRetranscription(clip: Clip): () => Promise<void> {
   const pickOption = useOptionPicker();
 
   return async () => {
+    // Without the audio, the text that retranscription clears could not be produced again.
+    if (!(await platform.fileSystem.fileExists(clip.audioPath))) {
+      return platform.dialogs.showAlert({
+        title: t('backup.missingAudio.title'),
+        message: t('backup.missingAudio.message'),
+        confirmLabel: t('common.ok'),
+      });
+    }
+
     const language = await pickOption({
       title: t('clips.retranscribe.pickerTitle'),
       options: LANGUAGES.map((value) => ({ value, label: t(`common.languages.${value}`) })),

@@ -6,6 +6,7 @@ import { useServices } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { ListGroup, ListRow, ScrollScreen } from '../../ui';
 import { ActiveVisitBar } from '../activeVisit';
+import { BackupSection } from '../backup';
 import { ModelList } from '../languageModels';
 import { CloudSummarySection } from './CloudSummarySection';
 import { DataSection } from './DataSection';
@@ -21,6 +22,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   return (
     <ScrollScreen footer={<ActiveVisitBar />}>
       <PreferenceRows />
+      <BackupSection />
       <ModelList />
       <CloudSummarySection />
       <StorageSection />

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { observeShowFollowUps } from '../../database/followUps';
 import { observeShowHalls } from '../../database/halls';
+import { observeShowBackupStatus } from '../../database/showBackupStatus';
 import { observeShowSummary } from '../../database/showSummaries';
 import { observeActiveVisit } from '../../database/visits';
 import { observeWalkingOrder } from '../../database/walkingOrder';
@@ -14,6 +15,7 @@ import { useQuery } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { Banner, IconButton, ListGroup, ListRow, radii, ScrollScreen, Skeleton } from '../../ui';
 import { QuickVisitBar } from '../activeVisit';
+import { BackupReminder, ShowBackupRow } from '../backup';
 import { FollowUpsLink } from '../followUps';
 import { DownloadWarningBanner, ReadinessRow } from '../offlineReadiness';
 import { useShowMenu } from '../shows';
@@ -33,6 +35,7 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
   const halls = useQuery(observeShowHalls, showId);
   const followUps = useQuery(observeShowFollowUps, showId);
   const activeVisit = useQuery(observeActiveVisit);
+  const backupStatus = useQuery(observeShowBackupStatus, showId);
   const openShowMenu = useShowMenu();
   const show = summary?.show;
 
@@ -60,7 +63,7 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
     });
   }, [navigation, t, show, openShowMenu]);
 
-  if (!summary || !hallWalks || !halls || !followUps) {
+  if (!summary || !hallWalks || !halls || !followUps || !backupStatus) {
     return (
       <ScrollScreen aria-busy>
         <Skeleton width="80%" height={36} />
@@ -99,6 +102,7 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
       ) : (
         <SetupCard summary={summary} />
       )}
+      {!activeVisit && <BackupReminder showId={showId} status={backupStatus} />}
       <ShowLinks summary={summary} planCount={halls.filter((hall) => hall.planImagePath).length} />
       <ListGroup>
         {followUps.length > 0 && <FollowUpsLink showId={showId} followUps={followUps} />}
@@ -110,6 +114,7 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
             onPress={() => navigation.navigate('Comparison', { showId })}
           />
         )}
+        {summary.visitCount > 0 && <ShowBackupRow showId={showId} status={backupStatus} />}
         <ReadinessRow show={summary.show} />
         <LanguageRow show={summary.show} />
       </ListGroup>

@@ -15,7 +15,7 @@ export const settings = {
   },
   data: {
     title: 'Your data',
-    exportDescription: 'Every recording, photo and record in a zip file',
+    exportDescription: 'Raw files to open on a computer. They can’t be restored here.',
   },
   deletion: {
     action: 'Delete all data',

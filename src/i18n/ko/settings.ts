@@ -18,7 +18,7 @@ export const settings: KoreanCatalogue<typeof english> = {
   },
   data: {
     title: '내 데이터',
-    exportDescription: '모든 녹음, 사진, 기록을 zip 파일로 저장해요',
+    exportDescription: '컴퓨터에서 여는 원본 파일이에요. 복원에는 쓸 수 없어요.',
   },
   deletion: {
     action: '모든 데이터 삭제',
