@@ -11,6 +11,7 @@ const IMPORT_TYPE_IDENTIFIERS = [
   'public.plain-text',
   'org.openxmlformats.spreadsheetml.sheet',
   'com.microsoft.excel.xls',
+  'public.zip-archive',
 ];
 
 const IMPORT_MIME_TYPES = [
@@ -22,6 +23,8 @@ const IMPORT_MIME_TYPES = [
   'text/plain',
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   'application/vnd.ms-excel',
+  'application/zip',
+  'application/x-zip-compressed',
   // The type of an attachment that the sending app does not recognize.
   'application/octet-stream',
 ];
@@ -45,7 +48,7 @@ const config: ExpoConfig = {
       CFBundleAllowMixedLocalizations: true,
       CFBundleDocumentTypes: [
         {
-          CFBundleTypeName: 'Exhibitor list',
+          CFBundleTypeName: 'Exhibitor list or backup',
           CFBundleTypeRole: 'Viewer',
           LSHandlerRank: 'Alternate',
           LSItemContentTypes: IMPORT_TYPE_IDENTIFIERS,

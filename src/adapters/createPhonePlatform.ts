@@ -44,7 +44,7 @@ export function createPhonePlatform(): Platform {
     fileSystem,
     haptics: createHaptics(logger),
     imageProcessor: createImageProcessor(),
-    incomingFiles: createIncomingFiles(),
+    incomingFiles: createIncomingFiles(logger),
     logger,
     microphone: createMicrophone(),
     network: createNetwork(),

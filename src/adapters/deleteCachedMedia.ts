@@ -3,13 +3,16 @@ import { getLinkingURL } from 'expo-linking';
 
 import type { Logger } from '../platform/device';
 
-/** Cache subdirectories in which the Expo libraries leave their output. */
+export const INCOMING_DIRECTORY_NAME = 'IncomingFiles';
+
+/** Cache subdirectories in which the Expo libraries and "Open in" leave their output. */
 const CACHE_DIRECTORY_NAMES = [
   'Camera',
   'ImagePicker',
   'ImageManipulator',
   'DocumentPicker',
   'Print',
+  INCOMING_DIRECTORY_NAME,
 ];
 
 /** iOS copies each "Open in" file to Documents/Inbox. The one that launched the app is still needed. */
