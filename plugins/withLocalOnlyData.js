@@ -5,8 +5,11 @@ const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/c
 
 const SCHEDULER_PACKAGE = 'com.google.android.datatransport.runtime.scheduling.jobscheduling';
 
-/** The manifest components that upload ML Kit's diagnostics, by element name. */
-const DIAGNOSTICS_COMPONENTS = {
+/** The manifest entries that cause ML Kit's unrequested network traffic, by element name. */
+const REMOVED_ENTRIES = {
+  // Makes Google Play download its code scanner screen, which the app does not use.
+  'meta-data': 'com.google.mlkit.vision.DEPENDENCIES',
+  // These two upload diagnostics.
   service: `${SCHEDULER_PACKAGE}.JobInfoSchedulerService`,
   receiver: `${SCHEDULER_PACKAGE}.AlarmManagerSchedulerBroadcastReceiver`,
 };
@@ -32,11 +35,11 @@ function updateManifest(config) {
   AndroidConfig.Manifest.ensureToolsAvailable(config.modResults);
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults);
   application.$['android:dataExtractionRules'] = `@xml/${RULES_RESOURCE_NAME}`;
-  for (const [elementName, className] of Object.entries(DIAGNOSTICS_COMPONENTS)) {
+  for (const [elementName, entryName] of Object.entries(REMOVED_ENTRIES)) {
     const elements = application[elementName] ?? [];
     application[elementName] = [
-      ...elements.filter((element) => element.$['android:name'] !== className),
-      { $: { 'android:name': className, 'tools:node': 'remove' } },
+      ...elements.filter((element) => element.$['android:name'] !== entryName),
+      { $: { 'android:name': entryName, 'tools:node': 'remove' } },
     ];
   }
   return config;

@@ -72,6 +72,7 @@ const FILE_RULES: readonly FileRule[] = [
       'android:dataExtractionRules="@xml/data_extraction_rules"',
       'JobInfoSchedulerService" tools:node="remove"',
       'AlarmManagerSchedulerBroadcastReceiver" tools:node="remove"',
+      'com.google.mlkit.vision.DEPENDENCIES" tools:node="remove"',
       'android.speech.RecognitionService',
       'android:mimeType="text/csv"',
     ],
@@ -84,7 +85,11 @@ const FILE_RULES: readonly FileRule[] = [
       '<device-transfer> <exclude domain="root"',
     ],
   },
-  { filePath: 'android/gradle.properties', requiredTexts: ['android.minSdkVersion=33'] },
+  {
+    filePath: 'android/gradle.properties',
+    requiredTexts: ['android.minSdkVersion=33'],
+    forbiddenTexts: ['barcode-scanner-enabled=false'],
+  },
 ];
 
 /** Compares with each run of whitespace in the file collapsed to one space. */
