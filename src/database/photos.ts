@@ -6,7 +6,6 @@ import type { Operation } from './operations';
 import { getEntities, observeQuery } from './queries';
 import { photosTable } from './tables';
 import { insertVisitChild } from './visits';
-import { updateEntity, type Changes } from './writers';
 
 /** Oldest first. */
 export function getVisitPhotos(database: Database, visitId: string): Promise<Photo[]> {
@@ -25,12 +24,4 @@ export function createPhoto(
 ): Promise<Photo> {
   const photo = { ...fields, isCardRead: false };
   return insertVisitChild(database, photosTable, photo, keepFileOperations);
-}
-
-export function updatePhoto(
-  database: Database,
-  id: string,
-  changes: Changes<Photo>,
-): Promise<void> {
-  return updateEntity(database, photosTable, id, changes);
 }

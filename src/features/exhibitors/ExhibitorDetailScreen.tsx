@@ -7,6 +7,7 @@ import { useQuery } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { EmptyState, radii, ScrollScreen, Skeleton } from '../../ui';
 import { StartVisitBar } from '../activeVisit';
+import { ExhibitorContacts } from '../contacts';
 import { BoothCard } from './BoothCard';
 import { ExhibitorActions } from './ExhibitorActions';
 import { ExhibitorHeader } from './ExhibitorHeader';
@@ -54,6 +55,7 @@ export function ExhibitorDetailScreen({ navigation, route }: ScreenProps<'Exhibi
       <BoothCard exhibitor={exhibitor} />
       <ExhibitorProfile exhibitor={exhibitor} />
       <ExhibitorNote exhibitor={exhibitor} />
+      <ExhibitorContacts exhibitorId={exhibitor.id} />
       <PastVisits exhibitor={exhibitor} />
     </ScrollScreen>
   );

@@ -4,10 +4,12 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { parseQrPayload } from '../../domain/contact/parseQrPayload';
 import type { PhotoKind } from '../../domain/photo/photo';
 import { useAction, useExclusiveAction, useServices } from '../../hooks';
 import type { CameraHandle } from '../../platform/views';
 import type { ScreenProps } from '../../routes';
+import { saveQrCode } from '../../services/saveQrCode';
 import {
   createThemedStyles,
   IconButton,
@@ -21,6 +23,8 @@ import { PermissionBanner, usePermission } from '../permissions';
 import { LatestPhoto } from './LatestPhoto';
 import { MediaScreen } from './MediaScreen';
 import { PhotoKindSelector } from './PhotoKindSelector';
+import { QrCodePrompt } from './QrCodePrompt';
+import { useDetectedQrCode } from './useDetectedQrCode';
 import { useSavePhotos } from './useSavePhotos';
 
 /** Prompts on mount. `isRefused` also covers a refusal after which Android may prompt again. */
@@ -36,14 +40,16 @@ function useCameraAccess() {
 export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
   const { visitId } = route.params;
   const { t } = useTranslation();
-  const { haptics, views } = useServices().platform;
+  const services = useServices();
+  const { haptics, toaster, views } = services.platform;
   const isFocused = useIsFocused();
   const styles = useStyles();
   const cameraRef = useRef<CameraHandle>(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
-  const [kind, setKind] = useState<PhotoKind>('booth');
+  const [kind, setKind] = useState<PhotoKind>(route.params.kind ?? 'booth');
   const { isGranted, isRefused } = useCameraAccess();
   const { savePhotos, importPhotos, isImporting } = useSavePhotos(visitId, kind);
+  const { qrPayload, reportQrCode, dismissQrCode, isInView } = useDetectedQrCode();
 
   // The preview unmounts while the viewer covers it, which releases the camera.
   useEffect(() => navigation.addListener('blur', () => setIsCameraReady(false)), [navigation]);
@@ -56,18 +62,44 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
     void savePhotos([sourceUri]);
   });
 
+  const [saveCode, isSavingCode] = useExclusiveAction(async () => {
+    const camera = cameraRef.current;
+    if (!camera || qrPayload === null) return;
+    // A WeChat code is saved as a picture, which must contain it.
+    if (parseQrPayload(qrPayload).kind === 'wechat' && !isInView(qrPayload)) {
+      toaster.showToast(t('contacts.qr.outOfView'), 'neutral');
+      return;
+    }
+    await saveQrCode(services, { visitId, qrPayload, camera });
+    haptics.playEffect('success');
+  });
+  const isBusy = isCapturing || isSavingCode;
+
   return (
     <MediaScreen>
       <View style={styles.preview}>
         {isGranted && isFocused && (
-          <views.CameraPreview ref={cameraRef} onReady={() => setIsCameraReady(true)} />
+          <views.CameraPreview
+            ref={cameraRef}
+            onReady={() => setIsCameraReady(true)}
+            onQrCode={reportQrCode}
+          />
         )}
         {isRefused && (
           <View style={styles.refusal}>
             <PermissionBanner kind="camera" />
           </View>
         )}
-        <LatestPhoto visitId={visitId} disabled={isCapturing} />
+        {qrPayload !== null && (
+          <QrCodePrompt
+            visitId={visitId}
+            qrPayload={qrPayload}
+            disabled={isBusy}
+            onSave={saveCode}
+            onDismiss={dismissQrCode}
+          />
+        )}
+        <LatestPhoto visitId={visitId} disabled={isBusy} />
       </View>
       <PhotoKindSelector value={kind} onChange={setKind} />
       <View style={styles.controls}>
@@ -81,7 +113,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
         />
         <Pressable
           aria-label={t('photos.takePhoto')}
-          disabled={!isGranted || !isCameraReady || isCapturing}
+          disabled={!isGranted || !isCameraReady || isBusy}
           onPress={takePhoto}
           style={styles.shutter}
         >

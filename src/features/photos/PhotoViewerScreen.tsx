@@ -4,7 +4,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { observeVisitPhotos, updatePhoto } from '../../database/photos';
+import { setPhotoKind } from '../../database/businessCards';
+import { observeVisitPhotos } from '../../database/photos';
 import type { PhotoKind } from '../../domain/photo/photo';
 import { clampNumber } from '../../domain/plan/viewport';
 import { useAction, useExclusiveAction, useQuery, useServices } from '../../hooks';
@@ -31,9 +32,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
     if (isEmpty) navigation.goBack();
   }, [isEmpty, navigation]);
 
-  const changeKind = useAction((id: string, kind: PhotoKind) =>
-    updatePhoto(database, id, { kind }),
-  );
+  const changeKind = useAction((id: string, kind: PhotoKind) => setPhotoKind(database, id, kind));
 
   const [confirmDeletion] = useExclusiveAction(async (id: string) => {
     // After the deletion, `photoId` may no longer determine an index.

@@ -8,6 +8,7 @@ import { calculateVisitProgress } from '../../domain/visit/visitProgress';
 import { listVisitQuestions } from '../../domain/visit/visitQuestions';
 import type { VisitRecord } from '../../domain/visit/visitRecord';
 import { Banner, Card, ScrollScreen, SectionHeader } from '../../ui';
+import { ContactsSection } from '../contacts';
 import { ConversationSection } from '../interpreter';
 import { PhotoStrip } from '../photos';
 import { TermsSection } from '../terms';
@@ -90,6 +91,7 @@ export function VisitContent({ record, isFinishing, onFinish }: VisitContentProp
         <SectionHeader title={t('visit.photos')} />
         <PhotoStrip visitId={visit.id} />
       </View>
+      <ContactsSection record={record} />
       <NotesSection visit={visit} memos={memos} recording={recording} inputRef={notesInputRef} />
     </ScrollScreen>
   );

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { VisitRecord } from '../../domain/visit/visitRecord';
 import { Banner, ListGroup, ListRow } from '../../ui';
 import { PermissionBanner } from '../permissions';
+import { CompanySuggestions } from '../visitCompany';
 import { LowStorageBanner } from './LowStorageBanner';
 import type { VisitRecording } from './useVisitRecording';
 
@@ -30,6 +31,7 @@ export function VisitNotices({ record, recording }: VisitNoticesProps) {
       {exhibitorNote ? (
         <Banner icon={NotebookPen} title={t('exhibitors.note.title')} message={exhibitorNote} />
       ) : null}
+      {!exhibitor && <CompanySuggestions record={record} />}
       {isUnnamed && (
         <ListGroup>
           <ListRow

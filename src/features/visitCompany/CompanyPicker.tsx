@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,7 +39,10 @@ export function CompanyPicker({ record }: { record: VisitRecord }) {
   const { id: visitId, showId, companyName } = record.visit;
   const { t } = useTranslation();
   const styles = useStyles();
-  const saveCompany = useSaveCompany(visitId);
+  const navigation = useNavigation();
+  const saveCompany = useSaveCompany(visitId, () => {
+    if (navigation.isFocused()) navigation.goBack();
+  });
   const { request, updateRequest, loadNextPage } = usePagedRequest({
     showId,
     query: companyName,

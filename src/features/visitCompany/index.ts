@@ -1,1 +1,2 @@
+export { CompanySuggestions } from './CompanySuggestions';
 export { VisitCompanyScreen } from './VisitCompanyScreen';

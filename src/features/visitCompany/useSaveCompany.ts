@@ -1,14 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { setVisitCompanyName, setVisitExhibitor } from '../../database/visitCompany';
 import { useExclusiveAction, useServices } from '../../hooks';
 import { refreshSummary } from '../../services/refreshSummary';
 
 type Company = { readonly exhibitorId: string } | { readonly name: string };
 
-/** Returns a function that saves the visit's company and closes the screen. */
-export function useSaveCompany(visitId: string): (company: Company) => void {
-  const navigation = useNavigation();
+/** Returns a function that saves the visit's company and then calls `onSaved`. */
+export function useSaveCompany(visitId: string, onSaved?: () => void): (company: Company) => void {
   const services = useServices();
   const { database, platform } = services;
 
@@ -18,7 +15,7 @@ export function useSaveCompany(visitId: string): (company: Company) => void {
     // A generated summary lists the exhibitor's categories.
     await refreshSummary(services, visitId);
     platform.haptics.playEffect('success');
-    if (navigation.isFocused()) navigation.goBack();
+    onSaved?.();
   });
   return saveCompany;
 }

@@ -8,6 +8,7 @@ import type { VisitRecord } from '../../domain/visit/visitRecord';
 import { useAction, useServices } from '../../hooks';
 import { refreshSummary } from '../../services/refreshSummary';
 import { Banner, ScrollScreen, SectionHeader } from '../../ui';
+import { ContactsSection } from '../contacts';
 import { ConversationSection } from '../interpreter';
 import { PhotoStrip } from '../photos';
 import { TermsSection } from '../terms';
@@ -55,6 +56,7 @@ export function ReviewContent({ record }: { record: VisitRecord }) {
       <TermsSection record={record} />
       <KeyPointList visit={visit} />
       <FollowUpList visitId={visit.id} followUps={followUps} />
+      <ContactsSection record={record} />
       <View>
         <SectionHeader title={t('visitReview.photos')} />
         <PhotoStrip visitId={visit.id} />

@@ -1,4 +1,82 @@
 import type { contacts as english } from '../en/contacts';
 import type { KoreanCatalogue } from './KoreanCatalogue';
 
-export const contacts: KoreanCatalogue<typeof english> = {};
+export const contacts: KoreanCatalogue<typeof english> = {
+  title: '연락처',
+  description: '만난 담당자를 모아 보고 내보내요',
+  add: '연락처 추가',
+  share: '연락처 공유',
+  scan: '명함·QR 코드 스캔',
+  scanHint: '인터넷 없이 이 휴대폰에서 읽어요.',
+  reading: '명함을 읽고 있어요…',
+  unreadable: '명함을 읽지 못했어요. 사진은 저장돼 있어요.',
+  readAgain: '다시 읽기',
+  typeIn: '직접 입력',
+  unconfirmed: '명함과 비교해 주세요',
+  confirm: '확인',
+  confirmName: '{{name}} 확인',
+  editName: '{{name}} 수정',
+  addNickname: '누구인지 알 수 있게 닉네임을 적어 두세요.',
+  wechatName: '위챗: {{name}}',
+  sources: {
+    card: '명함',
+    qrContact: '연락처',
+    qrWechat: '위챗 코드',
+    qrText: 'QR 코드 내용',
+    manual: '연락처',
+  },
+  fields: {
+    name: '이름',
+    localName: '현지어 이름',
+    title: '직함',
+    company: '회사',
+    localCompany: '현지어 회사명',
+    phones: '전화번호',
+    emails: '이메일',
+    website: '웹사이트',
+    wechatId: '위챗 ID',
+    wechatNickname: '위챗 닉네임',
+    note: '메모',
+  },
+  form: {
+    title: '연락처',
+    confirm: '확인하고 저장',
+    empty: '이름이나 다른 정보를 하나 이상 입력해 주세요.',
+    add: { phones: '전화번호 추가', emails: '이메일 추가' },
+    invalid: {
+      phones: '전화번호를 숫자로 입력해 주세요.',
+      emails: 'name@company.com 형식으로 입력해 주세요.',
+    },
+    wechatHint: '친구로 추가하려면 사진을 위챗으로 보낸 뒤 위챗에서 스캔해 주세요.',
+    sharePicture: '사진 공유',
+  },
+  deletion: {
+    action: '연락처 삭제',
+    title: '이 연락처를 삭제할까요?',
+    photoKept: '사진은 방문 기록에 남아요.',
+  },
+  missing: { title: '삭제된 연락처예요', message: '뒤로 가서 다른 연락처를 확인해 주세요.' },
+  qr: {
+    kinds: { contact: '연락처 코드', wechat: '위챗 코드', text: 'QR 코드 내용' },
+    wechatHint: '위챗에서 스캔할 수 있게 사진으로 보관해요.',
+    saved: '저장됨',
+    outOfView: '카메라로 코드를 비춰 주세요',
+  },
+  company: {
+    question: '{{name}} 맞나요?',
+    match: '명함과 일치',
+    unlisted: '명함에 적힌 회사예요. 일치하는 참가업체는 없어요.',
+    useExhibitor: '이 업체로 지정',
+    useName: '이 이름 사용',
+  },
+  empty: {
+    title: '아직 연락처가 없어요',
+    message: '방문 중에 명함을 찍거나 QR 코드를 스캔해 보세요.',
+    action: '방문 기록 열기',
+  },
+  export: {
+    action_other: '연락처 {{count}}개 내보내기 (.vcf)',
+    unconfirmed_other: '아직 확인하지 않은 명함 {{count}}장도 포함돼요.',
+    fileTitle: '{{showName}} 연락처',
+  },
+};
