@@ -6,6 +6,7 @@ import {
 
 import { BackupScreen, RestoreScreen } from './features/backup';
 import { ComparisonScreen } from './features/comparison';
+import { ContactFormScreen, ContactsScreen } from './features/contacts';
 import { ExhibitorFormSheet } from './features/exhibitorForm';
 import { ExhibitorDetailScreen, ExhibitorsScreen } from './features/exhibitors';
 import { FloorPlanScreen } from './features/floorPlan';
@@ -82,6 +83,8 @@ export function RootNavigator({ initialRoutes = [] }: { initialRoutes?: readonly
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="ReportConclusion" component={ConclusionScreen} />
           <Stack.Screen name="Comparison" component={ComparisonScreen} />
+          <Stack.Screen name="Contacts" component={ContactsScreen} />
+          <Stack.Screen name="ContactForm" component={ContactFormScreen} />
           <Stack.Screen name="FollowUps" component={FollowUpsScreen} />
           <Stack.Screen name="Templates" component={TemplatesScreen} />
           <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Side } from './domain/interpreter/interpreterTurn';
 import type { Language } from './domain/language/language';
 import type { PlanWarning } from './domain/pack/pack';
+import type { PhotoKind } from './domain/photo/photo';
 import type { TermKind } from './domain/terms/term';
 import type { DateRange } from './domain/time/time';
 import type { ExternalFile } from './platform/FileSystem';
@@ -23,7 +24,10 @@ export type RouteParameters = {
   VisitQuestion: { visitId: string; questionId: string };
   Visits: { showId: string };
   VisitReview: { visitId: string };
-  Camera: { visitId: string };
+  Camera: { visitId: string; kind?: PhotoKind };
+  Contacts: { showId: string };
+  /** Without `contactId` the form adds a contact. */
+  ContactForm: { visitId: string; contactId?: string };
   VisitCompany: { visitId: string };
   /** Without `photoId` the viewer opens the newest photo. */
   PhotoViewer: { visitId: string; photoId?: string };

@@ -9,6 +9,7 @@ import { createLanguageModels } from './languageModels';
 import { createMediaStore } from './mediaStore';
 import { type CreateDatabaseAdapter, openDatabase } from './openDatabase';
 import { createPlayback } from './playback';
+import { watchBusinessCards } from './readBusinessCards';
 import { createRecorder } from './recorder';
 import type { Services } from './Services';
 import { createTranscriptionQueue } from './transcriptionQueue';
@@ -45,6 +46,7 @@ export async function createServices({
   await recorder.recoverClips();
   await transcriptionQueue.startQueue();
   cloudSummary.watchPendingRequests();
+  watchBusinessCards({ database, platform });
 
   const services = {
     database,
