@@ -2,7 +2,13 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import type { ExternalFile, FileEntry, FileHandle, FileSystem } from '../src/platform/FileSystem';
+import type {
+  ExternalFile,
+  FileEntry,
+  FileHandle,
+  FileSystem,
+  ReadableFileHandle,
+} from '../src/platform/FileSystem';
 
 /**
  * A FileSystem on real files. `rootDirectory` holds three sibling directories, as a phone does:
@@ -64,18 +70,11 @@ export class NodeFileSystem implements FileSystem {
       createParentDirectory(this.resolvePath(relativePath)),
       fs.constants.O_RDWR | fs.constants.O_CREAT,
     );
-    return {
-      getByteCount: () => fs.fstatSync(descriptor).size,
-      readBytes: (offset, byteCount) => {
-        const bytes = new Uint8Array(byteCount);
-        return bytes.slice(0, fs.readSync(descriptor, bytes, 0, byteCount, offset));
-      },
-      writeBytes: (offset, bytes) => {
-        if (this.writeError) throw this.writeError;
-        fs.writeSync(descriptor, bytes, 0, bytes.length, offset);
-      },
-      close: () => fs.closeSync(descriptor),
-    };
+    return this.createHandle(descriptor);
+  }
+
+  async openExternalFile(uri: string): Promise<ReadableFileHandle> {
+    return this.createHandle(fs.openSync(fileURLToPath(uri), 'r'));
   }
 
   async deletePath(relativePath: string): Promise<void> {
@@ -103,6 +102,21 @@ export class NodeFileSystem implements FileSystem {
     fs.cpSync(path.dirname(this.databaseFilePath), this.resolvePath(outputDirectory), {
       recursive: true,
     });
+  }
+
+  private createHandle(descriptor: number): FileHandle {
+    return {
+      getByteCount: () => fs.fstatSync(descriptor).size,
+      readBytes: (offset, byteCount) => {
+        const bytes = new Uint8Array(byteCount);
+        return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, byteCount, offset));
+      },
+      writeBytes: (offset, bytes) => {
+        if (this.writeError) throw this.writeError;
+        fs.writeSync(descriptor, bytes, 0, bytes.length, offset);
+      },
+      close: () => fs.closeSync(descriptor),
+    };
   }
 
   private resolvePath(relativePath: string): string {

@@ -1,6 +1,11 @@
 import { createStore, delMany, entries, set, type UseStore } from 'idb-keyval';
 
-import type { FileEntry, FileHandle, FileSystem } from '../../src/platform/FileSystem';
+import type {
+  FileEntry,
+  FileHandle,
+  FileSystem,
+  ReadableFileHandle,
+} from '../../src/platform/FileSystem';
 
 const FREE_BYTE_COUNT = 32_000_000_000;
 const SAVE_DELAY_MS = 500;
@@ -46,6 +51,15 @@ export class BrowserFileSystem implements FileSystem {
   async readExternalFile(uri: string): Promise<Uint8Array> {
     const response = await fetch(uri);
     return new Uint8Array(await response.arrayBuffer());
+  }
+
+  async openExternalFile(uri: string): Promise<ReadableFileHandle> {
+    const bytes = await this.readExternalFile(uri);
+    return {
+      getByteCount: () => bytes.length,
+      readBytes: (offset, byteCount) => bytes.slice(offset, offset + byteCount),
+      close: () => undefined,
+    };
   }
 
   async writeFile(path: string, content: Uint8Array | string): Promise<void> {

@@ -4,10 +4,8 @@ import type { FileEntry, FileHandle, FileSystem } from '../platform/FileSystem';
 import { listDatabaseFiles } from './database';
 import { getDocumentUri, prepareOutputFile } from './documentFiles';
 
-function openFile(path: string): FileHandle {
-  const file = prepareOutputFile(path);
-  if (!file.exists) file.create();
-  const handle = file.open(FileMode.ReadWrite);
+function openHandle(file: File, mode: FileMode): FileHandle {
+  const handle = file.open(mode);
 
   return {
     getByteCount() {
@@ -25,6 +23,12 @@ function openFile(path: string): FileHandle {
     },
     close: () => handle.close(),
   };
+}
+
+function openFile(path: string): FileHandle {
+  const file = prepareOutputFile(path);
+  if (!file.exists) file.create();
+  return openHandle(file, FileMode.ReadWrite);
 }
 
 async function writeFile(path: string, content: Uint8Array | string): Promise<void> {
@@ -52,6 +56,7 @@ export function createFileSystem(): FileSystem {
     fileExists: async (path) => new File(getDocumentUri(path)).exists,
     readFile: async (path) => new File(getDocumentUri(path)).bytes(),
     readExternalFile: async (uri) => new File(uri).bytes(),
+    openExternalFile: async (uri) => openHandle(new File(uri), FileMode.ReadOnly),
     writeFile,
     getFreeByteCount: async () => Paths.availableDiskSpace,
 

@@ -10,13 +10,16 @@ export interface FileEntry {
   readonly byteCount: number;
 }
 
-/** Synchronous random access, so that appended audio reaches the OS before the next buffer. */
-export interface FileHandle {
+export interface ReadableFileHandle {
   getByteCount(): number;
   /** Returns fewer than `byteCount` bytes at the end of the file. */
-  readBytes(offset: number, byteCount: number): Uint8Array;
-  writeBytes(offset: number, bytes: Uint8Array): void;
+  readBytes(offset: number, byteCount: number): Uint8Array<ArrayBuffer>;
   close(): void;
+}
+
+/** Synchronous random access, so that appended audio reaches the OS before the next buffer. */
+export interface FileHandle extends ReadableFileHandle {
+  writeBytes(offset: number, bytes: Uint8Array): void;
 }
 
 /** Every `path` is relative to the document directory. Writes create missing parent directories. */
@@ -26,6 +29,8 @@ export interface FileSystem {
   fileExists(path: string): Promise<boolean>;
   readFile(path: string): Promise<Uint8Array>;
   readExternalFile(uri: string): Promise<Uint8Array>;
+  /** Opens an ExternalFile for random access, without loading it into memory. */
+  openExternalFile(uri: string): Promise<ReadableFileHandle>;
   /** Replaces any existing file. A string is written as UTF-8. */
   writeFile(path: string, content: Uint8Array | string): Promise<void>;
   /** Opens the file for reading and writing, creating it when absent. */

@@ -1,14 +1,12 @@
-import { Zip, ZipPassThrough } from 'fflate';
-
 import { getTemporaryPath, MEDIA_DIRECTORY } from '../domain/media/mediaPaths';
 import { getLocalDate } from '../domain/time/time';
-import type { FileEntry, FileSystem } from '../platform/FileSystem';
+import type { FileEntry } from '../platform/FileSystem';
 import type { Platform } from '../platform/Platform';
+import { writeZip } from './backup/writeZip';
 
 const EXPORT_DIRECTORY = getTemporaryPath('raw-export');
-const CHUNK_BYTE_COUNT = 1024 * 1024;
 
-/** fflate writes no ZIP64 records, so an archive must stay well below 4 GiB. */
+/** Below 2 GiB, an archive opens in readers without ZIP64 support. */
 const MAX_ARCHIVE_BYTE_COUNT = 2_000_000_000;
 
 function partitionFiles(files: readonly FileEntry[], maxByteCount: number): FileEntry[][] {
@@ -25,42 +23,6 @@ function partitionFiles(files: readonly FileEntry[], maxByteCount: number): File
     }
   }
   return partitions;
-}
-
-async function appendFile(fileSystem: FileSystem, zip: Zip, file: FileEntry): Promise<void> {
-  const entry = new ZipPassThrough(file.path.replace(`${EXPORT_DIRECTORY}/`, ''));
-  zip.add(entry);
-  const input = fileSystem.openFile(file.path);
-  try {
-    for (let offset = 0; offset < file.byteCount; offset += CHUNK_BYTE_COUNT) {
-      entry.push(input.readBytes(offset, CHUNK_BYTE_COUNT));
-      // File handles are synchronous; yielding to the event loop keeps the screen responsive.
-      await new Promise((resolve) => setTimeout(resolve, 0));
-    }
-    entry.push(new Uint8Array(), true);
-  } finally {
-    input.close();
-  }
-}
-
-async function writeArchive(
-  fileSystem: FileSystem,
-  files: readonly FileEntry[],
-  outputPath: string,
-): Promise<void> {
-  const output = fileSystem.openFile(outputPath);
-  try {
-    let offset = 0;
-    const zip = new Zip((error, bytes) => {
-      if (error) throw error;
-      output.writeBytes(offset, bytes);
-      offset += bytes.length;
-    });
-    for (const file of files) await appendFile(fileSystem, zip, file);
-    zip.end();
-  } finally {
-    output.close();
-  }
 }
 
 /**
@@ -84,7 +46,11 @@ export async function exportRawData(
     for (const [index, partition] of partitions.entries()) {
       const suffix = partitions.length > 1 ? `-${index + 1}-of-${partitions.length}` : '';
       const archivePath = `${EXPORT_DIRECTORY}/visit-log-data-${date}${suffix}.zip`;
-      await writeArchive(fileSystem, partition, archivePath);
+      const sources = partition.map((file) => ({
+        ...file,
+        name: file.path.replace(`${EXPORT_DIRECTORY}/`, ''),
+      }));
+      await writeZip(fileSystem, sources, archivePath);
       await shareSheet.shareFile(archivePath, 'application/zip');
     }
   } catch (error) {

@@ -36,7 +36,7 @@ export interface MediaStore {
   /**
    * Runs `writeFilesAndRows`, which writes the files at `paths` and then commits their rows in one
    * batch with `keepFileOperations`. If that batch never commits, the files are deleted, at the
-   * next launch if the process terminates. No existing row may reference `paths`.
+   * next launch if the process terminates. No file may exist at `paths` beforehand.
    */
   stageFiles<Result>(
     paths: readonly string[],
