@@ -18,11 +18,7 @@ async function createContextAfterShowDay() {
 }
 
 async function createBackupBytes(context) {
-  const { path } = await createBackup(
-    context.services,
-    { showId: null, includesAudio: true },
-    { signal: new AbortController().signal, onProgress: () => {} },
-  );
+  const { path } = await createBackup(context.services, { showId: null, includesAudio: true });
   return context.platform.fileSystem.readFile(path);
 }
 

@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../routes';
 import { Banner, IconButton, ListGroup, ListRow, radii, ScrollScreen, Skeleton } from '../../ui';
 import { QuickVisitBar } from '../activeVisit';
 import { BackupReminder, ShowBackupRow } from '../backup';
+import { ContactsLink } from '../contacts';
 import { FollowUpsLink } from '../followUps';
 import { DownloadWarningBanner, ReadinessRow } from '../offlineReadiness';
 import { useShowMenu } from '../shows';
@@ -106,6 +107,7 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
       <ShowLinks summary={summary} planCount={halls.filter((hall) => hall.planImagePath).length} />
       <ListGroup>
         {followUps.length > 0 && <FollowUpsLink showId={showId} followUps={followUps} />}
+        {summary.visitCount > 0 && <ContactsLink showId={showId} />}
         {summary.visitCount > 1 && (
           <ListRow
             icon={Scale}
