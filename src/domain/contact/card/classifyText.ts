@@ -8,7 +8,13 @@ import {
   LATIN_SLOGAN_WORD,
 } from './vocabulary/companies';
 import { ADDRESS_LABEL } from './vocabulary/labels';
-import { CJK_DEPARTMENT, CJK_TITLE, LATIN_DEPARTMENT, LATIN_TITLE } from './vocabulary/titles';
+import {
+  CJK_DEPARTMENT,
+  CJK_FUNCTION,
+  CJK_TITLE,
+  LATIN_DEPARTMENT,
+  LATIN_TITLE,
+} from './vocabulary/titles';
 
 const LATIN_TITLE_WORD = new RegExp(LATIN_TITLE, 'i');
 const TRAILING_CJK_TITLE = new RegExp(`${CJK_TITLE}(?: |\\(|$)`);
@@ -22,7 +28,10 @@ const FALSE_TITLE = new RegExp(
   ].join('|'),
   'i',
 );
-const DEPARTMENT = new RegExp(`${LATIN_DEPARTMENT}|${CJK_DEPARTMENT}$`, 'i');
+const DEPARTMENT = new RegExp(
+  `${LATIN_DEPARTMENT}|(?:${CJK_DEPARTMENT}|${CJK_FUNCTION}[부실과])$`,
+  'i',
+);
 const SLOGAN = new RegExp(`${LATIN_SLOGAN_WORD}|${CJK_SLOGAN_WORD}|[!?。、"“:]`, 'i');
 const TRAILING_INDUSTRY = new RegExp(`.(?:${LATIN_INDUSTRY}|${CJK_INDUSTRY})$`, 'i');
 const ADDRESS = new RegExp(

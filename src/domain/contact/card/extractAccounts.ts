@@ -14,7 +14,7 @@ const PREFIXED_URL = new RegExp(
 );
 const TOP_LEVEL_DOMAIN = '(?:com|net|org|biz|info|tech|asia|global|shop|design|example|[a-z]{2})';
 const BARE_URL = new RegExp(
-  String.raw`(?<![\wÀ-ž-])(?:[a-z\d-]{2,}\.)+${TOP_LEVEL_DOMAIN}(?![\w.])${URL_PATH}|^[\w-]+\.(?:com|COM)$`,
+  String.raw`(?<![\wÀ-ž-])(?:[a-z\d-]{2,}\.)+${TOP_LEVEL_DOMAIN}(?![\w.])${URL_PATH}|[\w-]+\.(?:com|COM|net|io)(?![\w.])`,
 );
 const ACCOUNT_LABEL = new RegExp(`${WECHAT_LABEL}|${IDENTIFIER_LABEL}[: ]`, 'i');
 

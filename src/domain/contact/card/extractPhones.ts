@@ -29,6 +29,7 @@ const MAX_DIGIT_COUNT = 15;
 
 const LABEL = new RegExp(ANY_LABEL, 'i');
 const TRAILING_LABEL = new RegExp(`^[ ([]*${ANY_LABEL}[ .)\\]]*$`, 'i');
+const ENCLOSED_LABEL = new RegExp(`^ ?\\(${ANY_LABEL}\\) ?[/,|]`, 'i');
 const PHONE = new RegExp(PHONE_LABEL, 'i');
 const MOBILE = new RegExp(MOBILE_LABEL, 'i');
 const WECHAT = new RegExp(WECHAT_LABEL, 'i');
@@ -82,14 +83,15 @@ export function listLabelledNumbers(lineText: string): LabelledNumber[] {
   const matches = [...text.matchAll(NUMBER)];
   const gaps = text.replace(NUMBER, '\n').split('\n');
   const hasTrailingLabel = TRAILING_LABEL.test(gaps.at(-1) ?? '');
-  const labelsFollowNumbers = hasTrailingLabel && !LABEL.test(gaps[0] ?? '');
+  const labelsFollowNumbers =
+    (hasTrailingLabel || ENCLOSED_LABEL.test(gaps[1] ?? '')) && !LABEL.test(gaps[0] ?? '');
   let label = '';
   return matches.flatMap(([, run = '', extension], index) => {
     const precedingText = gaps[index] ?? '';
     const usesTrailingLabel =
       hasTrailingLabel && index === matches.length - 1 && !LABEL.test(precedingText);
     const gap = labelsFollowNumbers || usesTrailingLabel ? (gaps[index + 1] ?? '') : precedingText;
-    if (!/^[ ,;/、]*$/.test(gap)) label = gap;
+    if (labelsFollowNumbers || !/^[ ,;/、]*$/.test(gap)) label = gap;
     return splitDigitRun(run)
       .filter((number) => extractDigits(number).length >= MIN_DIGIT_COUNT)
       .map((number) => number.replace(/^\((?!.*\))/, ''))

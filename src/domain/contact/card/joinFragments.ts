@@ -12,12 +12,15 @@ import {
   measureDistance,
   uniteBoxes,
 } from './geometry';
+import { LATIN_PLACE } from './vocabulary/companies';
 import { ANY_LABEL, FAX_LABEL, LABEL_SUFFIX } from './vocabulary/labels';
 
 const LABELS = new RegExp(`${ANY_LABEL}${LABEL_SUFFIX}`, 'gi');
 const LEADING_LABEL = new RegExp(`^${ANY_LABEL}${LABEL_SUFFIX}(?:[: ]|\\.[ \\d+])`, 'i');
 const LEADING_FAX_LABEL = new RegExp(`^${FAX_LABEL}`, 'i');
 const NAME_FRAGMENT = new RegExp(`^[${CJK_RANGES}]{1,3}$`);
+const LEADING_PLACE = new RegExp(`^${LATIN_PLACE} [^,]+$`, 'i');
+const TRAILING_CONJUNCTION = /(?:[,&]| of| and)$/i;
 const UNLABELLED_NUMBER = /^[\d ().+-]{7,}$/;
 /** In multiples of the font size. */
 const MAX_VALUE_DISTANCE = 8;
@@ -59,7 +62,9 @@ function isWrappedCompany(line: CardLine, next: CardLine): boolean {
   if ([line, next].some(({ text }) => isTitle(text) || /[@:]|\d{3}/.test(text))) return false;
   if (isOnlyLegalForm(line)) return containsCjk(line.text);
   if (hasLegalForm(line.text) || !hasLegalForm(next.text)) return false;
-  return isOnlyLegalForm(next) || extractBrand(next.text) === '' || /^&/.test(next.text);
+  if (isOnlyLegalForm(next)) return true;
+  const isIncomplete = extractBrand(next.text) === '' || LEADING_PLACE.test(line.text);
+  return isIncomplete && haveSimilarFontSize(line, next) && !isDepartment(line.text);
 }
 
 /** True if `next`, the line under `line`, belongs to the same field. */
@@ -69,7 +74,8 @@ function continuesBelow(line: CardLine, next: CardLine): boolean {
   if (isLabel(line.text)) return isNumber || /^[a-z][\w-]+$/.test(next.text);
   const isIndented = next.box.x > line.box.x + line.fontSize;
   if (isNumber) return isIndented && LEADING_FAX_LABEL.test(line.text);
-  return isWrappedCompany(line, next);
+  const isWrappedTitle = isTitle(line.text) && TRAILING_CONJUNCTION.test(line.text);
+  return isWrappedCompany(line, next) || (isWrappedTitle && !hasLegalForm(next.text));
 }
 
 function findContinuation(line: CardLine, lines: readonly CardLine[]): CardLine | undefined {

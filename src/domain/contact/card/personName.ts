@@ -25,13 +25,14 @@ const JAPANESE_NAME = new RegExp(`^${JAPANESE_SURNAME}${JAPANESE_GIVEN_NAME}$`);
 const OTHER_CJK_NAME = new RegExp(
   `^(?:${HAN_CHARACTER}{1,3} ?${JAPANESE_GIVEN_NAME}|[ァ-ー]+[・ ][ァ-ー]+|[가-힣]{2,4})$`,
 );
-const CJK_AFFIXES =
-  /^(?:姓名|联系人|聯絡人|氏名|성명|이름):? ?| ?\(?(?:先生|女士|小姐|(?:工学)?博士|공학박사)\)?$| 박사$/g;
+const CJK_HONORIFICS =
+  /^(?:工学博士|공학박사) | ?\(?(?:先生|女士|小姐|(?:工学)?博士|공학박사)\)?$| 박사$/g;
 
-const HONORIFICS = /^(?:(?:mrs?|ms|miss|dr|prof|ing|(?:dipl|dr)\.?-ing)(?:\. ?| ))+/i;
+const LATIN_HONORIFICS = /^(?:(?:mrs?|ms|miss|dr|prof|ing|(?:dipl|dr)\.?-ing)(?:\. ?| ))+/i;
 const CREDENTIALS =
   /(?:,? (?:Ph\.? ?D|MBA|P\.?E|P\.?Eng|CEng|PMP|CPA|[MB]\.?Sc)\.?|, [A-Z]{3,4}(?<= \S+, \S+)| \((?:Mrs?|Ms)\.?\))+$/;
 const CAPITALIZED_WORD = /^[("“]?\p{Lu}[\p{L}'’.-]*[)"”]?,?$/u;
+const LOWERCASE_FULL_NAME = /^\p{Ll}+ [\p{Ll}-]+$/u;
 const NAME_PARTICLE = /^(?:van|von|de[rnl]?|d[aiu]|dos|la|le|bin|al|ter|zu)$/;
 const MAX_LATIN_WORD_COUNT = 4;
 /** Korean given names contain syllables that are also English function words: "Kim In Ho". */
@@ -61,6 +62,7 @@ function parseLatinName(name: string): PersonName | null {
   if (BUSINESS_WORD.test(name)) return null;
   const isRomanized = ROMANIZED_SURNAME.test(name);
   if (!isRomanized && isSlogan(name.replace(/["“]/g, ''))) return null;
+  if (LOWERCASE_FULL_NAME.test(name)) return { name, shapeScore: -2 };
   const words = name.split(' ').filter((word) => !NAME_PARTICLE.test(word));
   // The second syllable of a romanized given name is often lowercase: "Kim Min su".
   const isNameWord = (word: string) =>
@@ -68,13 +70,15 @@ function parseLatinName(name: string): PersonName | null {
   if (name.length < 3 || words.length > MAX_LATIN_WORD_COUNT || !words.every(isNameWord)) {
     return null;
   }
-  return { name, shapeScore: words.length > 1 ? 1 : -1 };
+  if (words.length > 1) return { name, shapeScore: 1 };
+  // A single uppercase word is almost always a logo.
+  return name === name.toUpperCase() ? null : { name, shapeScore: -1 };
 }
 
 /** Returns the name without honorifics and letter spacing, or null if `text` cannot be a name. */
 export function parsePersonName(text: string): PersonName | null {
   if (isTitle(text) || isDepartment(text) || hasLegalForm(text)) return null;
   return containsCjk(text)
-    ? parseCjkName(text.replace(CJK_AFFIXES, ''))
-    : parseLatinName(text.replace(HONORIFICS, '').replace(CREDENTIALS, ''));
+    ? parseCjkName(text.replace(CJK_HONORIFICS, ''))
+    : parseLatinName(text.replace(LATIN_HONORIFICS, '').replace(CREDENTIALS, ''));
 }

@@ -1,15 +1,22 @@
 import { extractBrand, hasLegalForm, removeLegalForm, resemblesDomain } from '../companyName';
+import { containsCjk } from '../script';
 import type { CardContext, CardLine } from './cardLine';
 import { endsWithIndustry, isDepartment, isSlogan, isTitle } from './classifyText';
+import { areAdjacent } from './geometry';
 import { selectBestPerScript, sumEvidence } from './selectBest';
 import { CJK_FUNCTION, LATIN_FUNCTION } from './vocabulary/titles';
 
 const MIN_COMPANY_SCORE = 3;
 const PROMINENT_FONT_RATIO = 1.15;
-/** A line about a parent or a partner: "A subsidiary of Acme Inc.", "An Acme Company". */
+/** A line about a parent, a partner or a bank: "A subsidiary of Acme Inc.", "An Acme Company". */
 const AFFILIATION =
-  /\b(?:subsidiary|member|division|part|distributor|dealer|agent) (?:of|for)\b|^an? .* company$/i;
+  /\b(?:subsidiary|member|division|part|distributor|dealer|agent) (?:of|for)\b|^an? .* company$|开户|支行|예금주|代理[商店]|旗下/i;
 const LEADING_FUNCTION = new RegExp(`^(?:${LATIN_FUNCTION}|${CJK_FUNCTION})`, 'i');
+
+function isTranslationOf(line: CardLine, company: CardLine): boolean {
+  const hasOtherScript = containsCjk(line.text) !== containsCjk(company.text);
+  return hasOtherScript && areAdjacent(line, company) && hasLegalForm(company.text);
+}
 
 function scoreCompany(line: CardLine, context: CardContext): number {
   const { text } = line;
@@ -21,7 +28,8 @@ function scoreCompany(line: CardLine, context: CardContext): number {
     [resemblesDomain(text, context.domains), 3],
     [endsWithIndustry(text) && extractBrand(text) !== '', 2],
     [line.fontSize >= PROMINENT_FONT_RATIO * context.bodyFontSize, 1],
-    [line.box === context.lines[0]?.box, 1],
+    [line.box === context.lines[0]?.box && context.emails.length > 0, 1],
+    [context.lines.some((other) => isTranslationOf(line, other)), 2],
     [isOtherField && !hasLegalForm(text), -2],
   ]);
 }

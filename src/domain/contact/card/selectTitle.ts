@@ -5,7 +5,7 @@ import { areAdjacent, measureDistance } from './geometry';
 import { LATIN_FUNCTION } from './vocabulary/titles';
 
 /** "International Sales" serves as a title when it is printed beside the name. */
-const FUNCTION_ONLY = new RegExp(`^(?:${LATIN_FUNCTION}(?: & | and | |$))+$`, 'i');
+const FUNCTION_TITLE = new RegExp(`^(?:[a-z&]+ ){0,2}${LATIN_FUNCTION}$`, 'i');
 /** In multiples of the font size. */
 const MAX_TITLE_DISTANCE = 4;
 
@@ -13,7 +13,7 @@ function listTitles(lines: readonly CardLine[], names: readonly CardLine[]): Car
   const titles = lines.filter(({ text }) => isTitle(text));
   if (titles.length > 0) return titles;
   return lines.filter(
-    (line) => FUNCTION_ONLY.test(line.text) && names.some((name) => areAdjacent(name, line)),
+    (line) => FUNCTION_TITLE.test(line.text) && names.some((name) => areAdjacent(name, line)),
   );
 }
 

@@ -9,6 +9,7 @@ import {
   isTitle,
 } from './classifyText';
 import { parsePersonName } from './personName';
+import { IDENTITY_LABEL } from './vocabulary/labels';
 import { CJK_FUNCTION, CJK_TITLE, LATIN_TITLE_MODIFIER } from './vocabulary/titles';
 
 /** A slash between single letters is part of a word, as in "A/S". */
@@ -17,6 +18,7 @@ const CJK_THEN_LATIN = new RegExp(`^(.*[${CJK_RANGES}]\\)?) ?(\\(?[A-Za-z][^${CJ
 const LATIN_THEN_CJK = new RegExp(`^([A-Za-z][^${CJK_RANGES}]+?) ?(\\(?[${CJK_RANGES}].*)$`);
 const CJK_TITLE_WORDS = new RegExp(`副?(?:${CJK_TITLE}|${CJK_FUNCTION})`, 'g');
 const TITLE_MODIFIER = new RegExp(LATIN_TITLE_MODIFIER, 'i');
+const FIELD_LABEL = new RegExp(`^${IDENTITY_LABEL} ?:`, 'i');
 const MASK = '#';
 
 type TextPair = readonly [string, string];
@@ -69,7 +71,7 @@ function splitCjkNameAndTitle(text: string): TextPair | undefined {
     // Without a separator, only known words can delimit the name.
     (hasSpaces || maskedText.replaceAll(MASK, '') === name) &&
     (parsePersonName(name)?.shapeScore ?? 0) >= (hasSpaces ? 1 : 2) &&
-    isTitle(title);
+    (isTitle(title) || isDepartment(title));
 
   return listSplits(text, hasSpaces ? /[ (:,]/g : /(?:)/g)
     .flatMap(([head, tail]): TextPair[] => {
@@ -96,13 +98,13 @@ function splitLatinNameAndTitle(text: string): TextPair | undefined {
 
 /** Returns a name and a title if `text` holds both, and otherwise `text` alone. */
 export function splitNameAndTitle(text: string): readonly string[] {
-  if (!isTitle(text)) return [text];
   return (containsCjk(text) ? splitCjkNameAndTitle(text) : splitLatinNameAndTitle(text)) ?? [text];
 }
 
 /** Splits the text of one line at separators, after a company and between scripts; drops addresses. */
 export function splitFields(text: string): string[] {
   return text
+    .replace(FIELD_LABEL, '')
     .split(FIELD_SEPARATOR)
     .map(trimField)
     .map((part) => (hasLegalForm(collapseLetterSpacing(part)) ? collapseLetterSpacing(part) : part))

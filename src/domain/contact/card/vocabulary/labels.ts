@@ -15,10 +15,10 @@ export const LANDLINE_LABEL = buildLabel(
   '电话 電話 座机 总机 直线 热线 專線 直通 전화 대표전화 대표번호 직통 연락처 사무실',
 );
 export const FAX_LABEL = buildLabel(
-  'f fx f_?[a4]_?[xk] facsimile telefax',
-  '传真 傳真 ファックス ファクス ファクシミリ 팩스 전송 📠',
+  'f fx f_?[a4]_?[xk] facsimile telefax efax',
+  '传真 传真电话 傳真 傳真電話 ファックス ファクス ファクシミリ 팩스 전송 📠',
 );
-export const WECHAT_LABEL = buildLabel('we_?chat weixin wx vx', '微信 위챗');
+export const WECHAT_LABEL = buildLabel('we_?chat weixin [wv]x(?=_?:)', '微信 위챗');
 export const EMAIL_LABEL = buildLabel(
   'e e?-?mai[l1] e_mail',
   '邮箱 电子邮箱 邮件 电邮 電郵 信箱 メール 이메일 메일 전자우편',
@@ -28,6 +28,10 @@ export const WEBSITE_LABEL = buildLabel(
   '网址 网站 官网 網址 ホームページ 홈페이지 웹사이트',
 );
 export const ADDRESS_LABEL = buildLabel('add addr address', '地址 厂址 住所 所在地 주소');
+export const IDENTITY_LABEL = buildLabel(
+  'name contact title position company',
+  '姓名 联系人 聯絡人 职位 职务 公司 公司名称 氏名 役職 会社名 성명 이름 직위 회사명 상호',
+);
 /** Labels of numbers and accounts that are not contact fields. */
 export const IDENTIFIER_LABEL = buildLabel(
   `qq skype kakao(?:talk)? line_id zip postcode postal box vat ust tax iban account reg
