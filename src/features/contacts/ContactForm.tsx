@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ContactWithPhoto } from '../../database/contacts';
 import { hasContactDetails } from '../../domain/visit/visitContact';
-import { Banner, BottomBar, Button, IconButton, ScrollScreen } from '../../ui';
+import { Banner, BottomBar, Button, IconButton, ScrollScreen, spacing, useTheme } from '../../ui';
 import { CardPicture } from './CardPicture';
 import { DeleteContactButton, WechatBanner } from './ContactActions';
 import { ContactInputs } from './ContactInputs';
@@ -19,6 +19,7 @@ export function ContactForm({
 }: { visitId: string } & Partial<ContactWithPhoto>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const { form, isSaving, saveAndClose, saveAndShare, closeForm } = useContactForm(
     visitId,
     contact,
@@ -52,7 +53,12 @@ export function ContactForm({
   );
 
   return (
-    <ScrollScreen header={photo && <CardPicture photo={photo} />} footer={footer}>
+    <ScrollScreen
+      header={photo && <CardPicture photo={photo} />}
+      footer={footer}
+      style={{ backgroundColor: colors.surface }}
+      contentContainerStyle={{ paddingTop: spacing.lg }}
+    >
       {photo && contact?.source === 'qrWechat' && <WechatBanner photo={photo} />}
       <FormProvider {...form}>
         <ContactInputs source={contact?.source ?? 'manual'} />

@@ -1,7 +1,7 @@
+import IdCard from 'lucide-react-native/icons/id-card';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { take } from 'rxjs';
-import IdCard from 'lucide-react-native/icons/id-card';
 
 import { observeContactWithPhoto } from '../../database/contacts';
 import type { Database } from '../../database/createDatabase';

@@ -148,8 +148,9 @@ test.each([
 test('does not photograph a WeChat code that has left the view', async () => {
   const { platform, getRecord } = await scanQrCode(WECHAT_URL);
   platform.clock.advanceTime(5000);
+  const saveButton = await screen.findByRole('button', { name: 'Save' });
 
-  await pressButton('Save');
+  await act(async () => fireEvent.press(saveButton));
 
   await screen.findByText('Point the camera at the code');
   expect((await getRecord()).photos).toEqual([]);

@@ -14,7 +14,7 @@ interface PhotoPageProps {
   photo: Photo;
   index: number;
   size: Size;
-  onZoomChange?: (isZoomed: boolean) => void;
+  onZoomChange: (isZoomed: boolean) => void;
 }
 
 export function PhotoPage({ photo, index, size, onZoomChange }: PhotoPageProps) {
