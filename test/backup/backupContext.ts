@@ -2,9 +2,9 @@ import { createHash } from 'node:crypto';
 
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
+import { generateId } from '../../src/database/generateId';
 import { getEntities } from '../../src/database/queries';
 import { ALL_TABLES } from '../../src/database/schema';
-import { generateId } from '../../src/database/generateId';
 import { getPlanDirectory, MEDIA_DIRECTORY } from '../../src/domain/media/mediaPaths';
 import { createBackup } from '../../src/services/backup/createBackup';
 import { restoreBackup } from '../../src/services/backup/restoreBackup';

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 
 import { MANIFEST_ENTRY_NAME, RECORDS_ENTRY_NAME } from '../../src/domain/backup/backup';
-import { deleteAllData } from '../../src/services/deleteAllData';
 import { inspectBackup } from '../../src/services/backup/restoreBackup';
+import { deleteAllData } from '../../src/services/deleteAllData';
 import { createTestContext, restartApp } from '../createTestContext';
 import { FAULT_MODES, injectFault } from '../recovery/injectFault';
 import {

@@ -1,7 +1,7 @@
+import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
-import { once } from 'node:events';
 
 import fc from 'fast-check';
 import yauzl from 'yauzl';

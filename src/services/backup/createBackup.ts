@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate';
 
 import { getBackupRecords } from '../../database/backupRecords';
+import { generateId } from '../../database/generateId';
 import {
   BACKUP_VERSION,
   type BackupFile,
@@ -21,7 +22,6 @@ import type { ParseOptions } from '../../domain/pack/pack';
 import { createFileName } from '../../domain/report/fileName';
 import { getLocalDate } from '../../domain/time/time';
 import type { Services } from '../Services';
-import { generateId } from '../../database/generateId';
 import { assertFreeSpace } from './assertFreeSpace';
 import { sumByteCounts } from './chunkReader';
 import { writeZip, type ZipSource } from './writeZip';
