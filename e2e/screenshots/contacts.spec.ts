@@ -71,8 +71,10 @@ registerScreenshots('contacts-unreadable', {
 registerScreenshots('contacts-company', {
   scenario: 'imported',
   screen: 'ShowHome',
-  // The camera's second picture is the card.
-  configureFakes: ({ platform }) => platform.camera.takePicture(),
+  configureFakes: ({ platform }) => {
+    const box = { x: 0, y: 0, width: 400, height: 30 };
+    platform.textRecognizer.lines = [{ text: 'Suzhou Yunsong Servo Co., Ltd.', box }];
+  },
   runSteps: async (page, t) => {
     await clickButton(page, t('activeVisit.quickVisit'));
     await clickButton(page, t('contacts.scan'));
