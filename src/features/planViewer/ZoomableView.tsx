@@ -13,7 +13,7 @@ interface ZoomableViewProps {
   /** Must be stable. */
   viewSize: Size;
   /** Must be stable. Receives false also when the view unmounts while zoomed. */
-  onZoomChange?: (isZoomed: boolean) => void;
+  onZoomChange: (isZoomed: boolean) => void;
   children: ReactNode;
 }
 
@@ -33,7 +33,7 @@ export function ZoomableView({
   const panZoomGesture = usePanZoomGesture(camera, layout, isZoomed);
 
   useEffect(() => {
-    if (!isZoomed || !onZoomChange) return undefined;
+    if (!isZoomed) return undefined;
     onZoomChange(true);
     return () => onZoomChange(false);
   }, [isZoomed, onZoomChange]);
