@@ -1,6 +1,15 @@
+import type { Page } from '@playwright/test';
+
 import { expect, openPreview, pickFiles, test } from '../preview';
 import { shareBackup } from '../shareBackup';
 import { getButton, getVisibleText, navigateBack } from './userActions';
+
+/** Restores the previewed backup and returns to Settings. */
+async function confirmRestore(page: Page) {
+  await getButton(page, 'Restore').click();
+  await expect(page.getByText('Backup restored')).toBeVisible();
+  await navigateBack(page, 1);
+}
 
 test('restores a backup without audio, then adds the audio once from a full backup', async ({
   page,
@@ -18,18 +27,14 @@ test('restores a backup without audio, then adds the audio once from a full back
   await pickFiles(getButton(page, /^Restore from backup/), smallBackup);
   await expect(getVisibleText(page, /^Visits$/)).toBeVisible();
   await expect(getVisibleText(page, /^Recordings$/)).toBeHidden();
-  await getButton(page, 'Restore').click();
-  await expect(page.getByText('Backup restored')).toBeVisible();
+  await confirmRestore(page);
 
-  await navigateBack(page, 1);
   await pickFiles(getButton(page, /^Restore from backup/), fullBackup);
   await expect(getButton(page, 'Restore')).toBeVisible();
   await expect(getVisibleText(page, /^Recordings$/)).toBeVisible();
   await expect(getVisibleText(page, /^Visits$/)).toBeHidden();
-  await getButton(page, 'Restore').click();
-  await expect(page.getByText('Backup restored')).toBeVisible();
+  await confirmRestore(page);
 
-  await navigateBack(page, 1);
   await pickFiles(getButton(page, /^Restore from backup/), fullBackup);
   await expect(page.getByText('Nothing new to add')).toBeVisible();
 });

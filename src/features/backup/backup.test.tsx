@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { exportArchive } from '../../../test/backup/backupContext';
 import { createTestContext } from '../../../test/createTestContext';
 import { enqueuePackFile } from '../../../test/factories/packs';
 import { createTestVisit } from '../../../test/factories/records';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { getShows } from '../../database/shows';
-import { createBackup } from '../../services/backup/createBackup';
 
 const REMINDER_TITLE = '1 visit isn’t backed up';
 
@@ -15,11 +15,6 @@ async function createContextAfterShowDay() {
   const { showId, startedAt } = await createTestVisit(context.database, { status: 'finished' });
   context.platform.clock.setTimestamp(startedAt + 24 * 60 * 60 * 1000);
   return { context, showId };
-}
-
-async function createBackupBytes(context) {
-  const { path } = await createBackup(context.services, { showId: null, includesAudio: true });
-  return context.platform.fileSystem.readFile(path);
 }
 
 async function openRestore(context, bytes) {
@@ -54,8 +49,23 @@ test('a backup without free space is refused and shares nothing', async () => {
   expect(context.platform.shareSheet.sharedFiles).toEqual([]);
 });
 
+test('a cancelled backup returns to the form and shares nothing', async () => {
+  const { context } = await createContextAfterShowDay();
+  let resolveFreeByteCount;
+  const pendingFreeByteCount = new Promise((resolve) => (resolveFreeByteCount = resolve));
+  jest.spyOn(context.platform.fileSystem, 'getFreeByteCount').mockReturnValue(pendingFreeByteCount);
+  await renderApp(context, { name: 'Backup', params: {} });
+  await pressButton('Create backup');
+
+  await pressButton('Cancel');
+  resolveFreeByteCount(context.platform.fileSystem.freeByteCount);
+
+  expect(await screen.findByText('Create backup')).toBeOnTheScreen();
+  expect(context.platform.shareSheet.sharedFiles).toEqual([]);
+});
+
 test('a backup sent with Open in is restored only after confirmation', async () => {
-  const bytes = await createBackupBytes((await createContextAfterShowDay()).context);
+  const bytes = await exportArchive((await createContextAfterShowDay()).context);
   const context = await createTestContext();
   const { incomingFiles, fileSystem } = context.platform;
   incomingFiles.sendFile(fileSystem.createExternalFile('backup.zip', bytes));
@@ -72,13 +82,13 @@ test('a backup sent with Open in is restored only after confirmation', async () 
 test('a backup whose records are all stored has nothing to add', async () => {
   const { context } = await createContextAfterShowDay();
 
-  await openRestore(context, await createBackupBytes(context));
+  await openRestore(context, await exportArchive(context));
 
   expect(await screen.findByText('Nothing new to add')).toBeOnTheScreen();
 });
 
 test('a truncated backup is refused and another file can be chosen', async () => {
-  const bytes = await createBackupBytes((await createContextAfterShowDay()).context);
+  const bytes = await exportArchive((await createContextAfterShowDay()).context);
   const context = await createTestContext();
   await openRestore(context, bytes.slice(0, -40));
   await screen.findByText('This backup is incomplete');
