@@ -18,7 +18,7 @@ interface VisitNoticesProps {
 export function VisitNotices({ record, recording }: VisitNoticesProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { visit, exhibitor, clips, photos } = record;
+  const { visit, exhibitor, clips, photos, contacts } = record;
   const { isMicrophoneDenied, isSpeechDenied } = recording;
   const exhibitorNote = exhibitor?.note.trim();
   const isUnnamed = !exhibitor && visit.companyName.trim() === '';
@@ -37,7 +37,7 @@ export function VisitNotices({ record, recording }: VisitNoticesProps) {
           <ListRow
             icon={BuildingComplex}
             title={t('visit.company.prompt')}
-            subtitle={t('visit.company.hint')}
+            subtitle={contacts.length === 0 ? t('visit.company.hint') : undefined}
             onPress={() => navigation.navigate('VisitCompany', { visitId: visit.id })}
           />
         </ListGroup>
