@@ -12,7 +12,7 @@ const CHIP_LABEL = 'Unit price CNY 86, Unconfirmed';
 
 async function renderReview(translation = 'Hello. The unit price is 86 yuan.') {
   const context = await createTestContext();
-  const { visitId } = await createTestClip(context.database, {
+  const { visitId, audioPath } = await createTestClip(context.database, {
     transcript: '你好。单价八十六元。',
     translation,
     segments: [
@@ -20,6 +20,7 @@ async function renderReview(translation = 'Hello. The unit price is 86 yuan.') {
       { text: '单价八十六元', startMs: 4000, endMs: 6000 },
     ],
   });
+  await context.platform.fileSystem.writeFile(audioPath, 'audio');
   await finishVisit(context.services, visitId);
   await renderApp(context, { name: 'VisitReview', params: { visitId } });
   await screen.findByLabelText(CHIP_LABEL);
@@ -50,7 +51,7 @@ test("plays from the start of the term's sentence", async () => {
 
   await pressButton('Play the words for Unit price CNY 86');
 
-  expect(playClip).toHaveBeenCalledWith(expect.anything(), 4000);
+  await waitFor(() => expect(playClip).toHaveBeenCalledWith(expect.anything(), 4000));
 });
 
 test('corrects a term and names its product', async () => {
