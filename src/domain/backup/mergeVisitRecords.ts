@@ -84,7 +84,7 @@ export function mergeVisitRecords(
       stored.visits,
       stored.followUps,
       archived.followUps,
-      ({ isEdited, isDone }) => isEdited || isDone,
+      ({ isEdited, isDone, dueDate }) => isEdited || isDone || dueDate !== null,
     ),
     terms: mergeGeneratedItems(
       stored.visits,
