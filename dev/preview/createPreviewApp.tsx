@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import { BehaviorSubject } from 'rxjs';
 
 import { App } from '../../src/App';
@@ -27,10 +28,11 @@ function simulateSupplier({ platform, services }: PreviewContext): void {
 }
 
 export function createPreviewApp() {
-  const { language, scenario, screen } = parsePreviewOptions(window.location.search);
+  const { language, fontScale, scenario, screen } = parsePreviewOptions(window.location.search);
   const initialRoutes = new BehaviorSubject<readonly AppRoute[]>([]);
   const platform = createBrowserPlatform();
   if (language) platform.device.languageTags = [language];
+  if (fontScale) Object.assign(Dimensions.get('window'), { fontScale });
 
   // A scenario runs in memory, so that it never changes the data entered in the plain preview.
   const isPersistent = !scenario;

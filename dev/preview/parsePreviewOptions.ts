@@ -5,6 +5,8 @@ import type { RouteParameters } from '../../src/routes';
 
 const previewOptionsSchema = z.object({
   language: z.enum(INTERFACE_LANGUAGES).optional(),
+  /** The value that layouts read from useWindowDimensions. It does not enlarge text by itself. */
+  fontScale: z.coerce.number().optional(),
   scenario: z
     .enum([
       'emptyShow',
