@@ -30,7 +30,8 @@ export function Chip({
   return (
     <Pressable
       aria-label={count === undefined ? label : `${label} ${count}`}
-      aria-selected={isSelected}
+      // ARIA does not allow aria-selected on a button, but iOS and Android announce this state.
+      accessibilityState={{ selected: isSelected }}
       style={[styles.target, isDropdown && styles.shrinkable, style]}
       {...pressableProps}
     >

@@ -36,6 +36,9 @@ export function SeekBar({
       accessible
       role="slider"
       aria-label={t('clips.position')}
+      aria-valuemin={0}
+      aria-valuemax={Math.round(durationMs)}
+      aria-valuenow={Math.round(positionMs)}
       aria-valuetext={formatDuration(positionMs)}
       aria-disabled={isDisabled}
       accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -42,7 +42,7 @@ export function OptionPickerSheet({ navigation }: ScreenProps<'OptionPicker'>) {
             key={index}
             aria-label={option.label}
             accessibilityHint={option.description}
-            aria-selected={index === request.selectedIndex || undefined}
+            accessibilityState={{ selected: index === request.selectedIndex }}
             title={option.label}
             titleColor={option.isDestructive ? 'danger' : 'textPrimary'}
             subtitle={option.description}
