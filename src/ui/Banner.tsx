@@ -18,12 +18,18 @@ const TONE_ICONS = {
   danger: CircleAlert,
 };
 
+interface BannerAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface BannerProps extends Pick<ViewProps, 'style'> {
   tone?: keyof typeof TONE_ICONS;
   icon?: IconComponent;
   title?: string;
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: BannerAction;
+  secondaryAction?: BannerAction;
 }
 
 export function Banner({
@@ -32,10 +38,12 @@ export function Banner({
   title,
   message,
   action,
+  secondaryAction,
   style,
 }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  const actions = [action, secondaryAction].filter((item) => item !== undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon icon={icon} color={foreground} />
@@ -49,12 +57,16 @@ export function Banner({
           {title ? <Text weight="semibold">{title}</Text> : null}
           <Text variant="footnote">{message}</Text>
         </View>
-        {action && (
-          <Pressable onPress={() => action.onPress()} style={styles.action}>
-            <Text weight="semibold" color={foreground}>
-              {action.label}
-            </Text>
-          </Pressable>
+        {actions.length > 0 && (
+          <View style={styles.actions}>
+            {actions.map((item) => (
+              <Pressable key={item.label} onPress={() => item.onPress()} style={styles.action}>
+                <Text weight={item === action ? 'semibold' : 'regular'} color={foreground}>
+                  {item.label}
+                </Text>
+              </Pressable>
+            ))}
+          </View>
         )}
       </View>
     </View>
@@ -70,5 +82,11 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1 },
   text: { gap: spacing.xxs },
-  action: { alignSelf: 'flex-start', justifyContent: 'center', marginBottom: -spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xl,
+    marginBottom: -spacing.sm,
+  },
+  action: { maxWidth: '100%', justifyContent: 'center' },
 });
