@@ -20,7 +20,7 @@ import type { Platform } from '../platform/Platform';
 
 /** 2048 px keeps the small print of a business card or a datasheet legible. */
 const PHOTO_ENCODING = { maxEdgePx: 2048, quality: 0.8 };
-const THUMBNAIL_ENCODING = { maxEdgePx: 480, quality: 0.7 };
+export const THUMBNAIL_ENCODING = { maxEdgePx: 480, quality: 0.7 };
 
 export interface NewPhoto {
   readonly visitId: string;
