@@ -17,6 +17,8 @@ export type RouteParameters = {
     showId: string;
     hallId?: string;
     exhibitorId?: string;
+    /** A new value centres the plan on `exhibitorId`, even when that is already selected. */
+    focusRequestId?: string;
     isSettingPosition?: boolean;
     isSearching?: boolean;
   };
