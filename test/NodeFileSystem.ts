@@ -77,6 +77,10 @@ export class NodeFileSystem implements FileSystem {
     return this.createHandle(fs.openSync(fileURLToPath(uri), 'r'));
   }
 
+  async deleteExternalCopy(uri: string): Promise<void> {
+    fs.rmSync(fileURLToPath(uri));
+  }
+
   async deletePath(relativePath: string): Promise<void> {
     fs.rmSync(this.resolvePath(relativePath), { recursive: true, force: true });
   }

@@ -53,6 +53,10 @@ export class BrowserFileSystem implements FileSystem {
     return new Uint8Array(await response.arrayBuffer());
   }
 
+  async deleteExternalCopy(uri: string): Promise<void> {
+    URL.revokeObjectURL(uri);
+  }
+
   async openExternalFile(uri: string): Promise<ReadableFileHandle> {
     const bytes = await this.readExternalFile(uri);
     return {

@@ -15,10 +15,18 @@ const CACHE_DIRECTORY_NAMES = [
   INCOMING_DIRECTORY_NAME,
 ];
 
+const INBOX_DIRECTORY_NAME = 'Inbox';
+
+/** Compares directory names, because iOS reports the same path with and without `/private`. */
+export function isTemporaryCopy(uri: string): boolean {
+  const directoryNames = [...CACHE_DIRECTORY_NAMES, INBOX_DIRECTORY_NAME];
+  return uri.startsWith('file:') && directoryNames.some((name) => uri.includes(`/${name}/`));
+}
+
 /** iOS copies each "Open in" file to Documents/Inbox. The one that launched the app is still needed. */
 function deleteInboxFiles(logger: Logger): void {
   try {
-    const inbox = new Directory(Paths.document, 'Inbox');
+    const inbox = new Directory(Paths.document, INBOX_DIRECTORY_NAME);
     if (!inbox.exists || getLinkingURL() !== null) return;
     for (const entry of inbox.list()) entry.delete();
   } catch (error) {

@@ -2,6 +2,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileEntry, FileHandle, FileSystem } from '../platform/FileSystem';
 import { listDatabaseFiles } from './database';
+import { isTemporaryCopy } from './deleteCachedMedia';
 import { getDocumentUri, prepareOutputFile } from './documentFiles';
 
 function openHandle(file: File, mode: FileMode): FileHandle {
@@ -59,6 +60,10 @@ export function createFileSystem(): FileSystem {
     openExternalFile: async (uri) => openHandle(new File(uri), FileMode.ReadOnly),
     writeFile,
     getFreeByteCount: async () => Paths.availableDiskSpace,
+
+    async deleteExternalCopy(uri) {
+      if (isTemporaryCopy(uri)) new File(uri).delete();
+    },
 
     async deletePath(path) {
       const uri = getDocumentUri(path);

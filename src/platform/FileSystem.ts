@@ -31,6 +31,8 @@ export interface FileSystem {
   readExternalFile(uri: string): Promise<Uint8Array>;
   /** Opens an ExternalFile for random access, without loading it into memory. */
   openExternalFile(uri: string): Promise<ReadableFileHandle>;
+  /** Deletes the app's temporary copy of an ExternalFile, never the user's original. */
+  deleteExternalCopy(uri: string): Promise<void>;
   /** Replaces any existing file. A string is written as UTF-8. */
   writeFile(path: string, content: Uint8Array | string): Promise<void>;
   /** Opens the file for reading and writing, creating it when absent. */
