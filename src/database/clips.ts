@@ -30,10 +30,6 @@ export function getVisitClips(database: Database, visitId: string): Promise<Clip
   return getEntities(database, clipsTable, Q.where('visit_id', visitId), Q.sortBy('recorded_at'));
 }
 
-export function observeVisitClips(database: Database, visitId: string): Observable<Clip[]> {
-  return observeQuery(database, [clipsTable], () => getVisitClips(database, visitId));
-}
-
 /** Returns matching clips of every visit, oldest first. */
 export function getClipsByStatus(database: Database, ...statuses: ClipStatus[]): Promise<Clip[]> {
   return getEntities(

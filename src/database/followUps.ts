@@ -2,10 +2,8 @@ import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
 import type { FollowUp } from '../domain/followUp/followUp';
-import { generateId } from './generateId';
 import { getEntities, observeEntity, observeQuery } from './queries';
 import { followUpsTable, visitsTable } from './tables';
-import { insertVisitChild } from './visits';
 import { updateEntity, type Changes } from './writers';
 
 /** Oldest first. */
@@ -16,10 +14,6 @@ export function getVisitFollowUps(database: Database, visitId: string): Promise<
     Q.where('visit_id', visitId),
     Q.sortBy('created_at'),
   );
-}
-
-export function observeVisitFollowUps(database: Database, visitId: string): Observable<FollowUp[]> {
-  return observeQuery(database, [followUpsTable], () => getVisitFollowUps(database, visitId));
 }
 
 export function observeShowFollowUps(database: Database, showId: string): Observable<FollowUp[]> {
@@ -34,13 +28,6 @@ export function observeShowFollowUps(database: Database, showId: string): Observ
 
 export function observeFollowUp(database: Database, id: string): Observable<FollowUp | null> {
   return observeEntity(database, followUpsTable, id);
-}
-
-export function createFollowUp(
-  database: Database,
-  fields: Omit<FollowUp, 'id'>,
-): Promise<FollowUp> {
-  return insertVisitChild(database, followUpsTable, { ...fields, id: generateId() });
 }
 
 export function updateFollowUp(
