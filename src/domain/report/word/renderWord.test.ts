@@ -4,9 +4,22 @@ import { parse } from 'node-html-parser';
 import { MARKUP_TEXTS } from '../../../../test/factories/markupTexts';
 import { renderWord } from './renderWord';
 
-async function renderXml(blocks, jpegs = new Map()) {
-  const entries = unzipSync(await renderWord({ title: 'Report', language: 'ko', blocks }, jpegs));
-  return strFromU8(entries['word/document.xml']);
+const JPEGS = new Map([
+  ['photos/p1.jpg', new Uint8Array([0xff, 0xd8, 0xff, 1])],
+  ['photos/p2.jpg', new Uint8Array([0xff, 0xd8, 0xff, 2])],
+]);
+
+function buildImageBlock(...photoIds) {
+  const photos = photoIds.map((id) => ({ id, widthPx: 2000, heightPx: 500 }));
+  return { type: 'images', images: photos.map((photo) => ({ photo, caption: 'Booth' })) };
+}
+
+async function renderEntries(blocks) {
+  return unzipSync(await renderWord({ title: 'Report', language: 'ko', blocks }, JPEGS));
+}
+
+async function renderXml(blocks) {
+  return strFromU8((await renderEntries(blocks))['word/document.xml']);
 }
 
 function readTexts(xml) {
@@ -48,12 +61,22 @@ test('separates adjacent tables', async () => {
 });
 
 test('keeps a photo’s aspect ratio', async () => {
-  const images = [{ photo: { id: 'p1', widthPx: 2000, heightPx: 500 }, caption: 'Booth' }];
-  const xml = await renderXml(
-    [{ type: 'images', images }],
-    new Map([['photos/p1.jpg', new Uint8Array([0xff, 0xd8, 0xff])]]),
-  );
+  const xml = await renderXml([buildImageBlock('p1')]);
 
   const [, width, height] = /<wp:extent cx="(\d+)" cy="(\d+)"/.exec(xml);
   expect(width / height).toBeCloseTo(4, 1);
+});
+
+test('links each drawing to its own JPEG file', async () => {
+  const entries = await renderEntries([buildImageBlock('p2', 'p1')]);
+
+  const relationships = parse(strFromU8(entries['word/_rels/document.xml.rels']));
+  const jpegs = [...strFromU8(entries['word/document.xml']).matchAll(/r:embed="(\w+)"/g)]
+    .map(([, id]) => relationships.querySelector(`[Id="${id}"]`).getAttribute('Target'))
+    .map((target) => entries[`word/${target}`]);
+  expect(jpegs).toEqual([JPEGS.get('photos/p2.jpg'), JPEGS.get('photos/p1.jpg')]);
+});
+
+test('rejects a photo without a JPEG file', async () => {
+  await expect(renderEntries([buildImageBlock('p3')])).rejects.toThrow('photos/p3.jpg');
 });

@@ -12,6 +12,7 @@ import {
 
 import { splitPrintableLines } from '../plainText';
 import type { ReportBlock, ReportDocument } from '../reportDocument';
+import { embedJpegs } from './wordMedia';
 import { A4_PAGE, createWordStyles, LIST_INDENT } from './wordStyles';
 import { createPhotoTable, createTextTable } from './wordTables';
 import { createParagraph } from './wordText';
@@ -25,11 +26,7 @@ const BULLET_LEVEL = {
   style: { paragraph: { indent: LIST_INDENT } },
 } as const;
 
-function convertBlock(
-  block: ReportBlock,
-  previousBlock: ReportBlock | undefined,
-  jpegsByImagePath: ReadonlyMap<string, Uint8Array>,
-): FileChild[] {
+function convertBlock(block: ReportBlock, previousBlock: ReportBlock | undefined): FileChild[] {
   const options = {
     language: block.language,
     // A paragraph that holds only a break would add an empty page after a full one.
@@ -65,7 +62,7 @@ function convertBlock(
     case 'figures':
       return [createTextTable(block)];
     case 'images':
-      return [createPhotoTable(block.images, jpegsByImagePath)];
+      return [createPhotoTable(block.images)];
     case 'pageBreak':
       return [];
   }
@@ -88,13 +85,11 @@ function createFooter(): Footer {
 }
 
 /** Renders a .docx file that is formatted through named styles, so that it stays editable. */
-export function renderWord(
+export async function renderWord(
   { title, blocks }: ReportDocument,
   jpegsByImagePath: ReadonlyMap<string, Uint8Array>,
 ): Promise<Uint8Array> {
-  const children = blocks.flatMap((block, index) =>
-    convertBlock(block, blocks[index - 1], jpegsByImagePath),
-  );
+  const children = blocks.flatMap((block, index) => convertBlock(block, blocks[index - 1]));
   const document = new Document({
     title: splitPrintableLines(title).join(' '),
     creator: '',
@@ -109,5 +104,5 @@ export function renderWord(
       },
     ],
   });
-  return Packer.pack(document, 'uint8array');
+  return embedJpegs(await Packer.pack(document, 'uint8array'), jpegsByImagePath);
 }

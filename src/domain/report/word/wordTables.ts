@@ -1,9 +1,10 @@
 import { ImageRun, type ITableOptions, Table, TableBorders, TableCell, TableRow } from 'docx';
 
 import type { Photo } from '../../photo/photo';
-import { getImagePath, type ReportImage } from '../reportDocument';
+import type { ReportImage } from '../reportDocument';
 import { PHOTO_HEIGHT_MM, REPORT_COLORS } from '../reportStyles';
 import { calculateColumnFractions, type TabularBlock, toTableBlock } from '../tableLayout';
+import { createImageReference } from './wordMedia';
 import { CONTENT_WIDTH_TWIPS, type ParagraphStyleId } from './wordStyles';
 import { createParagraph } from './wordText';
 
@@ -66,19 +67,14 @@ function getColumnSpan({ widthPx, heightPx }: Photo): number {
   return widthPx > heightPx ? 2 : 1;
 }
 
-function createPhotoCell(
-  { photo, caption }: ReportImage,
-  jpegsByImagePath: ReadonlyMap<string, Uint8Array>,
-): TableCell {
-  const data = jpegsByImagePath.get(getImagePath(photo));
-  if (!data) throw new Error(`jpegsByImagePath has no entry for photo ${photo.id}`);
+function createPhotoCell({ photo, caption }: ReportImage): TableCell {
   const columnSpan = getColumnSpan(photo);
   const maxWidthMm = columnSpan * PHOTO_COLUMN_WIDTH_MM;
   const scale =
     PIXELS_PER_MM * Math.min(maxWidthMm / photo.widthPx, PHOTO_HEIGHT_MM / photo.heightPx);
   const image = new ImageRun({
     type: 'jpg',
-    data,
+    data: createImageReference(photo),
     transformation: { width: photo.widthPx * scale, height: photo.heightPx * scale },
     altText: { name: caption, description: caption },
   });
@@ -110,12 +106,9 @@ function groupIntoRows(images: readonly ReportImage[]) {
 }
 
 /** Lays out captioned photos in a borderless grid. */
-export function createPhotoTable(
-  images: readonly ReportImage[],
-  jpegsByImagePath: ReadonlyMap<string, Uint8Array>,
-): Table {
+export function createPhotoTable(images: readonly ReportImage[]): Table {
   const rows = groupIntoRows(images).map((row) => {
-    const children = row.images.map((image) => createPhotoCell(image, jpegsByImagePath));
+    const children = row.images.map(createPhotoCell);
     if (row.freeColumnCount > 0)
       children.push(new TableCell({ columnSpan: row.freeColumnCount, children: [] }));
     return new TableRow({ cantSplit: true, children });
