@@ -5,9 +5,14 @@ import waitForExpect from 'wait-for-expect';
 
 import { PICTURE_URIS } from '../../../dev/fakes/cameraPictures';
 import { createTestContext } from '../../../test/createTestContext';
-import { createTestContact, createTestVisit } from '../../../test/factories/records';
+import {
+  createTestContact,
+  createTestPhoto,
+  createTestVisit,
+} from '../../../test/factories/records';
 import { getReportSource } from '../../database/reportSource';
 import { TEMPORARY_DIRECTORY } from '../../domain/media/mediaPaths';
+import { FULL_RESOLUTION_PHOTO_COUNT } from '../../domain/report/photoResolution';
 import { buildTripReport } from '../../domain/report/tripReport';
 import { exportReport } from './exportReport';
 
@@ -111,6 +116,22 @@ test('embeds a photo in the Word file', async () => {
   const entries = unzipSync((await exportFile('word')).bytes);
 
   expect(Object.keys(entries).filter((name) => name.startsWith('word/media/'))).toHaveLength(1);
+});
+
+test('downscales from thumbnails in a report with many photos', async () => {
+  const { services, platform, addPhoto, exportFile } = await setUpFinishedVisit();
+  const { visitId, thumbnailPath } = await addPhoto();
+  for (let index = 1; index < 2 * FULL_RESOLUTION_PHOTO_COUNT; index++)
+    await createTestPhoto(services.database, { visitId, thumbnailPath });
+  const resizeImage = jest
+    .spyOn(platform.imageProcessor, 'resizeImage')
+    .mockImplementation(({ outputPath }) => platform.fileSystem.writeFile(outputPath, 'jpeg'));
+
+  await exportFile('pdf');
+
+  expect(resizeImage.mock.lastCall).toMatchObject([
+    { sourceUri: platform.fileSystem.getUri(thumbnailPath), maxEdgePx: 424 },
+  ]);
 });
 
 test('exports sheets for visits, comparison and follow-ups', async () => {

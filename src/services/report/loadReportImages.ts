@@ -1,5 +1,6 @@
 import { assertNotAborted } from '../../domain/pack/forEachInChunks';
 import type { ParseOptions } from '../../domain/pack/pack';
+import { calculatePhotoEdgePx } from '../../domain/report/photoResolution';
 import {
   filterDocumentPhotos,
   getImagePath,
@@ -7,36 +8,40 @@ import {
   type ReportDocument,
 } from '../../domain/report/reportDocument';
 import type { Platform } from '../../platform/Platform';
+import { THUMBNAIL_ENCODING } from '../mediaStore';
 
-/** At least 300 dpi for a 4:3 photo at its printed size. */
-const REPORT_PHOTO_ENCODING = { maxEdgePx: 600, quality: 0.6 };
+const JPEG_QUALITY = 0.6;
 
-export interface IllustratedDocument {
+interface ImageLoadOptions<Image> extends ParseOptions {
+  readonly workingDirectory: string;
+  /** Runs between the photos' native calls, so that no conversion blocks the screen for long. */
+  readonly convertJpeg: (jpeg: Uint8Array) => Image;
+}
+
+interface IllustratedDocument<Image> {
   /** The input document without the photos that could not be read. */
   readonly document: ReportDocument;
-  readonly jpegsByImagePath: ReadonlyMap<string, Uint8Array>;
+  readonly imagesByPath: ReadonlyMap<string, Image>;
   readonly missingPhotoCount: number;
 }
 
 /** Downscales the document's photos one at a time, so that only one is ever decoded in memory. */
-export async function loadReportImages(
+export async function loadReportImages<Image>(
   { fileSystem, imageProcessor, logger }: Platform,
   document: ReportDocument,
-  workingDirectory: string,
-  { signal, onProgress }: ParseOptions,
-): Promise<IllustratedDocument> {
+  { workingDirectory, convertJpeg, signal, onProgress }: ImageLoadOptions<Image>,
+): Promise<IllustratedDocument<Image>> {
   const photos = listDocumentPhotos(document);
+  const maxEdgePx = calculatePhotoEdgePx(photos.length);
+  const usesThumbnails = maxEdgePx <= THUMBNAIL_ENCODING.maxEdgePx;
   const outputPath = `${workingDirectory}/photo.jpg`;
-  const jpegsByImagePath = new Map<string, Uint8Array>();
+  const imagesByPath = new Map<string, Image>();
 
   for (const [index, photo] of photos.entries()) {
     try {
-      await imageProcessor.resizeImage({
-        sourceUri: fileSystem.getUri(photo.path),
-        outputPath,
-        ...REPORT_PHOTO_ENCODING,
-      });
-      jpegsByImagePath.set(getImagePath(photo), await fileSystem.readFile(outputPath));
+      const sourceUri = fileSystem.getUri(usesThumbnails ? photo.thumbnailPath : photo.path);
+      await imageProcessor.resizeImage({ sourceUri, outputPath, maxEdgePx, quality: JPEG_QUALITY });
+      imagesByPath.set(getImagePath(photo), convertJpeg(await fileSystem.readFile(outputPath)));
     } catch (error) {
       logger.logError(`Failed to downscale photo ${photo.id}`, error);
     }
@@ -46,8 +51,8 @@ export async function loadReportImages(
   await fileSystem.deletePath(outputPath);
 
   return {
-    document: filterDocumentPhotos(document, (photo) => jpegsByImagePath.has(getImagePath(photo))),
-    jpegsByImagePath,
-    missingPhotoCount: photos.length - jpegsByImagePath.size,
+    document: filterDocumentPhotos(document, (photo) => imagesByPath.has(getImagePath(photo))),
+    imagesByPath,
+    missingPhotoCount: photos.length - imagesByPath.size,
   };
 }

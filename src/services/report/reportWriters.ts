@@ -12,7 +12,7 @@ import type { Services } from '../Services';
 import { buildReportDocument } from './buildReportDocument';
 import { buildReportSheets } from './buildReportSheets';
 import { buildVisitRows } from './buildVisitRows';
-import { type IllustratedDocument, loadReportImages } from './loadReportImages';
+import { loadReportImages } from './loadReportImages';
 
 const MIME_TYPES = {
   pdf: 'application/pdf',
@@ -53,29 +53,29 @@ async function writeFile(job: ExportJob, extension: Extension, content: Uint8Arr
   return file;
 }
 
-function loadDocument(job: ExportJob): Promise<IllustratedDocument> {
-  return loadReportImages(
-    job.platform,
-    buildReportDocument(job.report, job.i18n),
-    job.outputDirectory,
-    scaleProgress(job, 0, PHOTO_PROGRESS_FRACTION),
-  );
+function loadDocument<Image>(job: ExportJob, convertJpeg: (jpeg: Uint8Array) => Image) {
+  return loadReportImages(job.platform, buildReportDocument(job.report, job.i18n), {
+    ...scaleProgress(job, 0, PHOTO_PROGRESS_FRACTION),
+    workingDirectory: job.outputDirectory,
+    convertJpeg,
+  });
+}
+
+function encodeDataUri(jpeg: Uint8Array): string {
+  return `data:image/jpeg;base64,${toBase64(jpeg)}`;
 }
 
 export async function writePdf(job: ExportJob): Promise<ExportedReport> {
-  const { document, jpegsByImagePath, missingPhotoCount } = await loadDocument(job);
-  const dataUris = new Map<string, string>();
-  for (const [imagePath, jpeg] of jpegsByImagePath)
-    dataUris.set(imagePath, `data:image/jpeg;base64,${toBase64(jpeg)}`);
+  const { document, imagesByPath, missingPhotoCount } = await loadDocument(job, encodeDataUri);
   const file = describeFile(job, 'pdf');
-  await job.platform.pdfPrinter.printToFile(renderHtml(document, dataUris), file.path);
+  await job.platform.pdfPrinter.printToFile(renderHtml(document, imagesByPath), file.path);
   return { ...file, missingPhotoCount };
 }
 
 export async function writeWord(job: ExportJob): Promise<ExportedReport> {
   const { renderWord } = await import('../../domain/report/word/renderWord');
-  const { document, jpegsByImagePath, missingPhotoCount } = await loadDocument(job);
-  const file = await writeFile(job, 'docx', await renderWord(document, jpegsByImagePath));
+  const { document, imagesByPath, missingPhotoCount } = await loadDocument(job, (jpeg) => jpeg);
+  const file = await writeFile(job, 'docx', await renderWord(document, imagesByPath));
   return { ...file, missingPhotoCount };
 }
 
@@ -86,11 +86,11 @@ export async function writeExcel(job: ExportJob): Promise<ExportedReport> {
 
 /** Writes a Markdown file, or a zip archive of it and its photos. */
 export async function writeMarkdown(job: ExportJob): Promise<ExportedReport> {
-  const { document, jpegsByImagePath, missingPhotoCount } = await loadDocument(job);
+  const { document, imagesByPath, missingPhotoCount } = await loadDocument(job, (jpeg) => jpeg);
   const markdown = strToU8(renderMarkdown(document));
-  const entries = { [getFileName(job, 'md')]: markdown, ...Object.fromEntries(jpegsByImagePath) };
+  const entries = { [getFileName(job, 'md')]: markdown, ...Object.fromEntries(imagesByPath) };
   const file =
-    jpegsByImagePath.size > 0
+    imagesByPath.size > 0
       ? await writeFile(job, 'zip', zipSync(entries, { level: 0 }))
       : await writeFile(job, 'md', markdown);
   return { ...file, missingPhotoCount };
