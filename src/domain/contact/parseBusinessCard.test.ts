@@ -41,8 +41,20 @@ test.each([
   '〒144-0052',
   '2027.03.05-08',
   '134-81-56789',
+  'Registered in England and Wales No. 07123456',
+  'Company No. 07123456',
+  'Company number: 07123456',
+  'ACN 004 123 456',
+  'KvK 34123456',
 ])('finds no phone in "%s"', (text) => {
   expect(parseLayout(text).phones).toEqual([]);
+});
+
+test.each([
+  ['Company No. 07123456 Tel: 020 7946 0100', '020 7946 0100'],
+  ['Registered in England +44 20 7946 0100', '+44 20 7946 0100'],
+])('reads the phone beside the registration in "%s"', (text, expected) => {
+  expect(parseLayout(text).phones).toEqual([expected]);
 });
 
 test.each([

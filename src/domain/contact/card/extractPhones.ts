@@ -5,6 +5,7 @@ import {
   LABEL_SUFFIX,
   MOBILE_LABEL,
   PHONE_LABEL,
+  REGISTRATION_PHRASE,
   WECHAT_LABEL,
 } from './vocabulary/labels';
 
@@ -32,6 +33,7 @@ const TRAILING_LABEL = new RegExp(`^[ ([]*${ANY_LABEL}[ .)\\]]*$`, 'i');
 const ENCLOSED_LABEL = new RegExp(`^ ?\\(${ANY_LABEL}\\) ?[/,|]`, 'i');
 const PHONE = new RegExp(PHONE_LABEL, 'i');
 const MOBILE = new RegExp(MOBILE_LABEL, 'i');
+const REGISTRATION = new RegExp(REGISTRATION_PHRASE, 'i');
 const WECHAT = new RegExp(WECHAT_LABEL, 'i');
 /** A fax or identifier label that no phone label follows. "3F" and "3/F" are floors. */
 const EXCLUDING_LABEL = new RegExp(
@@ -104,6 +106,7 @@ function isPhone({ number, label }: LabelledNumber): boolean {
   if (PHONE.test(label)) return true;
   // "138 0000 0000 (WeChat)" is a phone, whereas "WeChat: 13800000000" is only an account.
   if (WECHAT.test(label) && !/[(同]/.test(label)) return false;
+  if (REGISTRATION.test(label) && !number.includes('+')) return false;
   if (OTHER_NUMBER.test(number) || /[A-Za-z]$/.test(label)) return false;
   const hasEnoughDigits = extractDigits(number).length >= MIN_UNLABELLED_DIGIT_COUNT;
   return hasEnoughDigits && (number.includes('+') || isPossibleNumber(number));

@@ -35,8 +35,13 @@ export const IDENTITY_LABEL = buildLabel(
 /** Labels of numbers and accounts that are not contact fields. */
 export const IDENTIFIER_LABEL = buildLabel(
   `qq skype kakao(?:talk)? line_id zip postcode postal box vat ust tax iban account reg
-  registration licen[sc]e lic abn ein hrb siret iva iso iatf booth stand patent duns`,
-  '邮编 郵編 邮政编码 税号 账号 帐号 代码 統一編號 統編 〒 登録番号 法人番号 사업자 등록번호 우편번호 계좌 은행 카카오톡 카톡',
+  registration licen[sc]e lic abn acn crn cvr ein hrb kvk uen siret iva iso iatf booth stand patent duns`,
+  '邮编 郵編 邮政编码 注册号 註冊號 税号 账号 帐号 代码 統一編號 統編 〒 登録番号 法人番号 사업자 등록번호 우편번호 계좌 은행 카카오톡 카톡',
+);
+
+/** What precedes a company's registration number: "Registered in England No.", "Company No.". */
+export const REGISTRATION_PHRASE = buildWordAlternation(
+  'registered_(?:in|no|number) (?:company|co[.]?|org[.]?|b[.]?r[.]?)_?(?:no|nr|number)',
 );
 
 export const PHONE_LABEL = `(?:${MOBILE_LABEL}|${LANDLINE_LABEL})`;
