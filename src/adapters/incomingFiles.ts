@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 
 import type { Logger } from '../platform/device';
@@ -9,18 +10,24 @@ import { INCOMING_DIRECTORY_NAME } from './deleteCachedMedia';
 /** iOS sends a copy in Documents/Inbox; Android sends a URI of the sender's content provider. */
 const FILE_URI_SCHEME = /^(file|content):/;
 
+function describeFile(uri: string): ExternalFile {
+  const { name, size } = new File(uri);
+  return { name, uri, byteCount: size };
+}
+
 /** A content provider can return a pipe, while reading a backup needs random access. */
-async function copyToCache(file: ExternalFile): Promise<ExternalFile> {
+async function copyToCache(uri: string): Promise<ExternalFile> {
   const outputDirectory = new Directory(Paths.cache, INCOMING_DIRECTORY_NAME, String(Date.now()));
   outputDirectory.create({ intermediates: true });
   const copy = new File(outputDirectory, 'content');
   try {
-    await new File(file.uri).copy(copy);
+    // File.copy transfers the descriptor's size, which is 0 for a pipe. copyAsync reads to the end.
+    await copyAsync({ from: uri, to: copy.uri });
   } catch (error) {
     outputDirectory.delete();
     throw error;
   }
-  return { name: file.name, uri: copy.uri, byteCount: copy.size };
+  return { ...describeFile(copy.uri), name: Paths.basename(uri) };
 }
 
 export function createIncomingFiles(logger: Logger): IncomingFiles {
@@ -30,13 +37,11 @@ export function createIncomingFiles(logger: Logger): IncomingFiles {
         if (!uri || !FILE_URI_SCHEME.test(uri)) return;
         // expo-linking retains the latest URL, which the next listener would receive again.
         clearInitialURL();
-        const { name, size } = new File(uri);
-        const file = { name, uri, byteCount: size };
-        if (uri.startsWith('file:')) return listener(file);
-        copyToCache(file).then(listener, (error: unknown) => {
+        if (uri.startsWith('file:')) return listener(describeFile(uri));
+        copyToCache(uri).then(listener, (error: unknown) => {
           logger.logError('Failed to copy an incoming file to the cache', error);
           // The screen that reads the original reports the cause, such as a full disk.
-          listener(file);
+          listener(describeFile(uri));
         });
       }
 
