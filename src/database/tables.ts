@@ -8,6 +8,7 @@ import { buildSearchKeys, type SearchKeys } from '../domain/search/searchKeys';
 import {
   buildSearchText,
   listClipTexts,
+  listContactTexts,
   listFollowUpTexts,
   listTurnTexts,
   listVisitTexts,
@@ -159,7 +160,7 @@ export const photosTable = defineTable<Photo>({
   indexedFields: ['visitId'],
 });
 
-export const contactsTable = defineTable<Contact>({
+export const contactsTable = defineTable<Contact, 'searchText'>({
   name: 'contacts',
   fields: {
     visitId: 'string',
@@ -181,6 +182,7 @@ export const contactsTable = defineTable<Contact>({
     createdAt: 'number',
   },
   indexedFields: ['visitId'],
+  derivedFields: deriveSearchText(listContactTexts),
 });
 
 export const followUpsTable = defineTable<FollowUp, 'searchText'>({
@@ -251,7 +253,8 @@ export const settingsTable = defineTable<Settings & Entity>({
     backendUrl: 'string',
     authorName: 'string',
     department: 'string',
-    backupTimestamps: 'json',
+    reportFormat: 'string?',
+    showBackups: 'json',
   },
 });
 

@@ -9,6 +9,7 @@ import type { Entity, Table } from './defineTable';
 import { getEntities, observeQuery } from './queries';
 import {
   clipsTable,
+  contactsTable,
   exhibitorsTable,
   followUpsTable,
   interpreterTurnsTable,
@@ -19,6 +20,7 @@ import { getShowVisits } from './visits';
 
 const CHILD_TABLES: readonly Table<Entity & { readonly visitId: string | null }>[] = [
   followUpsTable,
+  contactsTable,
   clipsTable,
   interpreterTurnsTable,
 ];

@@ -2,6 +2,7 @@ import type { VisitRecord } from '../visit/visitRecord';
 import { normalizeSearchText } from './normalizeText';
 import {
   listClipTexts,
+  listContactTexts,
   listFollowUpTexts,
   listTurnTexts,
   listVisitTexts,
@@ -42,12 +43,13 @@ function truncateAroundMatch(text: string, normalizedOffset: number): string {
  * match, or null when no text of the visit contains one.
  */
 export function findExcerpt(
-  { visit, clips, turns, followUps }: Pick<VisitRecord, 'visit' | 'clips' | 'turns' | 'followUps'>,
+  { visit, clips, turns, followUps, contacts = [] }: VisitRecord,
   terms: readonly string[],
 ): SearchableText | null {
   if (terms.length === 0) return null;
   const words = terms.flatMap((term) => term.split(' '));
   const { source, text, offsets } = [
+    ...contacts.flatMap(listContactTexts),
     ...clips.flatMap(listClipTexts),
     ...turns.flatMap(listTurnTexts),
     ...listVisitTexts(visit),

@@ -3,6 +3,7 @@ import type { FollowUp } from '../followUp/followUp';
 import type { InterpreterTurn } from '../interpreter/interpreterTurn';
 import type { IsoDate } from '../time/time';
 import type { Visit } from '../visit/visit';
+import type { ContactDetails } from '../visit/visitContact';
 import type { VisitRecord } from '../visit/visitRecord';
 import { normalizeSearchText } from './normalizeText';
 
@@ -26,7 +27,14 @@ export interface VisitSearchResult {
 
 export interface SearchableText {
   readonly source:
-    'notes' | 'summary' | 'keyPoint' | 'followUp' | 'translation' | 'transcript' | 'conversation';
+    | 'notes'
+    | 'summary'
+    | 'keyPoint'
+    | 'followUp'
+    | 'contact'
+    | 'translation'
+    | 'transcript'
+    | 'conversation';
   readonly text: string;
 }
 
@@ -52,6 +60,16 @@ export function listTurnTexts({ translation, original }: InterpreterTurn): Searc
 
 export function listFollowUpTexts({ text }: FollowUp): SearchableText[] {
   return [{ source: 'followUp', text }];
+}
+
+export function listContactTexts(contact: ContactDetails): SearchableText[] {
+  const { name, localName, title, company, localCompany, phones, emails } = contact;
+  const person = [name, localName, title].filter(Boolean).join(' · ');
+  const accounts = [...phones, ...emails, contact.wechatId, contact.wechatNickname];
+  return [person, company, localCompany, ...accounts, contact.note].map((text) => ({
+    source: 'contact',
+    text,
+  }));
 }
 
 /** A normalized word contains no space, so it cannot match across two of `texts`. */

@@ -1,4 +1,6 @@
 import type { InterfaceLanguage, Language } from '../language/language';
+import type { ReportFormat } from '../report/reportFormat';
+import type { ShowBackup } from '../show/backupReminder';
 import type { Timestamp } from '../time/time';
 
 export interface Settings {
@@ -11,8 +13,10 @@ export interface Settings {
   /** Printed on every show's report, as is `department`. */
   readonly authorName: string;
   readonly department: string;
-  /** The time of each show's latest backup, by show id. */
-  readonly backupTimestamps: Readonly<Record<string, Timestamp>>;
+  /** Null until the user chooses a format. */
+  readonly reportFormat: ReportFormat | null;
+  /** Each show's latest backup, by show id. */
+  readonly showBackups: Readonly<Record<string, ShowBackup>>;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -23,5 +27,6 @@ export const DEFAULT_SETTINGS: Settings = {
   backendUrl: '',
   authorName: '',
   department: '',
-  backupTimestamps: {},
+  reportFormat: null,
+  showBackups: {},
 };
