@@ -10,7 +10,7 @@ import {
   maskMentions,
 } from './grammar/maskMentions';
 import { matchAt } from './grammar/patterns';
-import type { ExtractedTerm, TermKind } from './term';
+import { type ExtractedTerm, TERM_VALUE_FIELDS, type TermKind } from './term';
 
 export interface TermSourceText {
   readonly text: string;
@@ -73,18 +73,10 @@ function extractQuantityTerms(
   );
 }
 
-function removeRepetitions(terms: readonly ExtractedTerm[]): ExtractedTerm[] {
+function deduplicateTerms(terms: readonly ExtractedTerm[]): ExtractedTerm[] {
   const termsByValue = new Map<string, ExtractedTerm>();
   for (const term of terms) {
-    const key = [
-      term.kind,
-      term.min,
-      term.max,
-      term.unit,
-      term.code,
-      term.quantityBreak,
-      term.taxBasis,
-    ].join();
+    const key = TERM_VALUE_FIELDS.map((field) => term[field]).join();
     if (!termsByValue.has(key)) termsByValue.set(key, term);
   }
   return [...termsByValue.values()];
@@ -97,5 +89,5 @@ function removeRepetitions(terms: readonly ExtractedTerm[]): ExtractedTerm[] {
 export function extractTerms(source: TermSourceText): ExtractedTerm[] {
   const masked = maskMentions(source.text, source.language);
   const terms = [...extractFixedTerms(masked), ...extractQuantityTerms(masked, source)];
-  return removeRepetitions(terms.sort((first, second) => first.startIndex - second.startIndex));
+  return deduplicateTerms(terms.sort((first, second) => first.startIndex - second.startIndex));
 }

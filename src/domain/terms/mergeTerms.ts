@@ -1,12 +1,10 @@
 import type { VisitRecord } from '../visit/visitRecord';
 import type { CollectedTerm } from './collectTerms';
-import type { TermValue } from './term';
+import { TERM_VALUE_FIELDS, type TermValue } from './term';
 import type { Term } from './visitTerm';
 
-const VALUE_FIELDS = ['kind', 'min', 'max', 'unit', 'code', 'quantityBreak', 'taxBasis'] as const;
-
 function isSameValue(first: TermValue, second: TermValue): boolean {
-  return VALUE_FIELDS.every((field) => first[field] === second[field]);
+  return TERM_VALUE_FIELDS.every((field) => first[field] === second[field]);
 }
 
 /** The second condition holds when the user made the same correction to the term and its source. */

@@ -30,6 +30,16 @@ export interface TermValue {
   readonly taxBasis?: 'included' | 'excluded';
 }
 
+export const TERM_VALUE_FIELDS = [
+  'kind',
+  'min',
+  'max',
+  'unit',
+  'code',
+  'quantityBreak',
+  'taxBasis',
+] as const satisfies readonly (keyof TermValue)[];
+
 export interface ExtractedTerm extends TermValue {
   /** UTF-16 offsets of the term's words in the source text; `endIndex` is exclusive. */
   readonly startIndex: number;

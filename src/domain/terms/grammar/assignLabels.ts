@@ -1,6 +1,6 @@
 import { hasContext, isAsserted, type MaskedQuantity, type MaskedText } from './maskMentions';
 import type { Token } from './patterns';
-import { canDescribe, isGenericTopic, type Topic } from './topics';
+import { canDescribeDimension, isGenericTopic, type Topic } from './topics';
 
 /** The keyword that describes a quantity. */
 export interface Label {
@@ -27,7 +27,7 @@ const MAX_KEYWORD_DISTANCE = 70;
 const MAX_KEYWORD_COUNT = 4;
 const COMPOUND_GAP = /^(?:[^,.?A-Z]{0,2}|[a-z ]{0,14})$/;
 const VALUE_GAP = /^(?:[^,.?A-Z]{0,5}|[a-z' ]{0,18})$/;
-/** A keyword reaches the next sentence only as an echo of the question: "Lead time? Two weeks." */
+/** A keyword applies to the next sentence only if it repeats the question: "Lead time? Two weeks." */
 const SENTENCE_BREAK = /[^.]{5}\.|[A-Z].*\./;
 
 /** Returns the leading keywords. In a compound such as "sample price", the first word decides. */
@@ -46,7 +46,7 @@ function findKeywords({ text, grammar }: MaskedText): Keyword[] {
 }
 
 /** Returns whether `keyword` could also introduce the next value, as 质保 does in 30天质保一年. */
-function canLead({ text, grammar }: MaskedText, keyword: Keyword): boolean {
+function isLeadingKeyword({ text, grammar }: MaskedText, keyword: Keyword): boolean {
   const leadingKeyword = grammar.leadingKeywords.readToken(text, keyword.startIndex);
   return leadingKeyword !== null && leadingKeyword.value !== 'neutral';
 }
@@ -60,7 +60,7 @@ function findTrailingKeywords(
   let next: MaskedQuantity | undefined;
   for (const quantity of [...quantities].reverse()) {
     const keyword = masked.grammar.trailingKeywords.readToken(masked.text, quantity.maskIndex + 1);
-    if (keyword && canDescribe(keyword.value, quantity.dimension)) {
+    if (keyword && canDescribeDimension(keyword.value, quantity.dimension)) {
       const isBalanceNext =
         quantity.dimension === 'percent' && quantity.max + (next?.max ?? NaN) === 100;
       const describesNext =
@@ -68,9 +68,9 @@ function findTrailingKeywords(
         !keywords.has(next) &&
         !isBalanceNext &&
         (keyword.value !== 'moq' || !hasContext(masked, next, 'perUnit')) &&
-        canDescribe(keyword.value, next.dimension) &&
+        canDescribeDimension(keyword.value, next.dimension) &&
         VALUE_GAP.test(masked.text.slice(keyword.endIndex, next.maskIndex)) &&
-        canLead(masked, keyword);
+        isLeadingKeyword(masked, keyword);
       if (!describesNext) keywords.set(quantity, keyword);
     }
     next = quantity;
@@ -88,7 +88,7 @@ function findLeadingLabel(
     const { value: topic, endIndex } = keyword;
     if (topic === 'waived' || quantity.maskIndex - endIndex > MAX_KEYWORD_DISTANCE) return null;
     const gap = text.slice(endIndex, quantity.maskIndex);
-    const isApplicable = canDescribe(topic, quantity.dimension);
+    const isApplicable = canDescribeDimension(topic, quantity.dimension);
     if (usedKeywords.has(keyword))
       return isApplicable ? { topic, relation: 'inherited', keyword } : null;
     if (SENTENCE_BREAK.test(gap)) return null;
@@ -127,7 +127,7 @@ export function assignLabels(
       trailing &&
       (leading?.relation !== 'direct' ||
         leading.topic === 'payment' ||
-        (isGenericTopic(leading.topic) && !canLead(masked, trailing)))
+        (isGenericTopic(leading.topic) && !isLeadingKeyword(masked, trailing)))
     ) {
       precedingKeywords.push(trailing);
       usedKeywords.add(trailing);

@@ -72,7 +72,7 @@ function compileKeywords(tables: readonly KeywordVocabulary[]) {
 function compileContexts(tables: readonly ContextVocabulary[]) {
   const joinSide = (side: 'before' | 'after', ...names: ContextName[]) =>
     joinPatterns(tables.flatMap((table) => names.flatMap((name) => table[name][side] ?? [])));
-  const compileNamed = (name: ContextName) =>
+  const compileNamedContext = (name: ContextName) =>
     compileContext({ before: [joinSide('before', name)], after: [joinSide('after', name)] });
   const earlierCodes = `(${CODE}${LIST_SEPARATOR}){0,6}`;
   const compileDenial = (...names: ContextName[]) => ({
@@ -84,20 +84,20 @@ function compileContexts(tables: readonly ContextVocabulary[]) {
   });
   return {
     contexts: {
-      question: compileNamed('question'),
-      unasserted: compileNamed('unasserted'),
-      correction: compileNamed('correction'),
-      unrelated: compileNamed('unrelated'),
-      perUnit: compileNamed('perUnit'),
-      lotPrice: compileNamed('lotPrice'),
-      priceHint: compileNamed('priceHint'),
-      leadTimeHint: compileNamed('leadTimeHint'),
-      orderCondition: compileNamed('orderCondition'),
-      upperBound: compileNamed('upperBound'),
-      breakFollows: compileNamed('breakFollows'),
-      variant: compileNamed('variant'),
-      phraseStart: compileNamed('phraseStart'),
-      phraseEnd: compileNamed('phraseEnd'),
+      question: compileNamedContext('question'),
+      unasserted: compileNamedContext('unasserted'),
+      correction: compileNamedContext('correction'),
+      unrelated: compileNamedContext('unrelated'),
+      perUnit: compileNamedContext('perUnit'),
+      lotPrice: compileNamedContext('lotPrice'),
+      priceHint: compileNamedContext('priceHint'),
+      leadTimeHint: compileNamedContext('leadTimeHint'),
+      orderCondition: compileNamedContext('orderCondition'),
+      upperBound: compileNamedContext('upperBound'),
+      breakFollows: compileNamedContext('breakFollows'),
+      variant: compileNamedContext('variant'),
+      phraseStart: compileNamedContext('phraseStart'),
+      phraseEnd: compileNamedContext('phraseEnd'),
       codeAffirmed: compileContext({
         before: [joinSide('before', 'codeAffirmed') + earlierCodes],
         after: [`${joinSide('after', 'codeAffirmed')}(?!<1>${CODE})`],

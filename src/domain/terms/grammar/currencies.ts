@@ -6,6 +6,10 @@ const CURRENCY_CANDIDATES: Readonly<Record<string, readonly [string, ...string[]
   yenSign: ['JPY', 'CNY'],
 };
 
+export function isAmbiguousCurrency(unit: string | null): boolean {
+  return unit !== null && unit in CURRENCY_CANDIDATES;
+}
+
 /** Returns the ISO 4217 code for an ambiguous currency word, and any other `unit` unchanged. */
 export function resolveUnit(unit: string | null, localCurrency?: string | null): string | null {
   const candidates = unit === null ? undefined : CURRENCY_CANDIDATES[unit];

@@ -27,7 +27,7 @@ function findAnswerKind(
 }
 
 /** Returns whether a keyword that already has a value also describes `quantity`. */
-function canInherit(masked: MaskedText, quantity: LabeledQuantity, kind: TermKind): boolean {
+function canInheritKind(masked: MaskedText, quantity: LabeledQuantity, kind: TermKind): boolean {
   const isVariant = hasContext(masked, quantity, 'variant');
   switch (kind) {
     case 'unitPrice':
@@ -80,7 +80,7 @@ export function inferKind(
   if (!label || (dimension === 'money' && ['moq', 'warranty', 'deposit'].includes(label.topic)))
     return answerKind ?? inferUnlabeledKind(masked, quantity);
   if (label.relation === 'distant') return endsPhrase || dimension === 'money' ? labelKind : null;
-  return labelKind && canInherit(masked, quantity, labelKind)
+  return labelKind && canInheritKind(masked, quantity, labelKind)
     ? labelKind
     : inferUnlabeledKind(masked, quantity);
 }

@@ -6,12 +6,12 @@ import { normalizeSpeech } from './normalizeSpeech';
 import { matchAt, type Token } from './patterns';
 import type { ScannedQuantity } from './scanQuantities';
 
-interface Masked {
+interface MaskedMention {
   /** The index of the mention's placeholder in the masked text. */
   readonly maskIndex: number;
 }
-export type MaskedQuantity = ScannedQuantity & Masked;
-export type MaskedTerm = Token<TermValue> & Masked;
+export type MaskedQuantity = ScannedQuantity & MaskedMention;
+export type MaskedTerm = Token<TermValue> & MaskedMention;
 
 export interface MaskedText {
   readonly text: string;
@@ -79,13 +79,13 @@ export function maskMentions(sourceText: string, language: Language): MaskedText
 
 export function hasContext(
   { text, grammar }: MaskedText,
-  { maskIndex }: Masked,
+  { maskIndex }: MaskedMention,
   name: keyof CueGrammar['contexts'],
 ): boolean {
   return matchAt(grammar.contexts[name], text, maskIndex) !== null;
 }
 
 /** Returns whether the speaker states the mention as a current fact. */
-export function isAsserted(masked: MaskedText, mention: Masked): boolean {
+export function isAsserted(masked: MaskedText, mention: MaskedMention): boolean {
   return !hasContext(masked, mention, 'question') && !hasContext(masked, mention, 'unasserted');
 }

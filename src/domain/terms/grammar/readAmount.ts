@@ -1,4 +1,4 @@
-import { resolveUnit } from './currencies';
+import { isAmbiguousCurrency } from './currencies';
 import { matchAt, type Span } from './patterns';
 import type { QuantityGrammar } from './quantityGrammar';
 import { defineUnit, type Unit } from './quantityVocabulary';
@@ -20,8 +20,8 @@ function skipSeparator(text: string, index: number): number {
 function readCurrencySuffix(text: string, amount: Amount, grammar: QuantityGrammar): Amount {
   const suffix = grammar.unitSuffixes.readToken(text, skipSeparator(text, amount.endIndex));
   if (suffix?.value.dimension !== 'money') return amount;
-  const isAmbiguous = resolveUnit(amount.unit.name) !== amount.unit.name;
-  return { ...amount, unit: isAmbiguous ? suffix.value : amount.unit, endIndex: suffix.endIndex };
+  const unit = isAmbiguousCurrency(amount.unit.name) ? suffix.value : amount.unit;
+  return { ...amount, unit, endIndex: suffix.endIndex };
 }
 
 function readNumberWithUnit(

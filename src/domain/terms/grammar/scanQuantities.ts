@@ -1,5 +1,5 @@
 import type { Language } from '../../language/language';
-import { resolveUnit } from './currencies';
+import { isAmbiguousCurrency } from './currencies';
 import { convertToDays } from './durations';
 import { matchAt, type Span } from './patterns';
 import { getQuantityGrammar, type QuantityGrammar } from './quantityGrammar';
@@ -39,7 +39,7 @@ function joinRange(lower: Amount, upper: Amount): Amount | null {
     return upper.max <= lower.min * MAX_RANGE_RATIO ? range : null;
   if (lower.unit.dimension !== upper.unit.dimension) return null;
   // The first currency may be the ambiguous form of the second: 三块到五块美金.
-  if (lower.unit.name === upper.unit.name || resolveUnit(lower.unit.name) !== lower.unit.name)
+  if (lower.unit.name === upper.unit.name || isAmbiguousCurrency(lower.unit.name))
     return { ...range, unit: upper.unit };
   if (lower.unit.dimension !== 'duration') return null;
   return {

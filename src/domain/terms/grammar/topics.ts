@@ -59,7 +59,7 @@ export function getTopicKind(topic: Topic, dimension: Dimension): TermKind | nul
   return TOPIC_KINDS[topic][dimension];
 }
 
-export function canDescribe(topic: Topic, dimension: Dimension): boolean {
+export function canDescribeDimension(topic: Topic, dimension: Dimension): boolean {
   return dimension in TOPIC_KINDS[topic];
 }
 
