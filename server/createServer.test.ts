@@ -120,17 +120,26 @@ test.each([
   expect(response.status).toBe(expectedStatus);
 });
 
-test('responds 429 past the rate limit, except to a health check', async () => {
+test('responds 429 past the rate limit without a model request', async () => {
   const environment = { RATE_LIMIT_PER_MINUTE: '1' };
-  const { url, model, postSummary } = await startBackend({ environment });
+  const { model, postSummary } = await startBackend({ environment });
   await postSummary();
 
   const response = await postSummary();
 
   expect(response.status).toBe(429);
   expect(Number(response.headers.get('retry-after'))).toBeGreaterThan(0);
-  expect(await (await fetch(`${url}/health`)).json()).toEqual({ status: 'ok' });
   expect(model.requests).toHaveLength(1);
+});
+
+test('exempts the health check from the rate limit', async () => {
+  const environment = { RATE_LIMIT_PER_MINUTE: '1' };
+  const { url, postSummary } = await startBackend({ environment });
+  await postSummary();
+
+  const response = await fetch(`${url}/health`);
+
+  expect(await response.json()).toEqual({ status: 'ok' });
 });
 
 test.each([
