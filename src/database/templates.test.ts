@@ -6,6 +6,7 @@ import { visitsTable } from './tables';
 import {
   createTemplate,
   deleteTemplate,
+  deleteUnchangedTemplate,
   getCustomTemplates,
   moveTemplate,
   saveQuestion,
@@ -55,4 +56,21 @@ test.each([
   const [{ questions }] = await getCustomTemplates(database);
   expect(questions[0].text).toEqual(text);
   expect(questions[0].id === FIRST_QUESTION.id).toBe(isSameId);
+});
+
+test('deleteUnchangedTemplate deletes a template without edits', async () => {
+  const { database, template } = await createTemplateContext();
+
+  await deleteUnchangedTemplate(database, template);
+
+  expect(await getCustomTemplates(database)).toEqual([]);
+});
+
+test('deleteUnchangedTemplate keeps an edited template', async () => {
+  const { database, template } = await createTemplateContext();
+  await saveQuestion(database, template.id, { text: { en: 'Capacity?' }, termKinds: [] });
+
+  await deleteUnchangedTemplate(database, template);
+
+  expect(await getCustomTemplates(database)).toHaveLength(1);
 });

@@ -1,4 +1,5 @@
 import { Q, type Database } from '@nozbe/watermelondb';
+import isDeepEqual from 'fast-deep-equal';
 import { of, type Observable } from 'rxjs';
 
 import { BUILT_IN_TEMPLATES } from '../domain/template/builtInTemplates';
@@ -14,7 +15,7 @@ import { generateId } from './generateId';
 import { commitOperations, prepareCreate, prepareDelete, prepareUpdate } from './operations';
 import { getEntities, observeEntity, observeQuery } from './queries';
 import { templatesTable } from './tables';
-import { updateEntity, writeOperations, type Changes } from './writers';
+import { updateEntity, writeForEntity, writeOperations, type Changes } from './writers';
 
 export type TemplateContent = Omit<Template, 'id' | 'isBuiltIn'>;
 
@@ -71,6 +72,16 @@ export function moveTemplate(database: Database, id: string, offset: MoveOffset)
 
 export function deleteTemplate(database: Database, id: string): Promise<void> {
   return writeOperations(database, [prepareDelete(templatesTable, id)]);
+}
+
+/** Deletes the row only while it still equals `template`. */
+export function deleteUnchangedTemplate(
+  database: Database,
+  template: CustomTemplate,
+): Promise<void> {
+  return writeForEntity(database, templatesTable, template.id, (storedTemplate) =>
+    isDeepEqual(storedTemplate, template) ? [prepareDelete(templatesTable, template.id)] : [],
+  );
 }
 
 /**

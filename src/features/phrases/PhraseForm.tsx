@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type PhraseContent, trimPhrase } from '../../domain/phrase/phrase';
 import { setDraftLanguage, setTranslation } from '../../domain/phrase/phraseDraft';
 import { useCloseSheet } from '../../hooks';
+import { isDownloadRequired } from '../../services/translateText';
 import { Banner, Button, SheetLayout, TextField } from '../../ui';
 import { LanguageField } from '../showForm';
 import { usePhraseForm } from './usePhraseForm';
@@ -21,7 +22,7 @@ export function PhraseForm({ initialContent, phraseId }: PhraseFormProps) {
   const form = usePhraseForm(initialContent, phraseId);
   const { draft, content, failure, textError, isSaving, updateDraft } = form;
   const closeSheet = useCloseSheet(!isDeepEqual(content, trimPhrase(initialContent)));
-  const needsDownload = failure === 'modelMissing' || failure === 'offline';
+  const needsDownload = isDownloadRequired(failure);
   const inputProps = {
     multiline: true,
     editable: !isSaving,

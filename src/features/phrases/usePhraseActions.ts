@@ -6,11 +6,12 @@ import { Keyboard } from 'react-native';
 
 import { deletePhrase, incrementUsedCount } from '../../database/phrases';
 import type { Phrase } from '../../domain/phrase/phrase';
-import { useAction, useServices } from '../../hooks';
+import { useAction, useDeleteConfirmation, useServices } from '../../hooks';
 import { useOptionPicker } from '../optionPicker';
 
 export function usePhraseActions() {
   const { t } = useTranslation();
+  const confirmDeletion = useDeleteConfirmation();
   const { database, platform } = useServices();
   const navigation = useNavigation();
   const pickOption = useOptionPicker();
@@ -36,12 +37,9 @@ export function usePhraseActions() {
     });
     if (action === 'edit') navigation.navigate('PhraseForm', { phraseId: id });
     if (action !== 'delete') return;
-    const isConfirmed = await platform.dialogs.requestConfirmation({
+    const isConfirmed = await confirmDeletion({
       title: t('phrases.deleteTitle'),
       message: text,
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
     });
     if (isConfirmed) await deletePhrase(database, id);
   });

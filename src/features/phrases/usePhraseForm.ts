@@ -13,7 +13,7 @@ import {
   type PhraseDraft,
 } from '../../domain/phrase/phraseDraft';
 import { useExclusiveAction, useServices } from '../../hooks';
-import { translateQuestion, type TranslationFailure } from '../../services/translateQuestion';
+import { translateText, type TranslationFailure } from '../../services/translateText';
 
 /** Without `phraseId` the form creates a phrase. */
 export function usePhraseForm(initialContent: PhraseContent, phraseId?: string) {
@@ -35,7 +35,7 @@ export function usePhraseForm(initialContent: PhraseContent, phraseId?: string) 
   /** Resolves with an empty string after a failure. */
   async function requestTranslation(shouldDownloadModels: boolean): Promise<string> {
     Keyboard.dismiss();
-    const result = await translateQuestion(services, {
+    const result = await translateText(services, {
       text: content.text,
       sourceLanguage: content.language,
       targetLanguages: [content.targetLanguage],

@@ -9,7 +9,7 @@ import { deleteQuestion, saveQuestion } from '../../database/templates';
 import { getSourceText } from '../../domain/template/questionDraft';
 import type { Template } from '../../domain/template/template';
 import { listMissingLanguages, trimLocalizedText } from '../../domain/template/templateEdits';
-import { useCloseSheet, useExclusiveAction, useServices } from '../../hooks';
+import { useCloseSheet, useDeleteConfirmation, useExclusiveAction, useServices } from '../../hooks';
 import { Button, SheetLayout, TextField } from '../../ui';
 import { TermKindField } from './TermKindField';
 import { TranslationFields } from './TranslationFields';
@@ -23,6 +23,7 @@ interface QuestionFormProps {
 
 export function QuestionForm({ title, template, questionId }: QuestionFormProps) {
   const { t } = useTranslation();
+  const confirmDeletion = useDeleteConfirmation();
   const { database, platform } = useServices();
   const navigation = useNavigation();
   const [question] = useState(() => template.questions.find(({ id }) => id === questionId));
@@ -50,13 +51,10 @@ export function QuestionForm({ title, template, questionId }: QuestionFormProps)
     navigation.goBack();
   });
 
-  const [confirmDeletion] = useExclusiveAction(async (id: string) => {
-    const isConfirmed = await platform.dialogs.requestConfirmation({
+  const [confirmAndDeleteQuestion] = useExclusiveAction(async (id: string) => {
+    const isConfirmed = await confirmDeletion({
       title: t('templates.question.deleteTitle'),
       message: initialContent.text[sourceLanguage],
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteQuestion(database, template.id, id);
@@ -91,7 +89,7 @@ export function QuestionForm({ title, template, questionId }: QuestionFormProps)
           size="small"
           icon={Trash}
           label={t('templates.question.delete')}
-          onPress={() => confirmDeletion(question.id)}
+          onPress={() => confirmAndDeleteQuestion(question.id)}
         />
       )}
     </SheetLayout>

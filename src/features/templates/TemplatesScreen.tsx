@@ -1,13 +1,19 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createTemplate, moveTemplate, observeCustomTemplates } from '../../database/templates';
+import {
+  createTemplate,
+  deleteUnchangedTemplate,
+  moveTemplate,
+  observeCustomTemplates,
+} from '../../database/templates';
 import { getLocalizedText } from '../../domain/language/language';
 import { BUILT_IN_TEMPLATES } from '../../domain/template/builtInTemplates';
-import type { Template } from '../../domain/template/template';
-import { useExclusiveAction, useQuery, useServices } from '../../hooks';
+import type { CustomTemplate, Template } from '../../domain/template/template';
+import { useAction, useExclusiveAction, useQuery, useServices } from '../../hooks';
 import { useInterfaceLanguage } from '../../i18n';
 import type { ScreenProps } from '../../routes';
 import {
@@ -29,19 +35,29 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>) {
   const { database } = useServices();
   const language = useInterfaceLanguage();
   const customTemplates = useQuery(observeCustomTemplates);
+  const newTemplateRef = useRef<CustomTemplate | null>(null);
 
   useLayoutEffect(() => navigation.setOptions({ title: t('templates.title') }), [navigation, t]);
+
+  // Leaving the editor without an edit must not leave an empty template in the list.
+  const discardNewTemplate = useAction(async () => {
+    const template = newTemplateRef.current;
+    newTemplateRef.current = null;
+    if (template) await deleteUnchangedTemplate(database, template);
+  });
+  useFocusEffect(discardNewTemplate);
 
   const [addTemplate] = useExclusiveAction(async () => {
     // A second tap can arrive during the transition to the editor.
     if (!navigation.isFocused()) return;
-    const { id } = await createTemplate(database, {
+    const template = await createTemplate(database, {
       title: { [language]: t('templates.untitled') },
       industry: null,
       questions: [],
       checkpoints: [],
     });
-    navigation.navigate('TemplateEditor', { templateId: id });
+    newTemplateRef.current = template;
+    navigation.navigate('TemplateEditor', { templateId: template.id });
   });
 
   function renderTemplate(template: Template) {

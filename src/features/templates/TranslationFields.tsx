@@ -2,6 +2,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useTranslation } from 'react-i18next';
 
 import { LANGUAGES } from '../../domain/language/language';
+import { isDownloadRequired } from '../../services/translateText';
 import { Banner, Button, TextField } from '../../ui';
 import { describeMissingLanguages } from './describeMissingLanguages';
 import type { useQuestionDraft } from './useQuestionDraft';
@@ -15,7 +16,7 @@ export function TranslationFields({ editor, isEditable }: TranslationFieldsProps
   const { t } = useTranslation();
   const { draft, pendingLanguages } = editor;
   const failure = pendingLanguages.length > 0 ? editor.failure : null;
-  const needsDownload = failure === 'modelMissing' || failure === 'offline';
+  const needsDownload = isDownloadRequired(failure);
   return (
     <>
       {failure && (

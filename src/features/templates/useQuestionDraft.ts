@@ -14,7 +14,7 @@ import {
 import { listMissingLanguages } from '../../domain/template/templateEdits';
 import { useExclusiveAction, useServices } from '../../hooks';
 import { useInterfaceLanguage } from '../../i18n';
-import { translateQuestion, type TranslationFailure } from '../../services/translateQuestion';
+import { translateText, type TranslationFailure } from '../../services/translateText';
 
 export function useQuestionDraft(initialText: LocalizedText) {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function useQuestionDraft(initialText: LocalizedText) {
   const [translateDraft, isTranslating] = useExclusiveAction(
     async (shouldDownloadModels: boolean) => {
       const request = { ...source, targetLanguages: pendingLanguages, shouldDownloadModels };
-      const result = await translateQuestion(services, request);
+      const result = await translateText(services, request);
       setDraft((currentDraft) => applyTranslations(currentDraft, draft, result.translations));
       setFailure(result.failure);
     },
@@ -50,7 +50,7 @@ export function useQuestionDraft(initialText: LocalizedText) {
       }));
     const text = shouldRetranslate ? clearOutdatedTranslations(draft) : draft.text;
     const targetLanguages = listMissingLanguages(text);
-    const { translations } = await translateQuestion(services, { ...source, targetLanguages });
+    const { translations } = await translateText(services, { ...source, targetLanguages });
     return { ...text, ...translations };
   }
 

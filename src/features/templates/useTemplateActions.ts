@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { createTemplate, deleteTemplate } from '../../database/templates';
 import type { Template } from '../../domain/template/template';
-import { useExclusiveAction, useServices } from '../../hooks';
+import { useDeleteConfirmation, useExclusiveAction, useServices } from '../../hooks';
 import { useInterfaceLanguage } from '../../i18n';
 import { useOptionPicker } from '../optionPicker';
 import { describeTemplate } from './describeTemplate';
 
 export function useTemplateActions(template: Template) {
   const { t } = useTranslation();
+  const confirmDeletion = useDeleteConfirmation();
   const { database, platform } = useServices();
   const navigation = useNavigation();
   const pickOption = useOptionPicker();
@@ -25,13 +26,10 @@ export function useTemplateActions(template: Template) {
     navigation.dispatch(StackActions.replace('TemplateEditor', { templateId: id }));
   });
 
-  async function confirmDeletion() {
-    const isConfirmed = await platform.dialogs.requestConfirmation({
+  async function confirmAndDeleteTemplate() {
+    const isConfirmed = await confirmDeletion({
       title: t('templates.editor.deleteTitle', { title }),
       message: t('templates.editor.deleteMessage', { contents: subtitle }),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteTemplate(database, template.id);
@@ -47,7 +45,7 @@ export function useTemplateActions(template: Template) {
       ],
     });
     if (action === 'duplicate') duplicateTemplate();
-    if (action === 'delete') await confirmDeletion();
+    if (action === 'delete') await confirmAndDeleteTemplate();
   });
 
   return { duplicateTemplate, openMenu };

@@ -34,13 +34,13 @@ export const phrases: KoreanCatalogue<typeof english> = {
     translation: '번역',
     translationPlaceholder: '비워 두면 저장할 때 번역해요',
     translate: '번역하기',
-    download: '내려받고 번역하기',
+    download: '내려받고 번역',
     errors: { blank: '문장을 입력해 주세요.', duplicate: '이 언어로 이미 저장한 문장이에요.' },
     outdated: {
       title: '다시 번역할까요?',
       message: '번역한 뒤에 문장이 바뀌었어요.',
       confirm: '다시 번역',
-      cancel: '번역 유지',
+      cancel: '기존 번역 유지',
     },
     failures: {
       modelMissing: '언어를 내려받아야 해요. 번역을 직접 입력해도 돼요.',
@@ -51,7 +51,7 @@ export const phrases: KoreanCatalogue<typeof english> = {
   },
   speech: {
     play: '소리로 들려주기',
-    stop: '정지',
+    stop: '재생 멈추기',
     recordingStopped: '녹음을 마쳤어요',
     failedTitle: '소리로 읽지 못했어요',
     failedMessage: '휴대폰의 음성 설정에서 {{language}} 음성을 내려받은 뒤 다시 시도해 주세요.',

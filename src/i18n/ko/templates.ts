@@ -26,7 +26,7 @@ export const templates: KoreanCatalogue<typeof english> = {
     moveDown: '아래로 이동: {{label}}',
   },
   editor: {
-    title: '템플릿 편집',
+    title: '템플릿 수정',
     name: '템플릿 이름',
     industry: '자동으로 적용할 업종',
     noIndustry: '직접 고를 때만 사용',
@@ -41,7 +41,7 @@ export const templates: KoreanCatalogue<typeof english> = {
     checkpointPlaceholder: '예: 카탈로그 받기',
     deleteCheckpoint: '체크포인트 {{number}} 삭제',
     duplicate: '복제',
-    duplicateToEdit: '복제해서 편집',
+    duplicateToEdit: '복제해서 수정',
     duplicated: '내 템플릿에 사본을 만들었어요',
     delete: '템플릿 삭제',
     deleteTitle: '‘{{title}}’ 템플릿을 삭제할까요?',
@@ -51,7 +51,7 @@ export const templates: KoreanCatalogue<typeof english> = {
   },
   question: {
     newTitle: '새 질문',
-    editTitle: '질문 편집',
+    editTitle: '질문 수정',
     source: '{{language}} 질문',
     placeholder: '예: 월 생산 능력은 얼마인가요?',
     required: '질문을 입력해 주세요.',

@@ -9,6 +9,10 @@ const TRANSLATION_TIMEOUT_MS = 10 * MS_PER_SECOND;
 
 export type TranslationFailure = 'modelMissing' | 'offline' | 'unsupported' | 'failed';
 
+export function isDownloadRequired(failure: TranslationFailure | null): boolean {
+  return failure === 'modelMissing' || failure === 'offline';
+}
+
 interface TranslationRequest {
   readonly text: string;
   readonly sourceLanguage: Language;
@@ -22,7 +26,7 @@ function classifyError(error: unknown): TranslationFailure {
 }
 
 /** Translates into each language independently. `failure` is that of the first failed language. */
-export async function translateQuestion(
+export async function translateText(
   {
     platform: { translator, logger },
     languageModels,
@@ -45,10 +49,7 @@ export async function translateQuestion(
       const errorCode = classifyError(error);
       failure ??= errorCode;
       if (errorCode === 'failed') {
-        logger.logError(
-          `Failed to translate a question from ${sourceLanguage} to ${language}`,
-          error,
-        );
+        logger.logError(`Failed to translate text from ${sourceLanguage} to ${language}`, error);
       }
     }
   }
