@@ -3,7 +3,12 @@ import { firstValueFrom } from 'rxjs';
 import { createTestPlatform } from '../../test/createTestContext';
 import { LanguageError } from '../domain/language/LanguageError';
 import { getConversationModels } from '../domain/language/languageModel';
-import { createLanguageModels, DOWNLOAD_TIMEOUT_MS, POLL_INTERVAL_MS } from './languageModels';
+import {
+  createLanguageModels,
+  DOWNLOAD_TIMEOUT_MS,
+  POLL_INTERVAL_MS,
+  QUEUE_TIMEOUT_MS,
+} from './languageModels';
 
 const MODELS = getConversationModels('zh', 'ko');
 
@@ -83,6 +88,17 @@ test('a download that never settles times out and can be retried', async () => {
 
   expect(await request).toBe('failed');
   expect(await service.downloadModels(MODELS)).toBe('installed');
+});
+
+test('a stalled download does not block the next model', async () => {
+  const { service, transcriber, translator } = createService();
+  translator.setModelStatus('zh', 'missing');
+  jest.spyOn(transcriber, 'downloadModel').mockReturnValue(new Promise(() => {}));
+
+  void service.downloadModels(MODELS);
+  await jest.advanceTimersByTimeAsync(QUEUE_TIMEOUT_MS + POLL_INTERVAL_MS);
+
+  expect(await translator.getModelStatus('zh', 'ko')).toBe('installed');
 });
 
 test.each([

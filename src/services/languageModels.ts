@@ -5,6 +5,7 @@ import {
   lastValueFrom,
   merge,
   Observable,
+  race,
   repeat,
   startWith,
   Subject,
@@ -27,6 +28,8 @@ import type { Services } from './Services';
 
 export const POLL_INTERVAL_MS = 2 * MS_PER_SECOND;
 export const DOWNLOAD_TIMEOUT_MS = 600 * MS_PER_SECOND;
+/** The longest time for which one download delays the start of the next. */
+export const QUEUE_TIMEOUT_MS = 45 * MS_PER_SECOND;
 
 export type DownloadOutcome = 'installed' | 'offline' | 'failed';
 
@@ -51,14 +54,14 @@ export function createLanguageModels({
   transcriptionQueue,
 }: Pick<Services, 'platform' | 'transcriptionQueue'>): LanguageModels {
   const lastStatuses = new Map<string, ModelStatus>();
-  const pendingRequests = new Set<readonly string[]>();
+  const pendingDownloads = new Map<string, Promise<boolean>>();
   const invalidations = new Subject<void>();
   const foregroundEvents = new Observable<void>((subscriber) =>
     appLifecycle.addListener((appState) => {
       if (appState === 'foreground') subscriber.next();
     }),
   );
-  let lastRequest: Promise<unknown> = Promise.resolve();
+  let queueTail: Promise<unknown> = Promise.resolve();
 
   function resumeBlockedClips(): Promise<void> {
     return transcriptionQueue
@@ -88,7 +91,7 @@ export function createLanguageModels({
 
   async function getStatus(model: LanguageModel): Promise<ModelStatus> {
     const status = await readStatus(model);
-    const isQueued = [...pendingRequests].some((keys) => keys.includes(getModelKey(model)));
+    const isQueued = pendingDownloads.has(getModelKey(model));
     return status === 'missing' && isQueued ? 'downloading' : status;
   }
 
@@ -111,18 +114,31 @@ export function createLanguageModels({
     return false;
   }
 
-  async function installModels(models: readonly LanguageModel[]): Promise<DownloadOutcome> {
-    let outcome: DownloadOutcome = 'installed';
-    for (const model of models) {
-      try {
-        if (!(await installModel(model))) outcome = 'failed';
-      } catch (error) {
-        outcome = 'failed';
-        if (error instanceof LanguageError && error.code === 'cancelled') break;
-        logger.logError(`Failed to download model ${getModelKey(model)}`, error);
-      }
+  /** Never rejects. A download that the user cancels aborts the rest of its `request`. */
+  async function runDownload(model: LanguageModel, request: AbortController): Promise<boolean> {
+    const key = getModelKey(model);
+    try {
+      return !request.signal.aborted && (await installModel(model));
+    } catch (error) {
+      if (error instanceof LanguageError && error.code === 'cancelled') request.abort();
+      else logger.logError(`Failed to download model ${key}`, error);
+      return false;
+    } finally {
+      pendingDownloads.delete(key);
+      invalidations.next();
     }
-    return outcome;
+  }
+
+  /** Downloads start in series, because each may present a system sheet. */
+  function enqueueDownload(model: LanguageModel, request: AbortController): Promise<boolean> {
+    const key = getModelKey(model);
+    const pendingDownload = pendingDownloads.get(key);
+    if (pendingDownload) return pendingDownload;
+
+    const download = queueTail.then(() => runDownload(model, request));
+    queueTail = queueTail.then(() => firstValueFrom(race(download, timer(QUEUE_TIMEOUT_MS))));
+    pendingDownloads.set(key, download);
+    return download;
   }
 
   return {
@@ -136,18 +152,13 @@ export function createLanguageModels({
       ),
     async downloadModels(models) {
       if (!(await network.isOnline())) return 'offline';
-      const keys = models.map(getModelKey);
-      pendingRequests.add(keys);
+      const request = new AbortController();
+      const downloads = models.map((model) => enqueueDownload(model, request));
       invalidations.next();
-      // Requests run in series, because each may present a system sheet.
-      const request = lastRequest.then(() => installModels(models));
-      lastRequest = request;
-      const outcome = await request;
-      pendingRequests.delete(keys);
-      invalidations.next();
+      const results = await Promise.all(downloads);
       // The system may have installed a model before its status was first read.
       await resumeBlockedClips();
-      return outcome;
+      return results.every(Boolean) ? 'installed' : 'failed';
     },
   };
 }
