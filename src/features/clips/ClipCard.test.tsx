@@ -53,7 +53,7 @@ test('a tap on the waveform plays from that position', async () => {
 test('recording stops playback and disables it', async () => {
   const platform = await renderRecordedClip();
   await pressButton('Play recording');
-  await screen.findByLabelText('Pause recording');
+  await screen.findByLabelText('Pause playback');
 
   await startRecording(platform);
 

@@ -3,7 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import type { Clip } from '../../domain/clip/clip';
-import { useExclusiveAction, useServices } from '../../hooks';
+import { useDeleteConfirmation, useExclusiveAction, useServices } from '../../hooks';
 import { formatDuration } from '../../i18n';
 import { refreshSummary } from '../../services/refreshSummary';
 import { useOptionPicker } from '../optionPicker';
@@ -12,18 +12,16 @@ import { useRetranscription } from './useRetranscription';
 /** Returns an event handler that opens the clip's menu and runs the selected action. */
 export function useClipMenu(clip: Clip): () => void {
   const { t } = useTranslation();
+  const confirmDeletion = useDeleteConfirmation();
   const services = useServices();
   const pickOption = useOptionPicker();
   const retranscribeClip = useRetranscription(clip);
   const duration = formatDuration(clip.durationMs);
 
-  async function confirmDeletion() {
-    const isConfirmed = await services.platform.dialogs.requestConfirmation({
+  async function confirmAndDeleteClip() {
+    const isConfirmed = await confirmDeletion({
       title: t('clips.delete.title', { duration }),
       message: t('clips.delete.message'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await services.mediaStore.deleteClip(clip.id);
@@ -44,7 +42,7 @@ export function useClipMenu(clip: Clip): () => void {
           icon: Languages,
         },
         {
-          value: confirmDeletion,
+          value: confirmAndDeleteClip,
           label: t('clips.delete.label'),
           icon: Trash2,
           isDestructive: true,

@@ -1,6 +1,6 @@
 export const clips = {
   play: 'Play recording',
-  pause: 'Pause recording',
+  pause: 'Pause playback',
   position: 'Playback position',
   playbackFailed: 'Couldn’t play this recording',
   playSentenceHint: 'Plays the recording from this sentence',
