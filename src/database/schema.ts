@@ -1,5 +1,6 @@
 import { appSchema } from '@nozbe/watermelondb';
 
+import { appendCompositeIndexes } from './compositeIndexes';
 import type { Entity, Table } from './defineTable';
 import { migrations } from './migrations';
 import * as tables from './tables';
@@ -9,4 +10,5 @@ export const ALL_TABLES: readonly Table<Entity>[] = Object.values(tables);
 export const schema = appSchema({
   version: migrations.maxVersion,
   tables: ALL_TABLES.map((table) => table.schema),
+  unsafeSql: appendCompositeIndexes,
 });

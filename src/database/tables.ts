@@ -18,6 +18,7 @@ import type { Hall } from '../domain/show/hall';
 import type { Show } from '../domain/show/show';
 import type { CustomTemplate } from '../domain/template/template';
 import type { Term } from '../domain/terms/visitTerm';
+import { getLocalDate } from '../domain/time/time';
 import type { Visit } from '../domain/visit/visit';
 import type { Contact } from '../domain/visit/visitContact';
 import { defineTable, type Entity } from './defineTable';
@@ -97,7 +98,7 @@ export const templatesTable = defineTable<CustomTemplate>({
   },
 });
 
-export const visitsTable = defineTable<Visit, 'searchText'>({
+export const visitsTable = defineTable<Visit, 'searchText' | 'localDate'>({
   name: 'visits',
   fields: {
     showId: 'string',
@@ -117,10 +118,13 @@ export const visitsTable = defineTable<Visit, 'searchText'>({
     isCloudSummaryPending: 'boolean',
   },
   indexedFields: ['showId', 'exhibitorId', 'status'],
-  derivedFields: deriveSearchText((visit: Visit) => [
-    { text: visit.companyName },
-    ...listVisitTexts(visit),
-  ]),
+  derivedFields: {
+    names: ['searchText', 'localDate'],
+    deriveValues: (visit) => ({
+      searchText: buildSearchText([{ text: visit.companyName }, ...listVisitTexts(visit)]),
+      localDate: getLocalDate(visit.startedAt, visit.utcOffsetMinutes),
+    }),
+  },
 });
 
 export const clipsTable = defineTable<Clip, 'searchText'>({
