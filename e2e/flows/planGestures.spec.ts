@@ -86,3 +86,15 @@ test('opens the tapped booth in a sheet below its marker', async ({ page }) => {
   const markerBox = await getStableBox(getMarker(page, '2B01'));
   expect(markerBox.y + markerBox.height).toBeLessThan(headingBox.y);
 });
+
+test('Show on plan centres a booth that was already selected', async ({ page }) => {
+  const { x, y } = getCenter(await getStableBox(getMarker(page, '2B01')));
+  const initialPlanWidth = await getPlanWidth(page);
+  await page.touchscreen.tap(x, y);
+
+  await getButton(page, 'Details').click();
+  await getButton(page, 'Show on plan').click();
+
+  await expect.poll(() => getPlanWidth(page)).toBeGreaterThan(initialPlanWidth * 1.5);
+  await expect(getMarker(page, '2B01')).toBeInViewport();
+});

@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useTranslation } from 'react-i18next';
 
+import { generateId } from '../../database/generateId';
 import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
 import { Button } from '../../ui';
 
@@ -14,7 +15,13 @@ export function PlanButton({ exhibitor }: { exhibitor: Exhibitor }) {
   function openPlan() {
     navigation.navigate(
       'FloorPlan',
-      { showId, hallId: hallId ?? undefined, exhibitorId: id, isSettingPosition: !position },
+      {
+        showId,
+        hallId: hallId ?? undefined,
+        exhibitorId: id,
+        isSettingPosition: !position,
+        focusRequestId: generateId(),
+      },
       // Returning to an open plan keeps one decoded plan in the stack.
       { pop: true },
     );

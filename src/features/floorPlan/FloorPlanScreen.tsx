@@ -16,7 +16,7 @@ import { useFloorPlan } from './useFloorPlan';
 
 /** The route parameters hold the selection, so that other screens can return here with a new one. */
 export function FloorPlanScreen({ navigation, route }: ScreenProps<'FloorPlan'>) {
-  const { showId, hallId, exhibitorId, isSearching = false } = route.params;
+  const { showId, hallId, exhibitorId, focusRequestId, isSearching = false } = route.params;
   const { t } = useTranslation();
   const floorPlan = useFloorPlan(route.params);
   const hall = floorPlan?.hall;
@@ -74,6 +74,7 @@ export function FloorPlanScreen({ navigation, route }: ScreenProps<'FloorPlan'>)
             hall={hall}
             floorPlan={floorPlan}
             exhibitorId={exhibitorId}
+            focusRequestId={focusRequestId}
             isSettingPosition={isSettingPosition}
             onSelect={selectExhibitor}
             onSetPosition={() => navigation.setParams({ isSettingPosition: true })}

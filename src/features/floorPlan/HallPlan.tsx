@@ -25,6 +25,7 @@ interface HallPlanProps {
   floorPlan: FloorPlan;
   /** Known before `floorPlan.exhibitor` loads, so that the marker responds at once. */
   exhibitorId: string | undefined;
+  focusRequestId: string | undefined;
   isSettingPosition: boolean;
   onSelect: (exhibitor: Exhibitor | null) => void;
   onSetPosition: () => void;
@@ -35,6 +36,7 @@ export function HallPlan({
   hall,
   floorPlan: { exhibitor, walk },
   exhibitorId,
+  focusRequestId,
   isSettingPosition,
   onSelect,
   onSetPosition,
@@ -49,7 +51,7 @@ export function HallPlan({
   const [failedPlanPath, setFailedPlanPath] = useState<string | null>(null);
   const { viewerRef, isLoading, booths, selectedBooth, selectBooth } = useBoothSelection(
     hall,
-    exhibitorId,
+    { exhibitorId, focusRequestId },
     onSelect,
   );
   const { markers, path } = usePlanMarkers({
