@@ -108,6 +108,11 @@ export class NodeFileSystem implements FileSystem {
     });
   }
 
+  async deleteDatabaseFiles(): Promise<void> {
+    fs.rmSync(path.dirname(this.databaseFilePath), { recursive: true });
+    createParentDirectory(this.databaseFilePath);
+  }
+
   private createHandle(descriptor: number): FileHandle {
     return {
       getByteCount: () => fs.fstatSync(descriptor).size,

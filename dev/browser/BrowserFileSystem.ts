@@ -112,6 +112,8 @@ export class BrowserFileSystem implements FileSystem {
   /** LokiJS stores the database in IndexedDB, so there is no file to copy. */
   async copyDatabaseFiles(): Promise<void> {}
 
+  async deleteDatabaseFiles(): Promise<void> {}
+
   private getBytes(path: string): Uint8Array<ArrayBuffer> {
     const bytes = this.files.get(path);
     if (!bytes) throw new Error(`no file exists at path ${path}`);

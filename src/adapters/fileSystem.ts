@@ -79,6 +79,11 @@ export function createFileSystem(): FileSystem {
       return listEntries(directory, directoryPath.split('/').filter(Boolean));
     },
 
+    async deleteDatabaseFiles() {
+      // The main file is last, so that a process kill cannot leave a journal beside a new database.
+      for (const file of listDatabaseFiles().reverse()) file.delete();
+    },
+
     async copyDatabaseFiles(outputDirectory) {
       for (const file of listDatabaseFiles()) {
         await file.copy(prepareOutputFile(`${outputDirectory}/${file.name}`), { overwrite: true });

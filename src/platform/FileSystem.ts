@@ -44,4 +44,5 @@ export interface FileSystem {
   getFreeByteCount(): Promise<number>;
   /** Copies the SQLite files, which Android keeps outside the document directory, for export. */
   copyDatabaseFiles(outputDirectory: string): Promise<void>;
+  deleteDatabaseFiles(): Promise<void>;
 }
