@@ -3,21 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteUnattachedTurns } from '../../database/interpreterTurns';
 import type { InterpreterTurn } from '../../domain/interpreter/interpreterTurn';
-import { useExclusiveAction, useServices } from '../../hooks';
+import { useDeleteConfirmation, useExclusiveAction, useServices } from '../../hooks';
 import { IconButton } from '../../ui';
 
 export function ClearHistoryButton({ turns }: { turns: readonly InterpreterTurn[] }) {
   const { t } = useTranslation();
-  const { database, interpreter, platform } = useServices();
+  const confirmDeletion = useDeleteConfirmation();
+  const { database, interpreter } = useServices();
   const unattachedTurns = turns.filter(({ visitId }) => visitId === null);
 
   const [clearHistory] = useExclusiveAction(async () => {
-    const isConfirmed = await platform.dialogs.requestConfirmation({
+    const isConfirmed = await confirmDeletion({
       title: t('interpreter.history.clearTitle', { count: unattachedTurns.length }),
       message: t('interpreter.history.clearMessage'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteUnattachedTurns(database);

@@ -132,3 +132,17 @@ test('a conversation opened from a visit appears in that visit', async () => {
   expect(await screen.findByRole('heading', { name: 'Conversation' })).toBeOnTheScreen();
   expect(screen.getByText('[en] 有现货。')).toBeOnTheScreen();
 });
+
+test("a quick visit takes the conversation's counterpart language", async () => {
+  const { database, services, showId } = await renderInterpreter();
+  await screen.findByRole('button', { name: 'Hold to speak' });
+  await act(() => services.interpreter.conversation.value.setLanguage('them', 'ja'));
+
+  await pressButton('Attach to visit');
+  await pressButton('Start visit');
+
+  await screen.findByText('Attached to visit');
+  expect(await getShowVisitRecords(database, showId)).toMatchObject([
+    { visit: { counterpartLanguage: 'ja' } },
+  ]);
+});

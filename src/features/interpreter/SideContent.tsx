@@ -1,19 +1,19 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { isErrorStatus, isRecordingStatus } from '../../domain/interpreter/conversationState';
 import { getTurnTexts, type TurnContent } from '../../domain/interpreter/interpreterTurn';
 import { useObservableValue } from '../../hooks';
 import { Icon, spacing, Text, useTheme, Waveform } from '../../ui';
 import { AmountMismatchNotice } from '../termChips';
+import { FittedScrollView, type TypeScale } from './FittedScrollView';
 import type { SideProps } from './SideProps';
 import { StatusAction } from './StatusAction';
 import { useSideAppearance } from './useSideAppearance';
 
-/** The height, in points, of both toolbars, both buttons, the middle bar and typical insets. */
-const CONTROLS_HEIGHT = 440;
-/** The window height, in points, that one character of a turn occupies in the largest type. */
-const HEIGHT_PER_CHARACTER = 4;
+interface FittedTextProps extends SideProps {
+  typeScale: TypeScale;
+}
 
 function LiveWaveform({ side, conversation, state }: SideProps) {
   const { palette } = useSideAppearance(side, state);
@@ -21,7 +21,7 @@ function LiveWaveform({ side, conversation, state }: SideProps) {
   return <Waveform isLive levels={levels} height={56} color={palette.text} />;
 }
 
-function StatusLine({ side, state }: SideProps) {
+function StatusLine({ side, state, typeScale }: FittedTextProps) {
   const { status } = state;
   const { colors } = useTheme();
   const { labels, labelLanguage, palette } = useSideAppearance(side, state);
@@ -32,7 +32,7 @@ function StatusLine({ side, state }: SideProps) {
         <Icon icon={CircleAlert} size={24} color={side === 'me' ? 'targetText' : 'target'} />
       )}
       <Text
-        variant={isErrorStatus(status) ? 'headline' : 'title'}
+        variant={typeScale.secondary}
         weight="semibold"
         color={status === 'idle' ? palette.secondaryText : palette.text}
         language={labelLanguage}
@@ -44,25 +44,18 @@ function StatusLine({ side, state }: SideProps) {
   );
 }
 
-function LargeTurn({ side, state, turn }: SideProps & { turn: TurnContent }) {
+function LargeTurn({ side, state, turn, typeScale }: FittedTextProps & { turn: TurnContent }) {
   const { palette } = useSideAppearance(side, state);
-  const { height, fontScale } = useWindowDimensions();
   const { primary, secondary } = getTurnTexts(turn, side);
-  const characterCount = turn.original.length + turn.translation.length;
-  const isCompact = characterCount * HEIGHT_PER_CHARACTER * fontScale > height - CONTROLS_HEIGHT;
   return (
     <>
       {side === 'me' && <AmountMismatchNotice {...turn} />}
-      <Text
-        variant={isCompact ? 'title' : 'largeTitle'}
-        color={palette.text}
-        language={primary.language}
-      >
+      <Text variant={typeScale.primary} color={palette.text} language={primary.language}>
         {primary.text}
       </Text>
       {secondary && (
         <Text
-          variant={isCompact ? 'headline' : 'title'}
+          variant={typeScale.secondary}
           weight="regular"
           color={palette.secondaryText}
           language={secondary.language}
@@ -76,19 +69,26 @@ function LargeTurn({ side, state, turn }: SideProps & { turn: TurnContent }) {
 
 export function SideContent(props: SideProps) {
   const { status, turn } = props.state;
-  // The key resets the scroll offset for each status.
+  const { palette } = useSideAppearance(props.side, props.state);
   return (
-    <ScrollView key={status} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      {(status !== 'idle' || !turn) && <StatusLine {...props} />}
-      {props.side === 'me' && <StatusAction {...props} />}
-      {status === 'listening' && <LiveWaveform {...props} />}
-      {turn && !isRecordingStatus(status) && <LargeTurn {...props} turn={turn} />}
-    </ScrollView>
+    <FittedScrollView
+      key={`${status}:${turn?.id}:${props.state.languages[props.side]}`}
+      dividerColor={palette.control}
+      renderContent={(typeScale) => (
+        <>
+          {(status !== 'idle' || !turn) && <StatusLine {...props} typeScale={typeScale} />}
+          {props.side === 'me' && <StatusAction {...props} />}
+          {status === 'listening' && <LiveWaveform {...props} />}
+          {turn && !isRecordingStatus(status) && (
+            <LargeTurn {...props} turn={turn} typeScale={typeScale} />
+          )}
+        </>
+      )}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md },
   statusLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   statusText: { flex: 1 },
 });

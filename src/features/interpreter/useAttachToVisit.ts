@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getVisitRecord } from '../../database/visitRecords';
-import { getActiveVisit } from '../../database/visits';
+import { getActiveVisit, updateVisit } from '../../database/visits';
 import { useExclusiveAction, useServices } from '../../hooks';
 import { getCompanyName } from '../../i18n';
 import type { Conversation } from '../../services/interpreter/conversation';
@@ -11,6 +11,13 @@ import { startQuickVisit } from '../../services/startVisit';
 export function useAttachToVisit(conversation: Conversation, showId: string) {
   const { t } = useTranslation();
   const services = useServices();
+
+  async function startConversationVisit() {
+    const visit = await startQuickVisit(services, showId);
+    const counterpartLanguage = conversation.state.value.languages.them;
+    await updateVisit(services.database, visit.id, { counterpartLanguage });
+    return visit;
+  }
 
   return useExclusiveAction(async () => {
     const activeVisit = await getActiveVisit(services.database);
@@ -24,7 +31,7 @@ export function useAttachToVisit(conversation: Conversation, showId: string) {
       cancelLabel: t('common.cancel'),
     });
     if (!isConfirmed) return;
-    const visit = activeVisit ?? (await startQuickVisit(services, showId));
+    const visit = activeVisit ?? (await startConversationVisit());
     await conversation.attachToVisit(visit.id);
   });
 }

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { getTurnTexts, type InterpreterTurn } from '../../domain/interpreter/interpreterTurn';
-import { useAction, useServices } from '../../hooks';
+import { useAction, useDeleteConfirmation, useServices } from '../../hooks';
 import { deleteTurn } from '../../services/interpreter/deleteTurn';
 import { translateStoredTurn } from '../../services/interpreter/translateStoredTurn';
 import { useOptionPicker } from '../optionPicker';
@@ -12,17 +12,15 @@ import { useSaveAsPhrase } from './useSaveAsPhrase';
 
 export function useTurnMenu(turn: InterpreterTurn): () => void {
   const { t } = useTranslation();
+  const confirmDeletion = useDeleteConfirmation();
   const services = useServices();
   const pickOption = useOptionPicker();
   const saveAsPhrase = useSaveAsPhrase(turn);
 
   const confirmAndDeleteTurn = useAction(async () => {
-    const isConfirmed = await services.platform.dialogs.requestConfirmation({
+    const isConfirmed = await confirmDeletion({
       title: t('interpreter.deleteTurn'),
       message: turn.visitId === null ? undefined : t('interpreter.deleteAttachedTurn'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
     });
     if (isConfirmed) await deleteTurn(services, turn);
   });

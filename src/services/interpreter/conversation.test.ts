@@ -6,6 +6,7 @@ import { speakTurn, waitForMicrophone } from '../../../test/speakTurn';
 import { getClip, getVisitClips } from '../../database/clips';
 import { getEntities } from '../../database/queries';
 import { interpreterTurnsTable } from '../../database/tables';
+import { getVisitRecord } from '../../database/visitRecords';
 import { finalizeWavFile } from '../wavFile';
 
 async function openConversation({ isAttached = false } = {}) {
@@ -211,6 +212,16 @@ describe('attachment', () => {
       Earlier: visit.id,
       Later: visit.id,
     });
+  });
+
+  test('attaching extracts the terms of earlier turns', async () => {
+    const { database, conversation, visit } = await openConversation();
+    await conversation.submitText('them', '起订量50台。');
+
+    await conversation.attachToVisit(visit.id);
+
+    const { terms } = await getVisitRecord(database, visit.id);
+    expect(terms).toMatchObject([{ value: { kind: 'moq' } }]);
   });
 
   test('the audio of an attached turn survives a correction and a restart', async () => {

@@ -66,6 +66,7 @@ export function createTurnStore(
         unattachedTurnIds.delete(turnId);
       }
       attachedVisitId = visitId;
+      await refreshSummary(dependencies, visitId);
     },
     markUntranscribed: (turn) => untranscribedTurnsById.set(turn.id, turn),
     markTranscribed: (turnId) => untranscribedTurnsById.delete(turnId),
