@@ -23,6 +23,22 @@ registerScreenshots('visit-answered', { scenario: 'activeVisit', screen: 'Visit'
 registerScreenshots('visit-long-name', { scenario: 'longNames', screen: 'Visit' });
 registerScreenshots('visit-recording', { ...NEW_VISIT, runSteps: startRecording });
 
+registerScreenshots('camera-recording', {
+  scenario: 'activeVisit',
+  screen: 'Visit',
+  runSteps: async (page, t) => {
+    await startRecording(page, t);
+    await page.getByRole('button', { name: t('visit.recording.takePhoto') }).click();
+  },
+});
+
+registerScreenshots('visit-photos-notes', {
+  scenario: 'activeVisit',
+  screen: 'Visit',
+  runSteps: (page, t) =>
+    page.getByPlaceholder(t('visit.notes.placeholder')).scrollIntoViewIfNeeded(),
+});
+
 registerScreenshots('visit-note-menu', {
   scenario: 'activeVisit',
   screen: 'Visit',
@@ -87,12 +103,12 @@ registerScreenshots('visit-question-flipped', {
   },
 });
 
-registerScreenshots('visit-discard', {
+registerScreenshots('visit-delete', {
   scenario: 'activeVisit',
   screen: 'Visit',
   runSteps: async (page, t) => {
     await page.getByRole('button', { name: t('visit.menu') }).click();
-    await page.getByText(t('visit.discard.action')).click();
+    await page.getByText(t('visit.deletion.action')).click();
   },
 });
 

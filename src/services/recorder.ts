@@ -86,6 +86,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   async function openSession(request: RecordingRequest) {
     if (session) return;
     playback.stopPlayback();
+    platform.speechSynthesizer.stopSpeaking();
     const recordedAt = platform.clock.getTimestamp();
     const clip = await createClip(database, { ...request, recordedAt });
     meter.next(INITIAL_METER);

@@ -23,6 +23,8 @@ interface FullScreenTextProps {
   language: Language;
   /** `text` in the user's language. It is never flipped, and is omitted when equal to `text`. */
   caption: string;
+  /** A control beside the caption. */
+  captionAction?: ReactNode;
   /** Applies the bottom safe-area inset. */
   footer: ReactNode;
   onClose: () => void;
@@ -34,6 +36,7 @@ export function FullScreenText({
   text,
   language,
   caption,
+  captionAction,
   footer,
   onClose,
 }: FullScreenTextProps) {
@@ -73,11 +76,14 @@ export function FullScreenText({
           </Text>
         </ScrollView>
       </View>
-      {caption !== text && (
-        <Text color="textSecondary" numberOfLines={3} style={styles.caption}>
-          {caption}
-        </Text>
-      )}
+      <View style={styles.captionRow}>
+        {caption !== text && (
+          <Text color="textSecondary" numberOfLines={3} style={styles.fill}>
+            {caption}
+          </Text>
+        )}
+        {captionAction}
+      </View>
     </Screen>
   );
 }
@@ -94,5 +100,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   flipped: { transform: [{ rotate: '180deg' }] },
   content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xl },
-  caption: { marginHorizontal: spacing.xl, marginVertical: spacing.lg },
+  captionRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    padding: SCREEN_MARGIN,
+    paddingLeft: spacing.xl,
+  },
 }));

@@ -40,3 +40,13 @@ test('closing the question does not stop the recording', async () => {
   expect(await screen.findByText('Recording this answer…')).toBeOnTheScreen();
   expect(platform.microphone.isStreaming).toBe(true);
 });
+
+test("reads the question aloud in the counterpart's language", async () => {
+  const { platform, questions } = await openFirstQuestion();
+
+  await pressButton('Play aloud');
+
+  expect(platform.speechSynthesizer.utterances).toEqual([
+    { text: questions[0].text.zh, language: 'zh' },
+  ]);
+});

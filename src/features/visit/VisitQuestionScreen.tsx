@@ -17,6 +17,7 @@ import { Button, IconButton, Screen, spacing } from '../../ui';
 import { FullScreenText } from '../fullScreenText';
 import { PermissionBanner } from '../permissions';
 import { RecordingFooter } from './RecordingFooter';
+import { SpeakQuestionButton } from './SpeakQuestionButton';
 import { useVisitRecording } from './useVisitRecording';
 
 interface QuestionPagerProps {
@@ -36,6 +37,7 @@ function QuestionPager({ record: { visit, clips }, initialQuestionId }: Question
   const question = questions[index];
   if (!question) return <Screen />;
 
+  const counterpartText = question.text[visit.counterpartLanguage];
   const isAnswered = clips.some((clip) => clip.question?.id === question.id);
   return (
     <FullScreenText
@@ -43,6 +45,16 @@ function QuestionPager({ record: { visit, clips }, initialQuestionId }: Question
       text={getLocalizedText(question.text, visit.counterpartLanguage)}
       language={visit.counterpartLanguage}
       caption={getLocalizedText(question.text, interfaceLanguage)}
+      captionAction={
+        counterpartText ? (
+          <SpeakQuestionButton
+            key={question.id}
+            text={counterpartText}
+            language={visit.counterpartLanguage}
+            disabled={recording.state?.status === 'recording'}
+          />
+        ) : null
+      }
       onClose={() => navigation.goBack()}
       footer={
         <RecordingFooter visitId={visit.id} recording={recording}>

@@ -6,9 +6,9 @@ import { recordClip, renderVisitScreen, startRecording } from '../../../test/ren
 import { getVisitClips } from '../../database/clips';
 import { getVisit } from '../../database/visits';
 
-async function openDiscardPrompt() {
+async function openDeletionPrompt() {
   await pressButton('Visit options');
-  fireEvent.press(await screen.findByText('Discard visit'));
+  fireEvent.press(await screen.findByText('Delete visit'));
 }
 
 test('shows the questions in the chosen counterpart language', async () => {
@@ -97,28 +97,28 @@ test('shows 0% and keeps Record without a template', async () => {
   expect(screen.getByLabelText('Record')).toBeEnabled();
 });
 
-test('discarding during a recording closes the microphone and deletes the audio', async () => {
+test('deleting the visit during a recording closes the microphone and deletes the audio', async () => {
   const { platform, database, visit } = await renderVisitScreen();
   await startRecording(platform);
   const [clip] = await getVisitClips(database, visit.id);
 
-  await openDiscardPrompt();
+  await openDeletionPrompt();
   await screen.findByText(/also deletes 1 /);
-  await act(async () => fireEvent.press(screen.getByText('Discard')));
+  await act(async () => fireEvent.press(screen.getByText('Delete')));
 
-  await screen.findByText('Visit discarded');
+  await screen.findByText('Visit deleted');
   expect(await getVisit(database, visit.id)).toBeNull();
   expect(platform.microphone.isStreaming).toBe(false);
   expect(await platform.fileSystem.fileExists(clip.audioPath)).toBe(false);
 });
 
-test('declining to discard keeps the visit', async () => {
+test('cancelling the deletion keeps the visit', async () => {
   const { database, visit } = await renderVisitScreen();
 
-  await openDiscardPrompt();
-  await pressButton('Keep visit');
+  await openDeletionPrompt();
+  await pressButton('Cancel');
 
-  await waitFor(() => expect(screen.queryByText('Discard this visit?')).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^Delete the visit/)).toBeNull());
   expect(await getVisit(database, visit.id)).toEqual(visit);
 });
 

@@ -15,7 +15,7 @@ const SKELETON_CARD_KEYS = [1, 2, 3];
 function VisitSkeleton() {
   const { t } = useTranslation();
   return (
-    <ScrollScreen aria-busy aria-label={t('common.loading')}>
+    <ScrollScreen role="status" aria-busy aria-label={t('common.loading')}>
       <Skeleton width={200} height={36} radius={radii.full} />
       {SKELETON_CARD_KEYS.map((key) => (
         <Skeleton key={key} height={136} radius={radii.card} />

@@ -5,13 +5,12 @@ export const visit = {
     hint: 'No rush. Photograph their card and name it later.',
     change: 'Set or change company',
   },
-  discard: {
-    action: 'Discard visit',
-    title: 'Discard this visit?',
-    message: 'The visit and any notes are deleted. This can’t be undone.',
-    confirm: 'Discard',
-    cancel: 'Keep visit',
-    done: 'Visit discarded',
+  deletion: {
+    action: 'Delete visit',
+    title: 'Delete the visit to “{{companyName}}”?',
+    message: 'Its notes, contacts and follow-ups are deleted.',
+    irreversible: 'You can’t undo it.',
+    done: 'Visit deleted',
   },
   question: {
     open: 'Shows the question full screen',

@@ -4,7 +4,7 @@ import type { KoreanCatalogue } from './KoreanCatalogue';
 export const activeVisit: KoreanCatalogue<typeof english> = {
   start: '방문 시작',
   quickVisit: '빠른 방문',
-  quickVisitHint: '바로 시작해요. 업체 이름은 나중에 정해도 돼요.',
+  quickVisitHint: '바로 시작해요. 업체명은 나중에 정해도 돼요.',
   status: { idle: '방문 중', recording: '녹음 중', interrupted: '녹음이 멈췄어요' },
   resume: {
     idle: '방문 이어 하기: {{name}}',

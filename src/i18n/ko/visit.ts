@@ -8,13 +8,12 @@ export const visit: KoreanCatalogue<typeof english> = {
     hint: '명함만 찍어 두고 나중에 정해도 돼요.',
     change: '업체 지정·변경',
   },
-  discard: {
-    action: '방문 기록 버리기',
-    title: '이 방문 기록을 버릴까요?',
-    message: '방문 기록과 메모가 삭제되고 되돌릴 수 없어요.',
-    confirm: '버리기',
-    cancel: '방문 계속하기',
-    done: '방문 기록을 버렸어요',
+  deletion: {
+    action: '방문 삭제',
+    title: '‘{{companyName}}’ 방문을 삭제할까요?',
+    message: '메모, 연락처, 후속 조치가 사라져요.',
+    irreversible: '되돌릴 수 없어요.',
+    done: '방문을 삭제했어요',
   },
   question: {
     open: '질문을 전체 화면으로 보여 줘요',
