@@ -24,6 +24,7 @@ import { LatestPhoto } from './LatestPhoto';
 import { MediaScreen } from './MediaScreen';
 import { PhotoKindSelector } from './PhotoKindSelector';
 import { QrCodePrompt } from './QrCodePrompt';
+import { RecordingBadge } from './RecordingBadge';
 import { useDetectedQrCode } from './useDetectedQrCode';
 import { useSavePhotos } from './useSavePhotos';
 
@@ -100,6 +101,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
           />
         )}
         <LatestPhoto visitId={visitId} disabled={isBusy} />
+        <RecordingBadge />
       </View>
       <PhotoKindSelector value={kind} onChange={setKind} />
       <View style={styles.controls}>

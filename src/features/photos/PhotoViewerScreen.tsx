@@ -8,7 +8,13 @@ import { setPhotoKind } from '../../database/businessCards';
 import { observeVisitPhotos } from '../../database/photos';
 import type { PhotoKind } from '../../domain/photo/photo';
 import { clampNumber } from '../../domain/plan/viewport';
-import { useAction, useExclusiveAction, useQuery, useServices } from '../../hooks';
+import {
+  useAction,
+  useDeleteConfirmation,
+  useExclusiveAction,
+  useQuery,
+  useServices,
+} from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { IconButton, spacing } from '../../ui';
 import { MediaScreen } from './MediaScreen';
@@ -18,7 +24,8 @@ import { PhotoPager } from './PhotoPager';
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>) {
   const { visitId, photoId } = route.params;
   const { t } = useTranslation();
-  const { database, mediaStore, platform } = useServices();
+  const confirmDeletion = useDeleteConfirmation();
+  const { database, mediaStore } = useServices();
   const loadedPhotos = useQuery(observeVisitPhotos, visitId);
   const [pageIndex, setPageIndex] = useState<number | null>(null);
 
@@ -34,15 +41,12 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
 
   const changeKind = useAction((id: string, kind: PhotoKind) => setPhotoKind(database, id, kind));
 
-  const [confirmDeletion] = useExclusiveAction(async (id: string) => {
+  const [confirmAndDeletePhoto] = useExclusiveAction(async (id: string) => {
     // After the deletion, `photoId` may no longer determine an index.
     setPageIndex(currentIndex);
-    const isConfirmed = await platform.dialogs.requestConfirmation({
+    const isConfirmed = await confirmDeletion({
       title: t('photos.deleteConfirmation.title'),
       message: t('photos.deleteConfirmation.message'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
     });
     if (isConfirmed) await mediaStore.deletePhoto(id);
   });
@@ -61,7 +65,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
             icon={Trash}
             color="textOnInverse"
             label={t('photos.deletePhoto')}
-            onPress={() => confirmDeletion(photo.id)}
+            onPress={() => confirmAndDeletePhoto(photo.id)}
           />
         )}
       </View>
