@@ -43,7 +43,13 @@ registerScreenshots('backup-shared', {
   runSteps: (page, t) => shareBackup(page, t('backup.create.submit')),
 });
 
-registerScreenshots('restore-preview', { ...BACKUP_FORM, runSteps: openRestore });
+registerScreenshots('restore-preview', {
+  ...BACKUP_FORM,
+  runSteps: async (page, t) => {
+    await openRestore(page, t);
+    await page.getByText(t('backup.restore.additions')).waitFor();
+  },
+});
 
 registerScreenshots('restore-truncated', {
   ...BACKUP_FORM,

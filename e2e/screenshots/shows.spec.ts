@@ -24,6 +24,12 @@ registerScreenshots('show-form-calendar', {
 
 registerScreenshots('show-home-empty', { scenario: 'emptyShow', screen: 'ShowHome' });
 registerScreenshots('show-home-progress', { scenario: 'activeVisit', screen: 'ShowHome' });
+registerScreenshots('show-home-targets', { scenario: 'imported', screen: 'ShowHome' });
+registerScreenshots('show-home-sections', {
+  scenario: 'trip',
+  screen: 'ShowHome',
+  runSteps: (page, t) => page.getByText(t('backup.status.never')).scrollIntoViewIfNeeded(),
+});
 registerScreenshots('show-home-long-names', { scenario: 'longNames', screen: 'ShowHome' });
 registerScreenshots('show-home-delete', {
   scenario: 'trip',

@@ -3,6 +3,8 @@ import { firstValueFrom } from 'rxjs';
 import { createTestContext } from '../../test/createTestContext';
 import { createTestPhoto, createTestVisit } from '../../test/factories/records';
 import { markShowsBackedUp, observeShowBackupStatus } from './showBackupStatus';
+import { saveFollowUp } from './summaryEdits';
+import { updateVisit } from './visits';
 
 async function createBackedUpVisit() {
   const { database } = await createTestContext();
@@ -22,6 +24,25 @@ test('counts a backed-up visit once after photos are added to it', async () => {
   for (const takenAt of [50, 40]) await createTestPhoto(database, { visitId: visit.id, takenAt });
 
   expect(await getStatus()).toEqual({ backedUpAt: 30, pendingVisitCount: 1, firstPendingAt: 40 });
+});
+
+test('counts a backed-up visit after its notes are edited', async () => {
+  const { database, visit, getStatus } = await createBackedUpVisit();
+
+  await updateVisit(database, visit.id, { notes: 'Ask for a sample' });
+
+  expect(await getStatus()).toEqual({ backedUpAt: 30, pendingVisitCount: 1, firstPendingAt: 30 });
+});
+
+test('counts a backed-up visit after its follow-up is edited', async () => {
+  const { database, visit, getStatus } = await createBackedUpVisit();
+  const followUp = { id: 'followUp', visitId: visit.id, text: 'Send drawing', createdAt: 20 };
+  await saveFollowUp(database, followUp);
+  await markShowsBackedUp(database, [visit.showId], 40);
+
+  await saveFollowUp(database, { ...followUp, text: 'Send both drawings' });
+
+  expect(await getStatus()).toMatchObject({ pendingVisitCount: 1 });
 });
 
 test('ignores the records of another show', async () => {

@@ -8,7 +8,6 @@ import { markShowsBackedUp } from '../../database/showBackupStatus';
 import { getShows } from '../../database/shows';
 import { BACKUP_MIME_TYPE, type BackupFile, type BackupScope } from '../../domain/backup/backup';
 import { useExclusiveAction, useServices } from '../../hooks';
-import { joinDetails } from '../../i18n';
 import { formatByteCount } from '../../i18n/formatByteCount';
 import { BottomBar, Button, EmptyState, ScrollScreen, Text } from '../../ui';
 
@@ -53,7 +52,7 @@ export function BackupResult({ file, scope }: { file: BackupFile; scope: BackupS
         message={t('backup.ready.message')}
       >
         <Text variant="footnote" weight="semibold" align="center">
-          {joinDetails([file.path.split('/').pop(), formatByteCount(file.byteCount)])}
+          {`${file.path.split('/').pop()}\n${formatByteCount(file.byteCount)}`}
         </Text>
       </EmptyState>
     </ScrollScreen>

@@ -1,5 +1,4 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Scale from 'lucide-react-native/icons/scale';
 import Search from 'lucide-react-native/icons/search';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,22 +6,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { observeShowFollowUps } from '../../database/followUps';
 import { observeShowHalls } from '../../database/halls';
-import { observeShowBackupStatus } from '../../database/showBackupStatus';
 import { observeShowSummary } from '../../database/showSummaries';
 import { observeActiveVisit } from '../../database/visits';
 import { observeWalkingOrder } from '../../database/walkingOrder';
 import { useQuery } from '../../hooks';
 import type { ScreenProps } from '../../routes';
-import { Banner, IconButton, ListGroup, ListRow, radii, ScrollScreen, Skeleton } from '../../ui';
+import { Banner, IconButton, radii, ScrollScreen, Skeleton } from '../../ui';
 import { QuickVisitBar } from '../activeVisit';
-import { BackupReminder, ShowBackupRow } from '../backup';
-import { ContactsLink } from '../contacts';
-import { FollowUpsLink } from '../followUps';
-import { DownloadWarningBanner, ReadinessRow } from '../offlineReadiness';
+import { BackupReminder, ShowBackupRow, useShowBackupStatus } from '../backup';
+import { DownloadWarningBanner } from '../offlineReadiness';
 import { useShowMenu } from '../shows';
-import { LanguageRow } from './LanguageRow';
 import { LaterTargets } from './LaterTargets';
 import { PlanWarningBanner } from './PlanWarningBanner';
+import { PreparationSection } from './PreparationSection';
+import { ResultLinks } from './ResultLinks';
 import { SetupCard } from './SetupCard';
 import { ShowHeading } from './ShowHeading';
 import { ShowLinks } from './ShowLinks';
@@ -36,7 +33,7 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
   const halls = useQuery(observeShowHalls, showId);
   const followUps = useQuery(observeShowFollowUps, showId);
   const activeVisit = useQuery(observeActiveVisit);
-  const backupStatus = useQuery(observeShowBackupStatus, showId);
+  const backupStatus = useShowBackupStatus(showId);
   const openShowMenu = useShowMenu();
   const show = summary?.show;
 
@@ -64,7 +61,7 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
     });
   }, [navigation, t, show, openShowMenu]);
 
-  if (!summary || !hallWalks || !halls || !followUps || !backupStatus) {
+  if (!summary || !hallWalks || !halls || !followUps) {
     return (
       <ScrollScreen aria-busy>
         <Skeleton width="80%" height={36} />
@@ -75,6 +72,7 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
     );
   }
 
+  const hasVisits = summary.visitCount > 0;
   const [nextTarget, ...laterTargets] = hallWalks
     .flatMap(({ targets }) => targets)
     .filter((target) => target.id !== activeVisit?.exhibitorId);
@@ -103,24 +101,19 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
       ) : (
         <SetupCard summary={summary} />
       )}
-      {!activeVisit && <BackupReminder showId={showId} status={backupStatus} />}
+      {backupStatus && !activeVisit && <BackupReminder showId={showId} status={backupStatus} />}
       <ShowLinks summary={summary} planCount={halls.filter((hall) => hall.planImagePath).length} />
-      <ListGroup>
-        {followUps.length > 0 && <FollowUpsLink showId={showId} followUps={followUps} />}
-        {summary.visitCount > 0 && <ContactsLink showId={showId} />}
-        {summary.visitCount > 1 && (
-          <ListRow
-            icon={Scale}
-            title={t('comparison.title')}
-            subtitle={t('comparison.description')}
-            onPress={() => navigation.navigate('Comparison', { showId })}
-          />
-        )}
-        {summary.visitCount > 0 && <ShowBackupRow showId={showId} status={backupStatus} />}
-        <ReadinessRow show={summary.show} />
-        <LanguageRow show={summary.show} />
-      </ListGroup>
+      {hasVisits ? (
+        <ResultLinks summary={summary} followUps={followUps} />
+      ) : (
+        <PreparationSection show={summary.show} />
+      )}
       <LaterTargets targets={laterTargets} />
+      {hasVisits && (
+        <PreparationSection show={summary.show}>
+          {backupStatus && <ShowBackupRow showId={showId} status={backupStatus} />}
+        </PreparationSection>
+      )}
     </ScrollScreen>
   );
 }

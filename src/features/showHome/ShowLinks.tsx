@@ -11,7 +11,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { observePhrases } from '../../database/phrases';
 import type { ShowSummary } from '../../database/showSummaries';
 import { useQuery } from '../../hooks';
-import { joinDetails, useInterfaceLanguage } from '../../i18n';
 import { Card, Icon, spacing, Text } from '../../ui';
 import { useShowLanguage } from '../offlineReadiness';
 
@@ -22,7 +21,7 @@ export function ShowLinks({ summary, planCount }: { summary: ShowSummary; planCo
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
-  const languages = new Set([useInterfaceLanguage(), useShowLanguage(summary.show)]);
+  const language = useShowLanguage(summary.show);
   const phraseCount = useQuery(observePhrases)?.length;
   const links = [
     {
@@ -46,18 +45,10 @@ export function ShowLinks({ summary, planCount }: { summary: ShowSummary; planCo
       detail: t('showHome.links.visitCount', { count: summary.visitCount }),
     },
     {
-      routeName: 'Report',
-      icon: FileText,
-      title: t('showHome.links.report'),
-      detail: t('showHome.links.companyCount', { count: summary.visitedCount }),
-    },
-    {
       routeName: 'Interpreter',
       icon: Languages,
       title: t('showHome.links.interpreter'),
-      detail: joinDetails(
-        [...languages].map((language) => language && t(`common.languages.${language}`)),
-      ),
+      detail: language ? t(`common.languages.${language}`) : '',
     },
     {
       routeName: 'Phrases',
@@ -66,6 +57,12 @@ export function ShowLinks({ summary, planCount }: { summary: ShowSummary; planCo
       detail: phraseCount
         ? t('showHome.links.phraseCount', { count: phraseCount })
         : t('showHome.links.noPhrases'),
+    },
+    {
+      routeName: 'Report',
+      icon: FileText,
+      title: t('showHome.links.report'),
+      detail: t('showHome.links.companyCount', { count: summary.visitedCount }),
     },
   ] as const;
 

@@ -53,5 +53,6 @@ export const showHome = {
     more_one: 'And {{count, number}} more hall.',
     more_other: 'And {{count, number}} more halls.',
   },
+  preparation: 'Trip setup',
   laterTargets: 'Later targets',
 };

@@ -14,7 +14,7 @@ export const showHome: KoreanCatalogue<typeof english> = {
     openReport: '보고서 보기',
   },
   noExhibitors: {
-    title: '참가업체 목록을 추가해요',
+    title: '참가업체 목록을 추가해 주세요',
     message: '전시회 팩이나 엑셀·CSV 목록을 가져오면 업체를 검색하고 방문 대상을 고를 수 있어요.',
   },
   noTargets: {
@@ -31,9 +31,9 @@ export const showHome: KoreanCatalogue<typeof english> = {
     visits: '방문 기록',
     visitCount_other: '{{count, number}}건',
     interpreter: '통역',
-    phrases: '자주 쓰는 문장',
+    phrases: '저장한 문장',
     phraseCount: '{{count, number}}개',
-    noPhrases: '보여 주고 들려주기',
+    noPhrases: '문장 추가',
     report: '출장 보고서',
     companyCount_other: '{{count, number}}개사',
   },
@@ -47,5 +47,6 @@ export const showHome: KoreanCatalogue<typeof english> = {
       '{{hallName}}: 직접 추가한 배치도를 유지했어요. 팩의 배치도와 위치를 쓰려면 지금 배치도를 삭제하고 다시 가져와 주세요.',
     more_other: '그 외 {{count, number}}개 홀이 더 있어요.',
   },
+  preparation: '출장 준비',
   laterTargets: '이어서 방문할 곳',
 };
