@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { createThemedStyles } from './createThemedStyles';
 import { Text } from './Text';
@@ -14,6 +14,12 @@ interface FieldProps {
 /** Lays out a form control between its label and its validation error. */
 export function Field({ label, error, children }: FieldProps) {
   const styles = useFieldStyles();
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View style={styles.field}>
       <Text variant="footnote" weight="semibold" color="textSecondary">
@@ -21,7 +27,7 @@ export function Field({ label, error, children }: FieldProps) {
       </Text>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="footnote" color="danger">
+        <Text role="alert" variant="footnote" color="danger">
           {error}
         </Text>
       ) : null}

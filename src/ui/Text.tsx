@@ -4,6 +4,7 @@ import type { ColorName } from './tokens';
 import {
   detectFontLanguage,
   getTextStyle,
+  MAX_FONT_SIZE_MULTIPLIER,
   type FontWeight,
   type TextLanguage,
   type TextVariant,
@@ -39,6 +40,7 @@ export function Text({
     <NativeText
       accessibilityLanguage={language}
       lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
       style={[
         getTextStyle(variant, weight, fontLanguage),
         { color: colors[color], textAlign: align },

@@ -4,7 +4,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
-import { getTextStyle, type TextVariant } from './typography';
+import { getTextStyle, MAX_FONT_SIZE_MULTIPLIER, type TextVariant } from './typography';
 import { useTheme } from './useTheme';
 
 export interface TextInputProps extends Omit<NativeTextInputProps, 'value'> {
@@ -37,6 +37,7 @@ export function TextInput({
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
       textAlignVertical={inputProps.multiline ? 'top' : 'center'}
       style={[
         fontStyle,

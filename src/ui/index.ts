@@ -31,15 +31,7 @@ export { StatusRow } from './StatusRow';
 export { TaskProgressBar } from './TaskProgressBar';
 export { Text, type TextProps } from './Text';
 export { TextField } from './TextField';
-export {
-  MIN_TOUCH_SIZE,
-  radii,
-  SCREEN_MARGIN,
-  shadows,
-  spacing,
-  type ColorName,
-  type Theme,
-} from './tokens';
+export { MIN_TOUCH_SIZE, radii, SCREEN_MARGIN, shadows, spacing, type ColorName } from './tokens';
 export { fontFamilies, textVariants } from './typography';
 export { useAppFonts } from './useAppFonts';
 export { useTheme } from './useTheme';

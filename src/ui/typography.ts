@@ -16,6 +16,9 @@ export const textVariants = {
   caption: { fontSize: 12, lineHeight: 16, letterSpacing: 0, weight: 'semibold' },
 } as const;
 
+/** WCAG requires 200%; the largest iOS sizes, above 300%, would push fixed bars off the screen. */
+export const MAX_FONT_SIZE_MULTIPLIER = 2;
+
 export type FontWeight = keyof typeof fontFamilies;
 export type TextVariant = keyof typeof textVariants;
 export type TextLanguage = 'zh' | 'ja' | 'en' | 'ko';
