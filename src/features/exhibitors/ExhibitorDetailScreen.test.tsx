@@ -89,7 +89,7 @@ test('has no menu for an imported exhibitor', async () => {
 test('names the visits that a deletion removes, and keeps them on Cancel', async () => {
   const { database, visit } = await requestDeletion();
 
-  expect(await screen.findByText(/also deletes 1 visit and 1 clip/)).toBeOnTheScreen();
+  expect(await screen.findByText(/also deletes 1 visit and 1 recording/)).toBeOnTheScreen();
   await pressButton('Cancel');
 
   await screen.findByRole('button', { name: 'Start visit' });

@@ -6,6 +6,7 @@ import type { Hall } from '../../domain/show/hall';
 import { useExclusiveAction, useServices } from '../../hooks';
 import { removePlan } from '../../services/planImages';
 import { ListRow } from '../../ui';
+import { formatHallName } from '../exhibitors';
 
 export function RemovePlanRow({ hall }: { hall: Hall }) {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function RemovePlanRow({ hall }: { hall: Hall }) {
 
   const [confirmRemoval] = useExclusiveAction(async () => {
     const isConfirmed = await services.platform.dialogs.requestConfirmation({
-      title: t('planImport.remove.title', { hallName: hall.name }),
+      title: t('planImport.remove.title', { hallName: formatHallName(t, hall.name) }),
       message: t('planImport.remove.message'),
       confirmLabel: t('planImport.remove.confirm'),
       cancelLabel: t('common.cancel'),

@@ -23,7 +23,7 @@ export function DataSection() {
       <ListGroup>
         <ListRow
           icon={Share}
-          title={t('recovery.exportData')}
+          title={t('settings.data.exportAction')}
           subtitle={t('settings.data.exportDescription')}
           trailing={isExporting ? spinner : null}
           onPress={isBusy ? undefined : exportData}

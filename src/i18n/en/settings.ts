@@ -14,8 +14,9 @@ export const settings = {
     temporary: 'Temporary files',
   },
   data: {
-    title: 'Your data',
-    exportDescription: 'Raw files to open on a computer. They can’t be restored here.',
+    title: 'Advanced',
+    exportAction: 'Export raw files',
+    exportDescription: 'For repair on a computer. To keep a copy you can restore, use Back up.',
   },
   deletion: {
     action: 'Delete all data',
@@ -23,7 +24,7 @@ export const settings = {
     pending: 'Deleting…',
     title: 'Delete all data?',
     message: 'Every show, phrase, template of your own and setting will be erased.',
-    emptyMessage: 'Any recordings and photos go too. You can’t undo it.',
+    emptyMessage: 'Any recordings and photos go too. This can’t be undone.',
     confirm: 'Delete everything',
     done: 'All data deleted',
     incompleteTitle: 'Some files are still on this phone',

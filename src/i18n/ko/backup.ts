@@ -8,15 +8,15 @@ export const backup: KoreanCatalogue<typeof english> = {
   create: {
     action: '백업하기',
     description: '전시회 하나 또는 전체를 파일로 저장해요',
-    heading: '휴대폰 밖에도 보관하세요',
+    heading: '휴대폰 밖에도 보관해 두세요',
     message: 'zip 파일 하나로 만들어 컴퓨터나 드라이브, 메신저로 보낼 수 있어요.',
     scope: '백업 대상',
     everything: '전체',
-    everythingDescription: '모든 전시회와 내 템플릿, 저장한 문구',
+    everythingDescription: '모든 전시회와 내 템플릿, 저장한 문장',
     full: { title: '녹음 포함', description: '기록, 사진, 배치도와 녹음을 모두 담아요' },
     small: {
       title: '녹음 제외',
-      description: '받아쓴 글은 담겨요. 녹음은 나중에 녹음 포함 백업으로 추가할 수 있어요.',
+      description: '받아쓴 글은 담고 음성만 빼요. 녹음은 나중에 따로 백업할 수 있어요.',
     },
     privacy: '백업 파일에는 비밀번호가 없어요. 파일을 가진 사람은 누구나 기록을 볼 수 있어요.',
     submit: '백업 만들기',
@@ -82,7 +82,7 @@ export const backup: KoreanCatalogue<typeof english> = {
     },
     newerVersion: {
       title: '앱을 먼저 업데이트해 주세요',
-      message: '더 새로운 버전의 앱에서 만든 백업이에요.',
+      message: '더 최신 버전의 앱에서 만든 백업이에요.',
     },
     unsafePath: {
       title: '안전하지 않은 백업이에요',

@@ -8,7 +8,7 @@ export const floorPlan: KoreanCatalogue<typeof english> = {
   closeSearch: '검색 닫기',
   fit: '홀 전체 보기',
   addPlan: '배치도 추가',
-  changePlan: '배치도 교체 또는 삭제',
+  changePlan: '배치도 바꾸기 또는 삭제',
   unreadablePlan: '{{hall}} 배치도를 열 수 없어요. 위쪽 메뉴에서 다른 이미지로 바꿔 주세요.',
   remaining: '{{targetCount, number}}곳 남음',
   booth: {

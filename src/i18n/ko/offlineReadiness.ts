@@ -50,6 +50,6 @@ export const offlineReadiness: KoreanCatalogue<typeof english> = {
     action: '공간 확보',
     instructionsTitle: '저장 공간 확보하기',
     instructions:
-      '휴대폰 설정의 저장 공간에서 필요 없는 동영상이나 앱을 지워 주세요. 지난 전시회는 보고서를 내보낸 뒤 삭제해도 돼요. 녹음 1시간에 약 115 MB가 필요해요.',
+      '휴대폰 설정의 저장 공간에서 필요 없는 동영상이나 앱을 지워 주세요. 지난 전시회는 보고서를 내보낸 뒤 삭제해도 돼요. 녹음 1시간에 약 115MB가 필요해요.',
   },
 };

@@ -8,7 +8,7 @@ export const packErrors: KoreanCatalogue<typeof english> = {
     unsupportedFormat: '참가업체 목록(엑셀, CSV, JSON)이나 전시회 팩을 골라 주세요.',
     unsupportedEncoding: '읽을 수 없는 글자가 있어요. UTF-8로 저장한 뒤 다시 시도해 주세요.',
     unreadableWorkbook:
-      '엑셀 파일로 열 수 없어요. 암호가 걸려 있거나 손상됐다면 암호 없이 새로 저장해 주세요.',
+      '엑셀 파일로 열 수 없어요. 비밀번호가 걸려 있거나 손상됐다면 비밀번호 없이 새로 저장해 주세요.',
     invalidJson:
       '이 위치에서 파일이 손상됐거나 잘렸어요. 쉼표, 따옴표, 괄호가 빠지거나 더 들어갔는지 확인해 주세요.',
     invalidQuotes: '여기서 시작한 따옴표가 제대로 닫히지 않았어요.',

@@ -38,7 +38,7 @@ export const packImport: KoreanCatalogue<typeof english> = {
     name: '업체명',
     localName: '현지어 업체명',
     booth: '부스',
-    hall: '홀',
+    hall: '전시홀',
     country: '국가',
     categories: '품목',
     website: '웹사이트',
@@ -75,7 +75,7 @@ export const packImport: KoreanCatalogue<typeof english> = {
   failure: {
     title: '파일을 가져오지 못했어요',
     unexpected:
-      '파일을 열거나 저장하지 못했어요. 다운로드가 끝났는지, 휴대폰에 여유 공간이 있는지 확인해 주세요.',
+      '파일을 열거나 저장하지 못했어요. 파일을 끝까지 내려받았는지, 휴대폰에 여유 공간이 있는지 확인해 주세요.',
     unchanged: '기존 데이터는 그대로예요.',
     chooseAgain: '다른 파일 선택',
     chooseEncoding: '문자 인코딩 선택',

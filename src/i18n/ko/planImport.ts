@@ -4,7 +4,7 @@ import type { KoreanCatalogue } from './KoreanCatalogue';
 export const planImport: KoreanCatalogue<typeof english> = {
   addTitle: '배치도 추가',
   replaceTitle: '배치도 바꾸기',
-  hall: '홀',
+  hall: '전시홀',
   newHall: '새 홀',
   hallName: '홀 이름',
   hallNamePlaceholder: '예: 3홀',

@@ -17,8 +17,10 @@ export const settings: KoreanCatalogue<typeof english> = {
     temporary: '임시 파일',
   },
   data: {
-    title: '내 데이터',
-    exportDescription: '컴퓨터에서 여는 원본 파일이에요. 복원에는 쓸 수 없어요.',
+    title: '고급',
+    exportAction: '원본 파일 내보내기',
+    exportDescription:
+      '컴퓨터에서 데이터를 살펴볼 때 써요. 복원할 사본은 ‘백업하기’로 만들어 주세요.',
   },
   deletion: {
     action: '모든 데이터 삭제',
