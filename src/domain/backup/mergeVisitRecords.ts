@@ -1,5 +1,5 @@
 import type { Clip } from '../clip/clip';
-import type { FollowUp } from '../followUp/followUp';
+import { type FollowUp, isUserOwned } from '../followUp/followUp';
 import type { Term } from '../terms/visitTerm';
 import type { Timestamp } from '../time/time';
 import type { Visit } from '../visit/visit';
@@ -84,7 +84,7 @@ export function mergeVisitRecords(
       stored.visits,
       stored.followUps,
       archived.followUps,
-      ({ isEdited, isDone, dueDate }) => isEdited || isDone || dueDate !== null,
+      isUserOwned,
     ),
     terms: mergeGeneratedItems(
       stored.visits,

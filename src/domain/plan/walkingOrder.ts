@@ -1,4 +1,5 @@
 import type { Exhibitor } from '../exhibitor/exhibitor';
+import { groupBy } from '../report/groupBy';
 import { findShortPath } from './findShortPath';
 import type { Point } from './viewport';
 
@@ -57,12 +58,10 @@ export function buildHallWalks(
   targets: readonly Exhibitor[],
   visitedExhibitors: readonly Exhibitor[],
 ): HallWalk[] {
-  const targetsByHallId = new Map<string | null, Exhibitor[]>();
-  for (const target of sortNaturally(targets, ({ hallName }) => hallName ?? '')) {
-    const hallTargets = targetsByHallId.get(target.hallId) ?? [];
-    hallTargets.push(target);
-    targetsByHallId.set(target.hallId, hallTargets);
-  }
+  const targetsByHallId = groupBy(
+    sortNaturally(targets, ({ hallName }) => hallName ?? ''),
+    ({ hallId }) => hallId,
+  );
   const walks = [...targetsByHallId].map(([hallId, hallTargets]): HallWalk => {
     const start =
       visitedExhibitors.find((visited) => visited.hallId === hallId && visited.position) ?? null;

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { countShowContents } from '../../database/showContents';
 import type { Show } from '../../domain/show/show';
-import { useAction, useServices } from '../../hooks';
+import { useAction, useDeleteConfirmation, useServices } from '../../hooks';
 import { formatDeletedContents } from '../../i18n';
 import { deleteShow } from '../../services/deleteShow';
 import { useOptionPicker } from '../optionPicker';
@@ -22,15 +22,13 @@ export function useShowMenu(): (show: Show) => void {
   const pickOption = useOptionPicker();
   const startImport = useImportPack();
   const sharePack = useSharePack();
+  const confirmDeletion = useDeleteConfirmation();
 
   async function confirmAndDeleteShow(show: Show) {
     const counts = await countShowContents(services.database, show.id);
-    const isConfirmed = await services.platform.dialogs.requestConfirmation({
+    const isConfirmed = await confirmDeletion({
       title: t('shows.deletion.title', { name: show.name }),
       message: formatDeletedContents(t, counts) ?? t('shows.deletion.emptyMessage'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteShow(services, show.id);
