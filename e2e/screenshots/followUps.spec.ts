@@ -4,7 +4,9 @@ const tripFollowUps = { scenario: 'trip', screen: 'FollowUps' };
 
 function openDueDateSheet(page, t) {
   return page
-    .getByRole('button', { name: t('followUps.dueDate.add', { text: '' }) })
+    .getByRole('button', {
+      name: new RegExp(t('followUps.dueDate.change', { date: '.+', text: '' })),
+    })
     .first()
     .click();
 }

@@ -42,7 +42,6 @@ async function prepareSummaryUpdate(
         ...item,
         id: generateId(),
         visitId: visit.id,
-        dueDate: null,
         isDone: false,
         isEdited: false,
         // Distinct timestamps preserve the spoken order.

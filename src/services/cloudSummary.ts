@@ -53,10 +53,14 @@ function createCloudDraft(
   { visit, followUps }: VisitRecord,
 ): SummaryDraft {
   const keyPoints = visit.summary?.keyPoints ?? [];
+  const knownFollowUps = [...deviceDraft.followUps, ...followUps];
+  const dueDatesByKey = new Map(knownFollowUps.map((item) => [item.sourceKey, item.dueDate]));
   return {
     text: result.summary,
     keyPoints: assignSourceKeys(result.keyPoints, [...keyPoints, ...deviceDraft.keyPoints]),
-    followUps: assignSourceKeys(result.followUps, [...followUps, ...deviceDraft.followUps]),
+    followUps: assignSourceKeys(result.followUps, [...followUps, ...deviceDraft.followUps]).map(
+      (item) => ({ ...item, dueDate: dueDatesByKey.get(item.sourceKey) ?? null }),
+    ),
     source: 'cloud',
     requestHash: result.requestHash,
     generatedAt: deviceDraft.generatedAt,

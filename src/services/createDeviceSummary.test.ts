@@ -68,3 +68,20 @@ test('does not restore a deleted price as a sentence', async () => {
 
   expect(summary).toEqual({ text: expect.not.stringContaining('12'), keyPoints: [] });
 });
+
+test.each(['en', 'ko'])('omits key points that only restate a term in %s', async (language) => {
+  const clips = [SUPPLIER_ANSWERS.price, SUPPLIER_ANSWERS.certificates].map((answer) => ({
+    transcript: answer.zh,
+    translation: answer[language],
+  }));
+
+  expect((await summarizeVisit({ clips, language })).keyPoints).toEqual([]);
+});
+
+test('keeps a key point that qualifies a term', async () => {
+  const { keyPoints } = await summarizeVisit({
+    notes: 'MOQ 50\nThe warranty is 18 months, in China only.',
+  });
+
+  expect(keyPoints).toEqual(['The warranty is 18 months, in China only.']);
+});

@@ -69,9 +69,12 @@ export function createDeviceSummary(
   { platform, i18n }: Pick<Services, 'platform' | 'i18n'>,
   record: VisitRecord,
 ): SummaryDraft {
+  const generatedAt = platform.clock.getTimestamp();
   const { introduction, remark, keyPoints, followUps } = extractSummary({
     ...record,
     notes: record.visit.notes,
+    generatedAt,
+    utcOffsetMinutes: record.visit.utcOffsetMinutes,
     language: getInterfaceLanguage(i18n),
     deletedTerms: listDeletedTerms(record),
     reservedSourceKeys: listReservedSourceKeys(record.visit),
@@ -84,6 +87,6 @@ export function createDeviceSummary(
     keyPoints,
     followUps,
     source: 'device',
-    generatedAt: platform.clock.getTimestamp(),
+    generatedAt,
   };
 }

@@ -30,8 +30,8 @@ test('leaves a finished visit unchanged', async () => {
 });
 
 test.each([
-  ['en', 'Motors supplier. Visited the booth and saved 1 photo.'],
-  ['ko', 'Motors 분야 업체입니다. 부스를 방문했습니다(사진 1장).'],
+  ['en', 'Listed under Motors. Visited the booth and saved 1 photo.'],
+  ['ko', '전시 품목: Motors. 부스를 방문했습니다(사진 1장).'],
 ])('summarizes a visit with only a photo in %s', async (language, expectedText) => {
   const { services, database } = await createTestContext();
   await services.i18n.changeLanguage(language);

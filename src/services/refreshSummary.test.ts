@@ -49,7 +49,7 @@ test('replaces generated items after a correction', async () => {
 
   expect(await correctTranslation()).toMatchObject({
     keyPoints: ['The MOQ is 15.'],
-    followUps: ['“I will send a drawing.”'],
+    followUps: ['Receive a drawing'],
   });
 });
 

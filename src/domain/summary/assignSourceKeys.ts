@@ -4,10 +4,16 @@ import type { ExtractedItem } from './extractSummary';
 import type { KeyPoint } from './summary';
 
 const MIN_OVERLAP_RATIO = 0.6;
+/** `rewriteAsTask` adds these verbs, which a rephrasing rarely repeats. */
+const TASK_VERB_PATTERN = /^receive | 받기$/;
 
 /** Character bigrams tolerate English inflections and Korean particles. */
 function collectBigrams(text: string): Set<string> {
-  const words = text.toLowerCase().match(/[a-z\d가-힣]{2,}/g) ?? [];
+  const words =
+    text
+      .toLowerCase()
+      .replace(TASK_VERB_PATTERN, '')
+      .match(/[a-z\d가-힣]{2,}/g) ?? [];
   return new Set(
     words.flatMap((word) =>
       Array.from({ length: word.length - 1 }, (_, index) => word.slice(index, index + 2)),

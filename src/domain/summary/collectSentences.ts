@@ -5,6 +5,7 @@ import {
   INTERFACE_LANGUAGES,
   type InterfaceLanguage,
 } from '../language/language';
+import type { Timestamp } from '../time/time';
 import { classifySentence, type SentenceClassification } from './classifySentence';
 import { splitSentences } from './splitSentences';
 
@@ -19,9 +20,13 @@ export interface Sentence extends SentenceClassification {
   readonly sourceKey: string;
   readonly text: string;
   readonly isUserAuthored: boolean;
+  /** Absent for a sentence of the notes. */
+  readonly spokenAt?: Timestamp;
   /** True for the sentence of a clip or turn that answers its question most directly. */
   readonly isAnswer: boolean;
 }
+
+export const NOTES_SOURCE_ID = 'notes';
 
 /** An answer shorter than this that names no topic, such as "About 860.", needs its question. */
 const MIN_STANDALONE_LENGTH: Readonly<Record<InterfaceLanguage, number>> = { en: 28, ko: 16 };
@@ -50,11 +55,16 @@ function createSentence(text: string, sourceKey: string, isUserAuthored: boolean
   };
 }
 
-function splitSpeech(speech: string, sourceId: string, isUserAuthored: boolean): Sentence[] {
+function splitSpeech(
+  speech: string,
+  { id, spokenAt }: Pick<TurnContent, 'id' | 'spokenAt'>,
+  isUserAuthored: boolean,
+): Sentence[] {
   // An index-based key survives a correction of the sentence's text.
-  return splitSentences(speech).map((text, index) =>
-    createSentence(text, `${sourceId}:${index}`, isUserAuthored),
-  );
+  return splitSentences(speech).map((text, index) => ({
+    ...createSentence(text, `${id}:${index}`, isUserAuthored),
+    spokenAt,
+  }));
 }
 
 function markAnswer(
@@ -77,7 +87,11 @@ function markAnswer(
 }
 
 function collectClipSentences(clip: Clip, language: InterfaceLanguage): Sentence[] {
-  const sentences = splitSpeech(getReadableText(clip, language), clip.id, clip.kind === 'memo');
+  const sentences = splitSpeech(
+    getReadableText(clip, language),
+    { id: clip.id, spokenAt: clip.recordedAt },
+    clip.kind === 'memo',
+  );
   if (!clip.question) return sentences;
   return markAnswer(sentences, getLocalizedText(clip.question.text, language), language);
 }
@@ -93,7 +107,7 @@ function collectTurnSentences(
   const sentencesByTurn = turns.map((turn) =>
     splitSpeech(
       getReadableText({ ...turn, transcript: turn.original }, language),
-      turn.id,
+      turn,
       turn.side === 'me',
     ),
   );
@@ -112,7 +126,7 @@ export function collectSentences({ clips, turns = [], notes, language }: Summary
   const clipSentences = clips.flatMap((clip) => collectClipSentences(clip, language));
   // A content-based key survives the insertion of a line above the sentence.
   const noteSentences = splitSentences(notes).map((text) =>
-    createSentence(text, `notes:${normalizeSentence(text)}`, true),
+    createSentence(text, `${NOTES_SOURCE_ID}:${normalizeSentence(text)}`, true),
   );
 
   const sentencesByText = new Map<string, Sentence>();

@@ -11,7 +11,13 @@ const PRICE_QUESTION = {
 };
 
 function summarizeClips(clips, { notes = '', language = 'en' } = {}) {
-  const summary = extractSummary({ clips: clips.map((clip) => buildClip(clip)), notes, language });
+  const summary = extractSummary({
+    clips: clips.map((clip) => buildClip(clip)),
+    notes,
+    language,
+    generatedAt: 0,
+    utcOffsetMinutes: 0,
+  });
   const getTexts = (items) => items.map(({ text }) => text);
   return {
     ...summary,
@@ -38,7 +44,7 @@ test('selects the commercial terms of an English translation', () => {
       'The lead time for production is 4 weeks after the deposit.',
       'This model has CE and UL certification.',
     ],
-    followUps: ['“I will send you a quotation by next Friday.”'],
+    followUps: ['Receive a quotation'],
   });
 });
 
@@ -48,7 +54,7 @@ test('selects the commercial terms of a Korean translation', () => {
     keyPoints: ['850위안', '50대', '7일', '4주', '인증'].map((term) =>
       expect.stringContaining(term),
     ),
-    followUps: ['“다음 주 금요일까지 견적서를 보내 드리겠습니다.”'],
+    followUps: ['견적서 받기'],
   });
 });
 

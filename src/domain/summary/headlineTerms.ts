@@ -1,7 +1,7 @@
 import type { InterfaceLanguage } from '../language/language';
 import { parseQuantities } from '../terms/parseQuantities';
 import type { Term } from '../terms/visitTerm';
-import type { Sentence } from './collectSentences';
+import { NOTES_SOURCE_ID, type Sentence } from './collectSentences';
 
 const HEADLINE_KINDS = [
   { kind: 'unitPrice', topic: 'price' },
@@ -30,7 +30,7 @@ export function findHeadlineSentences(
 ): Sentence[] {
   return groupHeadlineTerms(terms).flatMap((group) =>
     group.terms.flatMap(({ value, evidence }) => {
-      const keyPrefix = evidence?.sourceKind === 'notes' ? 'notes' : evidence?.sourceId;
+      const keyPrefix = evidence?.sourceKind === 'notes' ? NOTES_SOURCE_ID : evidence?.sourceId;
       const candidates = sentences
         .map((sentence) => ({
           sentence,

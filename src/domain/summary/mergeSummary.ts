@@ -1,5 +1,6 @@
-import type { FollowUp } from '../followUp/followUp';
-import type { ExtractedItem } from './extractSummary';
+import { type FollowUp, isUserOwned } from '../followUp/followUp';
+import { NOTES_SOURCE_ID } from './collectSentences';
+import type { ExtractedFollowUp, ExtractedItem } from './extractSummary';
 import { MAX_KEY_POINT_COUNT } from './selectKeyPoints';
 import type { KeyPoint, Summary } from './summary';
 
@@ -9,11 +10,11 @@ export interface SummaryDraft extends Pick<
   'text' | 'source' | 'requestHash' | 'generatedAt'
 > {
   readonly keyPoints: readonly ExtractedItem[];
-  readonly followUps: readonly ExtractedItem[];
+  readonly followUps: readonly ExtractedFollowUp[];
 }
 
 export interface FollowUpChanges {
-  readonly additions: readonly ExtractedItem[];
+  readonly additions: readonly ExtractedFollowUp[];
   readonly deletedIds: readonly string[];
 }
 
@@ -60,23 +61,25 @@ export function mergeSummary(
   };
 }
 
-function isUserOwned({ sourceKey, isEdited, isDone, dueDate }: FollowUp): boolean {
-  return sourceKey === null || isEdited || isDone || dueDate !== null;
+/** A note keeps its first due date, because each regeneration counts from the current day. */
+function isUpToDate({ text, dueDate }: FollowUp, generated?: ExtractedFollowUp): boolean {
+  if (generated?.text !== text) return false;
+  return generated.dueDate === dueDate || generated.sourceKey.startsWith(`${NOTES_SOURCE_ID}:`);
 }
 
 /** Replaces outdated generated follow-ups. One that the user added, edited, dated or completed stays. */
 export function planFollowUpChanges(
   current: readonly FollowUp[],
-  generated: readonly ExtractedItem[],
+  generated: readonly ExtractedFollowUp[],
   dismissedSourceKeys: readonly string[],
 ): FollowUpChanges {
-  const generatedTexts = new Map<string | null, string>(
-    generated.map(({ sourceKey, text }) => [sourceKey, text]),
+  const generatedByKey = new Map<string | null, ExtractedFollowUp>(
+    generated.map((item) => [item.sourceKey, item]),
   );
   const excludedKeys = new Set<string | null>(dismissedSourceKeys);
   const deletedIds: string[] = [];
   for (const followUp of current) {
-    if (isUserOwned(followUp) || generatedTexts.get(followUp.sourceKey) === followUp.text) {
+    if (isUserOwned(followUp) || isUpToDate(followUp, generatedByKey.get(followUp.sourceKey))) {
       excludedKeys.add(followUp.sourceKey);
     } else {
       deletedIds.push(followUp.id);

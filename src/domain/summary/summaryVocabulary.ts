@@ -102,6 +102,8 @@ export const REMINDER_VOCABULARY: Vocabulary = {
     '^to-?do',
     'follow[ -]up',
     'remember to',
+    '^worth (?:an? )?(?:\\w+ )?(?:audit|visit|trial|call|checking|testing)',
+    'needs? (?:checking|confirming|confirmation|review)',
   ],
   ko: [
     '(?:보내기|받기|하기|보기|[할낼볼을] ?것|요청|(?:확인|검토) ?필요)\\.?$',
@@ -135,6 +137,15 @@ export const SMALL_TALK_VOCABULARY: Vocabulary = {
     '잠시만|잠깐만',
     '좋은 질문',
   ],
+};
+
+/** Words that add nothing to the value of a warranty or certification term. */
+export const RESTATEMENT_VOCABULARY: Vocabulary = {
+  en: [
+    'the|this|it|we|our|an?|and|of|for|is|are|has|have|models?|products?',
+    'certifi(?:ed|cates?|cations?)|warranty|period|months?|years?',
+  ],
+  ko: ['모델|제품|인증|보증|기간|개월|년', '받았습니다|있습니다|입니다', '[이가은는을를와과및]'],
 };
 
 /** Compiles both languages into one pattern, because notes mix them. */

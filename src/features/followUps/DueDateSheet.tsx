@@ -1,12 +1,10 @@
-import { addDays } from 'date-fns/addDays';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { observeFollowUp, updateFollowUp } from '../../database/followUps';
+import { addIsoDays } from '../../domain/followUp/parseDeadline';
 import type { IsoDate } from '../../domain/time/time';
 import { useCloseSheet, useExclusiveAction, useQuery, useServices, useToday } from '../../hooks';
 import { formatDate, useInterfaceLanguage } from '../../i18n';
@@ -32,7 +30,7 @@ export function DueDateSheet({ navigation, route }: ScreenProps<'DueDate'>) {
   const closeSheet = useCloseSheet(false);
 
   const [saveDueDate] = useExclusiveAction(async (date: IsoDate | null) => {
-    await updateFollowUp(database, followUpId, { dueDate: date });
+    await updateFollowUp(database, followUpId, { dueDate: date, isEdited: true });
     navigation.goBack();
   });
 
@@ -56,7 +54,7 @@ export function DueDateSheet({ navigation, route }: ScreenProps<'DueDate'>) {
       </Text>
       <View style={styles.presets}>
         {PRESETS.map(({ name, dayCount }) => {
-          const date = formatISO(addDays(parseISO(today), dayCount), { representation: 'date' });
+          const date = addIsoDays(today, dayCount);
           return (
             <Chip
               key={name}

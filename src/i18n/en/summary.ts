@@ -3,10 +3,10 @@ export const summary = {
     device: 'Made on this phone',
     cloud: 'Cloud summary',
     requesting: 'Writing the cloud summary…',
-    waiting: 'Cloud summary starts when the clips are ready',
+    waiting: 'Cloud summary starts when the recordings are ready',
     outdated: 'This visit changed after its cloud summary',
   },
-  categories: '{{categories}} supplier.',
+  categories: 'Listed under {{categories}}.',
   contents: 'Visited the booth and saved {{contents}}.',
   noContents: 'Visited the booth.',
   terms: {

@@ -10,7 +10,7 @@ export const summary: KoreanCatalogue<typeof english> = {
     outdated: '클라우드 요약 이후 방문 내용이 바뀌었어요',
   },
   // These sentences appear in the trip report, so they use the formal register.
-  categories: '{{categories}} 분야 업체입니다.',
+  categories: '전시 품목: {{categories}}.',
   contents: '부스를 방문했습니다({{contents}}).',
   noContents: '부스를 방문했습니다.',
   terms: {
