@@ -1,6 +1,7 @@
 import Store from 'lucide-react-native/icons/store';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { abbreviateBoothCode } from './abbreviateBoothCode';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { radii, spacing, tones } from './tokens';
@@ -25,7 +26,8 @@ export function BoothBadge({ hall, booth, status = 'default' }: BoothBadgeProps)
   const { fontScale } = useWindowDimensions();
   const { foreground, background } = STATUS_TONES[status];
   const width = BADGE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
-  const isLongCode = (booth?.length ?? 0) > MAX_FULL_SIZE_CODE_LENGTH;
+  const code = abbreviateBoothCode(booth ?? '');
+  const isLongCode = code.length > MAX_FULL_SIZE_CODE_LENGTH;
   return (
     <View style={[styles.badge, { width, backgroundColor: colors[background] }]}>
       {hall ? (
@@ -39,7 +41,7 @@ export function BoothBadge({ hall, booth, status = 'default' }: BoothBadgeProps)
           {hall}
         </Text>
       ) : null}
-      {booth ? (
+      {code ? (
         <Text
           weight="bold"
           color={status === 'default' ? 'textPrimary' : foreground}
@@ -48,7 +50,7 @@ export function BoothBadge({ hall, booth, status = 'default' }: BoothBadgeProps)
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.line, isLongCode ? styles.smallText : styles.code]}
         >
-          {booth}
+          {code}
         </Text>
       ) : (
         <Icon icon={Store} size={18} color={foreground} />
