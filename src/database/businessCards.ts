@@ -3,7 +3,8 @@ import type { Observable } from 'rxjs';
 
 import type { ContactFields } from '../domain/contact/contact';
 import { isUnreadCard, type Photo, type PhotoKind } from '../domain/photo/photo';
-import { buildNewContact } from './contacts';
+import type { Contact } from '../domain/visit/visitContact';
+import { buildNewContact, getVisitContacts, prepareContactMerge } from './contacts';
 import { type Operation, prepareCreate, prepareDelete, prepareUpdate } from './operations';
 import { getEntities, observeQuery } from './queries';
 import { contactsTable, photosTable } from './tables';
@@ -34,7 +35,7 @@ export function saveCardSuggestion(
   photoId: string,
   fields: ContactFields,
 ): Promise<void> {
-  return writeForEntity(database, photosTable, photoId, (photo) => {
+  return writeForEntity(database, photosTable, photoId, async (photo) => {
     if (!isUnreadCard(photo)) return [];
     const suggestion = buildNewContact({
       ...fields,
@@ -44,11 +45,34 @@ export function saveCardSuggestion(
       isConfirmed: false,
       createdAt: photo.takenAt,
     });
+    const { merged, deletions } = await prepareContactMerge(database, suggestion);
     return [
-      prepareCreate(contactsTable, suggestion),
+      ...deletions,
+      prepareCreate(contactsTable, merged),
       prepareUpdate(photosTable, { ...photo, isCardRead: true }),
     ];
   });
+}
+
+/** A suggestion can include the card's other side, so cards without a contact are read again. */
+async function prepareSuggestionDeletion(
+  database: Database,
+  { id, visitId, source }: Contact,
+): Promise<Operation[]> {
+  if (source !== 'card') return [prepareDelete(contactsTable, id)];
+  const contacts = await getVisitContacts(database, visitId);
+  const cards = await getEntities(
+    database,
+    photosTable,
+    Q.where('visit_id', visitId),
+    Q.where('kind', 'card'),
+  );
+  return [
+    prepareDelete(contactsTable, id),
+    ...cards
+      .filter((card) => !contacts.some(({ photoId }) => photoId === card.id))
+      .map((card) => prepareUpdate(photosTable, { ...card, isCardRead: false })),
+  ];
 }
 
 /** Updates `photo` and discards its unconfirmed suggestion, so that a card is read again. */
@@ -58,7 +82,7 @@ async function prepareCardReset(database: Database, photo: Photo): Promise<Opera
   if (contact?.isConfirmed) return [prepareUpdate(photosTable, photo)];
   return [
     prepareUpdate(photosTable, { ...photo, isCardRead: false }),
-    ...(contact ? [prepareDelete(contactsTable, contact.id)] : []),
+    ...(contact ? await prepareSuggestionDeletion(database, contact) : []),
   ];
 }
 
@@ -79,9 +103,10 @@ export async function preparePhotoDetachment(
   database: Database,
   photoId: string,
 ): Promise<Operation[]> {
-  return (await getPhotoContacts(database, photoId)).map((contact) =>
+  const operations = (await getPhotoContacts(database, photoId)).map(async (contact) =>
     contact.isConfirmed
-      ? prepareUpdate(contactsTable, { ...contact, photoId: null })
-      : prepareDelete(contactsTable, contact.id),
+      ? [prepareUpdate(contactsTable, { ...contact, photoId: null })]
+      : prepareSuggestionDeletion(database, contact),
   );
+  return (await Promise.all(operations)).flat();
 }

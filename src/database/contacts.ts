@@ -1,6 +1,7 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
+import { mergeContactDetails } from '../domain/contact/mergeContactDetails';
 import type { Photo } from '../domain/photo/photo';
 import {
   type Contact,
@@ -8,11 +9,11 @@ import {
   EMPTY_CONTACT_DETAILS,
 } from '../domain/visit/visitContact';
 import { generateId } from './generateId';
-import { prepareDelete } from './operations';
+import { type Operation, prepareDelete, prepareUpdate } from './operations';
 import { getEntities, getEntity, observeQuery } from './queries';
 import { contactsTable, photosTable } from './tables';
 import { insertVisitChild } from './visits';
-import { updateEntity, writeOperations } from './writers';
+import { writeForEntity, writeOperations } from './writers';
 
 type NewContact = Pick<Contact, 'visitId' | 'source' | 'isConfirmed' | 'createdAt'> &
   Partial<Omit<Contact, 'id'>>;
@@ -51,12 +52,40 @@ export function createContact(database: Database, fields: NewContact): Promise<C
   return insertVisitChild(database, contactsTable, buildNewContact(fields));
 }
 
+/**
+ * Merges the visit's other contacts for the same person into `contact`, and prepares their deletion.
+ * Only contacts with equal `isConfirmed` merge, so that unchecked text never becomes confirmed.
+ */
+export async function prepareContactMerge(
+  database: Database,
+  contact: Contact,
+): Promise<{ merged: Contact; deletions: Operation[] }> {
+  let merged = contact;
+  const deletions: Operation[] = [];
+  for (const other of await getVisitContacts(database, contact.visitId)) {
+    if (other.id === contact.id || other.isConfirmed !== contact.isConfirmed) continue;
+    // A WeChat contact must keep its own photo, which holds the code.
+    if (other.source === 'qrWechat' || contact.source === 'qrWechat') continue;
+    const details = mergeContactDetails(merged, other);
+    if (!details) continue;
+    const { photoId, source } = other.photoId ? other : merged;
+    const qrPayload = merged.qrPayload ?? other.qrPayload;
+    merged = { ...merged, ...details, photoId, source, qrPayload };
+    deletions.push(prepareDelete(contactsTable, other.id));
+  }
+  return { merged, deletions };
+}
+
 export function confirmContact(
   database: Database,
   id: string,
   changes: Partial<ContactDetails> = {},
 ): Promise<void> {
-  return updateEntity(database, contactsTable, id, { ...changes, isConfirmed: true });
+  return writeForEntity(database, contactsTable, id, async (contact) => {
+    const confirmed = { ...contact, ...changes, isConfirmed: true };
+    const { merged, deletions } = await prepareContactMerge(database, confirmed);
+    return [...deletions, prepareUpdate(contactsTable, merged)];
+  });
 }
 
 /** Keeps the contact's photo, which is not read again. */

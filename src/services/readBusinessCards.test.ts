@@ -131,3 +131,40 @@ test('deletes the contacts of a deleted visit', async () => {
 
   expect(await getVisitContacts(database, visitId)).toEqual([]);
 });
+
+describe('a second photo of the same card', () => {
+  async function readSecondPhoto({ database, savePhoto }) {
+    const photo = await savePhoto();
+    await waitForExpect(async () => expect(await getUnreadCards(database)).toEqual([]));
+    return photo;
+  }
+
+  test('merges into the existing suggestion', async () => {
+    const context = await setUpSuggestion();
+
+    await readSecondPhoto(context);
+
+    expect(await getVisitContacts(context.database, context.visitId)).toHaveLength(1);
+  });
+
+  test('is read again when the first photo is deleted', async () => {
+    const context = await setUpSuggestion();
+    const secondPhoto = await readSecondPhoto(context);
+
+    await context.services.mediaStore.deletePhoto(context.photo.id);
+
+    const [contact] = await context.waitForContacts([{ photoId: secondPhoto.id }]);
+    expect(contact.name).toBe('Lin Wei');
+  });
+
+  test('merges into a confirmed contact only after its own confirmation', async () => {
+    const { database, visitId, contact, savePhoto, waitForContacts } = await setUpSuggestion();
+    await confirmContact(database, contact.id, { note: 'Speaks Korean' });
+    await savePhoto();
+    const contacts = await waitForContacts([{}, {}]);
+
+    await confirmContact(database, contacts.find(({ isConfirmed }) => !isConfirmed).id);
+
+    expect(await getVisitContacts(database, visitId)).toMatchObject([{ note: 'Speaks Korean' }]);
+  });
+});

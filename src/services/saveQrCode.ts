@@ -1,4 +1,4 @@
-import { createContact } from '../database/contacts';
+import { confirmContact, createContact } from '../database/contacts';
 import { parseQrPayload } from '../domain/contact/parseQrPayload';
 import type { Contact } from '../domain/visit/visitContact';
 import type { CameraHandle } from '../platform/views';
@@ -23,8 +23,16 @@ export async function saveQrCode(
     createdAt: platform.clock.getTimestamp(),
   };
   switch (content.kind) {
-    case 'contact':
-      return createContact(database, { ...contact, ...content.fields, source: 'qrContact' });
+    case 'contact': {
+      const saved = await createContact(database, {
+        ...contact,
+        ...content.fields,
+        source: 'qrContact',
+      });
+      // Confirmation merges the contact with a confirmed card of the same person.
+      await confirmContact(database, saved.id);
+      return saved;
+    }
     case 'text':
       return createContact(database, { ...contact, note: content.text, source: 'qrText' });
     case 'wechat': {

@@ -47,7 +47,7 @@ export function ContactRow({ contact, record }: { contact: Contact; record: Visi
           ? { leading: <PhotoThumbnail photo={photo} size={CARD_THUMBNAIL_SIZE} /> }
           : { icon: source === 'qrText' ? QrCode : User })}
         title={formatContactTitle(contact, t)}
-        subtitle={isBlank ? blankHint : joinDetails([title, company, localCompany])}
+        subtitle={isBlank ? blankHint : joinDetails([title, company || localCompany])}
         onPress={openForm}
       >
         <ContactLines contact={contact} />
