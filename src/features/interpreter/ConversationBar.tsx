@@ -4,12 +4,15 @@ import Check from 'lucide-react-native/icons/check';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge, Button, createThemedStyles, IconButton, Pressable, spacing } from '../../ui';
 import type { ConversationProps } from './SideProps';
 import { useAttachToVisit } from './useAttachToVisit';
 import { useSaveAsPhrase } from './useSaveAsPhrase';
+
+/** Above this font scale the bar has room for only one label. */
+const MAX_LABELLED_FONT_SCALE = 1.15;
 
 export function ConversationBar({
   conversation,
@@ -21,6 +24,14 @@ export function ConversationBar({
   const styles = useStyles();
   const [attachToVisit, isAttaching] = useAttachToVisit(conversation, showId);
   const saveAsPhrase = useSaveAsPhrase(state.turn);
+  const { fontScale } = useWindowDimensions();
+  const saveButtonProps = {
+    icon: Bookmark,
+    label: t('interpreter.phrase.save'),
+    disabled: !saveAsPhrase,
+    onPress: saveAsPhrase,
+    style: styles.saveButton,
+  };
 
   return (
     <View style={styles.bar}>
@@ -42,15 +53,11 @@ export function ConversationBar({
           style={styles.attachment}
         />
       )}
-      <Button
-        variant="plain"
-        size="small"
-        icon={Bookmark}
-        label={t('interpreter.phrase.save')}
-        disabled={!saveAsPhrase}
-        onPress={saveAsPhrase}
-        style={styles.saveButton}
-      />
+      {fontScale > MAX_LABELLED_FONT_SCALE ? (
+        <IconButton color="accent" {...saveButtonProps} />
+      ) : (
+        <Button variant="plain" size="small" {...saveButtonProps} />
+      )}
     </View>
   );
 }

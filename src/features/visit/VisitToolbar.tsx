@@ -5,12 +5,15 @@ import Languages from 'lucide-react-native/icons/languages';
 import Mic from 'lucide-react-native/icons/mic';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAction } from '../../hooks';
 import { Button, IconButton, spacing } from '../../ui';
 import { useOptionPicker } from '../optionPicker';
 import type { VisitRecording } from './useVisitRecording';
+
+/** Holds the label's longest word at a font scale of 1. With less, the button takes its own row. */
+const MIN_FINISH_BUTTON_WIDTH = 62;
 
 interface VisitToolbarProps {
   showId: string;
@@ -32,6 +35,7 @@ export function VisitToolbar({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const pickOption = useOptionPicker();
+  const { fontScale } = useWindowDimensions();
   const { isMicrophoneDenied, startRecording } = recording;
 
   const openNoteMenu = useAction(async () => {
@@ -90,14 +94,20 @@ export function VisitToolbar({
         label={t('visit.finish')}
         isLoading={isFinishing}
         onPress={onFinish}
-        style={styles.finishButton}
+        style={[styles.finishButton, { flexBasis: MIN_FINISH_BUTTON_WIDTH * fontScale }]}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', marginLeft: -spacing.xs },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    rowGap: spacing.sm,
+    marginLeft: -spacing.xs,
+  },
   tool: { minWidth: 50, paddingHorizontal: spacing.xs },
-  finishButton: { flex: 1, marginLeft: spacing.sm, paddingHorizontal: spacing.sm },
+  finishButton: { flexGrow: 1, marginLeft: spacing.sm, paddingHorizontal: spacing.sm },
 });
