@@ -26,6 +26,15 @@ registerScreenshots('report-exporting', {
   runSteps: (page, t) => page.getByRole('button', { name: t('report.exportReport') }).click(),
 });
 
+registerScreenshots('report-failed', {
+  ...tripReport,
+  configureFakes: ({ platform }) => platform.pdfPrinter.rejectNextCall(),
+  runSteps: async (page, t) => {
+    await page.getByRole('button', { name: t('report.exportReport') }).click();
+    await page.getByText(t('report.exportFailed.title')).waitFor();
+  },
+});
+
 registerScreenshots('report-active-visit', { scenario: 'longNames', screen: 'Report' });
 
 registerScreenshots('report-end', {

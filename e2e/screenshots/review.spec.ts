@@ -19,6 +19,12 @@ registerScreenshots('visits-search', {
   runSteps: (page, t) => page.getByLabel(t('visits.search.label')).fill('50'),
 });
 
+registerScreenshots('visits-contact-search', {
+  scenario: 'trip',
+  screen: 'Visits',
+  runSteps: (page, t) => page.getByLabel(t('visits.search.label')).fill('Lin Wei'),
+});
+
 registerScreenshots('visits-no-results', {
   scenario: 'trip',
   screen: 'Visits',
@@ -53,6 +59,12 @@ registerScreenshots('review-questions', {
   scenario: 'trip',
   screen: 'VisitReview',
   runSteps: (page, t) => page.getByRole('button', { name: t('visitReview.record.answer') }).click(),
+});
+
+registerScreenshots('review-menu', {
+  scenario: 'trip',
+  screen: 'VisitReview',
+  runSteps: (page, t) => page.getByRole('button', { name: t('visitReview.menu.label') }).click(),
 });
 
 registerScreenshots('review-deletion', {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ComparisonRow } from '../../domain/report/comparison';
 import { formatComparisonRow } from '../../services/report/formatComparisonRow';
 import { Card, Divider, Rating, spacing, Text } from '../../ui';
-import { BestPriceBadge, ValueText } from './ComparisonValues';
+import { BestPriceBadge, UnconfirmedBadge, ValueText } from './ComparisonValues';
 
 const DETAIL_COLUMNS = ['moq', 'leadTime', 'certifications'] as const;
 
@@ -21,24 +21,25 @@ export function ComparisonCard({ row }: { row: ComparisonRow }) {
       style={styles.card}
     >
       <View style={styles.header}>
-        <View style={styles.column}>
-          <Text weight="semibold" numberOfLines={2}>
-            {texts.companyName}
-          </Text>
+        <Text weight="semibold" numberOfLines={2}>
+          {texts.companyName}
+        </Text>
+        <View style={styles.row}>
+          {rating !== null && <Rating value={rating} label={t('report.ratingLabel', { rating })} />}
           {texts.product ? (
             <Text variant="footnote" color="textSecondary" numberOfLines={2}>
               {texts.product}
             </Text>
           ) : null}
+          {texts.confirmation === 'none' && <UnconfirmedBadge />}
         </View>
-        {rating !== null && <Rating value={rating} label={t('report.ratingLabel', { rating })} />}
       </View>
       {texts.prices.length === 0 && (
         <Text color="textSecondary">{t('comparison.unknownPrice')}</Text>
       )}
       {texts.prices.map(({ amount, basis, isBest }, index) => (
         <View key={index}>
-          <View style={styles.price}>
+          <View style={styles.row}>
             <ValueText
               variant={texts.prices.length === 1 ? 'title' : 'headline'}
               color={isBest ? 'success' : 'textPrimary'}
@@ -67,8 +68,14 @@ export function ComparisonCard({ row }: { row: ComparisonRow }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginBottom: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  details: { flexDirection: 'row', gap: spacing.sm },
-  column: { flex: 1, gap: spacing.xxs },
+  header: { gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  details: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  column: { minWidth: '30%', maxWidth: '100%', gap: spacing.xxs },
 });

@@ -10,7 +10,7 @@ import type { TripReport } from '../../domain/report/tripReport';
 import { joinDetails, useInterfaceLanguage } from '../../i18n';
 import { formatComparisonRow } from '../../services/report/formatComparisonRow';
 import { ListGroup, Pressable, SectionHeader, spacing, Text } from '../../ui';
-import { BestPriceBadge, ComparisonLegend, ValueText } from './ComparisonValues';
+import { BestPriceBadge, ComparisonLegend, UnconfirmedBadge, ValueText } from './ComparisonValues';
 
 const MAX_ROW_COUNT = 3;
 const COLUMNS = ['price', 'moq', 'leadTime'] as const;
@@ -18,7 +18,7 @@ const COLUMNS = ['price', 'moq', 'leadTime'] as const;
 function PreviewRow({ row }: { row: ComparisonRow }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { companyName, product, prices, moq, leadTime } = formatComparisonRow(row, t);
+  const { companyName, product, prices, moq, leadTime, confirmation } = formatComparisonRow(row, t);
   const price = prices.find(({ isBest }) => isBest) ?? prices[0];
   const details = joinDetails([product, price?.basis]);
 
@@ -32,6 +32,7 @@ function PreviewRow({ row }: { row: ComparisonRow }) {
           {companyName}
         </Text>
         {price?.isBest && <BestPriceBadge />}
+        {confirmation === 'none' && <UnconfirmedBadge />}
       </View>
       <View style={styles.cells}>
         <ValueText variant="footnote" value={price?.amount ?? null} style={styles.cell} />
@@ -92,7 +93,13 @@ export function ComparisonPreview({
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   name: { flexShrink: 1 },
   cells: { flexDirection: 'row', gap: spacing.sm },
   cell: { flex: 1 },

@@ -37,13 +37,18 @@ export function BestPriceBadge() {
   return <Badge tone="success" icon={Check} label={t('reportDocument.bestOnBasis')} />;
 }
 
+export function UnconfirmedBadge() {
+  const { t } = useTranslation();
+  return <Badge tone="warning" label={t('terms.unconfirmed')} />;
+}
+
 /** Explains the marks that occur in `rows`. */
 export function ComparisonLegend({ rows }: { rows: readonly ComparisonRow[] }) {
   const { t } = useTranslation();
   const lines = [
     rows.some(({ prices }) => prices.some(({ isBest }) => isBest)) &&
       t('reportDocument.bestPriceLegend'),
-    rows.some((row) => formatComparisonRow(row, t).hasUnconfirmedTerms) &&
+    rows.some((row) => formatComparisonRow(row, t).confirmation === 'partial') &&
       t('reportDocument.unconfirmedLegend'),
   ].filter((line) => line !== false);
 

@@ -5,13 +5,13 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import Table from 'lucide-react-native/icons/table';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { observeSettings, updateSettings } from '../../database/settings';
+import { REPORT_FORMATS } from '../../domain/report/reportFormat';
 import type { TripReport } from '../../domain/report/tripReport';
-import { useAction } from '../../hooks';
-import { REPORT_FORMATS, type ReportFormat } from '../../services/report/exportReport';
+import { useAction, useQuery, useServices } from '../../hooks';
 import { BottomBar, Button, TaskProgressBar } from '../../ui';
 import { useOptionPicker } from '../optionPicker';
 import { useReportExport } from './useReportExport';
@@ -27,7 +27,8 @@ const FORMAT_ICONS = {
 export function ExportBar({ report }: { report: TripReport }) {
   const { t } = useTranslation();
   const pickOption = useOptionPicker();
-  const [format, setFormat] = useState<ReportFormat>('pdf');
+  const { database } = useServices();
+  const format = useQuery(observeSettings)?.reportFormat ?? 'pdf';
   const { progress, isCancelling, startExport, cancelExport } = useReportExport(report);
 
   const chooseFormat = useAction(async () => {
@@ -37,10 +38,12 @@ export function ExportBar({ report }: { report: TripReport }) {
       description: t(`report.formats.${value}.description`),
       icon: FORMAT_ICONS[value],
     }));
-    setFormat(
-      (await pickOption({ title: t('report.chooseFormat'), options, selectedValue: format })) ??
-        format,
-    );
+    const reportFormat = await pickOption({
+      title: t('report.chooseFormat'),
+      options,
+      selectedValue: format,
+    });
+    if (reportFormat) await updateSettings(database, { reportFormat });
   });
 
   if (progress !== null) {

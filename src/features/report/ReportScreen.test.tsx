@@ -4,6 +4,7 @@ import { createTestContext } from '../../../test/createTestContext';
 import { createTestClip, createTestShow, createTestVisit } from '../../../test/factories/records';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { getSettings } from '../../database/settings';
 
 async function renderReport(visitStatus = 'finished') {
   const context = await createTestContext();
@@ -44,6 +45,15 @@ test('shares the report in the chosen format', async () => {
   );
 });
 
+test('stores the chosen format for the next report', async () => {
+  const { database } = await renderReport();
+
+  await pressButton('File format, PDF');
+  await pressButton('CSV');
+
+  await waitFor(async () => expect((await getSettings(database)).reportFormat).toBe('csv'));
+});
+
 test('tells the user when the export fails', async () => {
   const { platform } = await renderReport();
   platform.pdfPrinter.rejectNextCall();
@@ -75,7 +85,7 @@ test('warns about an untranscribed clip', async () => {
 
   await createTestClip(database, { visitId, status: 'recorded', transcript: '', translation: '' });
 
-  expect(await screen.findByText(/^1 clip isn’t transcribed/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^1 recording isn’t transcribed/)).toBeOnTheScreen();
 });
 
 test('shares nothing after a cancellation', async () => {

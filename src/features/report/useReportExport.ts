@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ReportFormat } from '../../domain/report/reportFormat';
 import type { TripReport } from '../../domain/report/tripReport';
 import { useCancellableTask, useExclusiveAction, useServices } from '../../hooks';
-import { exportReport, type ReportFormat } from '../../services/report/exportReport';
+import { exportReport } from '../../services/report/exportReport';
 
 /** `progress` is null while no export runs. A cancelled export shares nothing. */
 export function useReportExport(report: TripReport) {

@@ -97,7 +97,7 @@ test('shows a translation that arrives after the visit finished', async () => {
     status: 'failed',
     errorCode: 'failed',
   });
-  expect(screen.getByText(/1 clip isn’t in the summary yet/)).toBeOnTheScreen();
+  expect(screen.getByText(/1 recording isn’t in the summary yet/)).toBeOnTheScreen();
   platform.translator.enqueueTranslation('We make motors.');
 
   await act(() => services.transcriptionQueue.retryClip(clip.id));
@@ -184,7 +184,7 @@ test('deletes the visit after a confirmation that names its contents', async () 
 
   await pressButton('Visit options');
   await pressButton('Delete visit');
-  expect(await screen.findByText(/deletes its 1 clip, summary/)).toBeOnTheScreen();
+  expect(await screen.findByText(/deletes its 1 recording, summary/)).toBeOnTheScreen();
   await pressButton('Delete');
 
   await screen.findByText('Visit deleted');

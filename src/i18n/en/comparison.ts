@@ -9,7 +9,7 @@ export const comparison = {
     price: 'Price',
     moq: 'MOQ',
     leadTime: 'Lead time',
-    certifications: 'Certifications',
+    certifications: 'Certificates',
   },
   sort: {
     unsorted: 'Sort by {{column}}',

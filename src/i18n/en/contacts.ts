@@ -69,7 +69,7 @@ export const contacts = {
   empty: {
     title: 'No contacts yet',
     message: 'Photograph a business card or scan a QR code during a visit.',
-    action: 'Open visits',
+    action: 'Go to visits',
   },
   export: {
     action_one: 'Export {{count}} contact (.vcf)',

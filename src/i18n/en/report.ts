@@ -46,9 +46,11 @@ export const report = {
     action: 'Open visit',
   },
   untranscribedClips_one:
-    '{{count}} clip isn’t transcribed yet, so its words aren’t in the report.',
+    '{{count}} recording isn’t transcribed yet, so its words aren’t in the report.',
   untranscribedClips_other:
-    '{{count}} clips aren’t transcribed yet, so their words aren’t in the report.',
+    '{{count}} recordings aren’t transcribed yet, so their words aren’t in the report.',
+  reducedPhotos:
+    'With this many photos, each is made smaller to keep the file easy to send. Choose fewer days for sharper photos.',
   details: {
     title: 'Author and purpose',
     prompt: 'Add them to the first page',
@@ -64,7 +66,7 @@ export const report = {
     restore: {
       action: 'Draft again from my records',
       title: 'Replace your conclusion?',
-      message: 'A new draft replaces what you wrote. You can’t undo it.',
+      message: 'A new draft replaces what you wrote. This can’t be undone.',
       confirm: 'Replace',
     },
   },

@@ -6,9 +6,10 @@ export const visitReview = {
   rating: 'Rating',
   starCount_one: '{{count}} star',
   starCount_other: '{{count}} stars',
-  pendingClips_one: '{{count}} clip isn’t in the summary yet. It’s added once its text is ready.',
+  pendingClips_one:
+    '{{count}} recording isn’t in the summary yet. It’s added once its text is ready.',
   pendingClips_other:
-    '{{count}} clips aren’t in the summary yet. They’re added once their text is ready.',
+    '{{count}} recordings aren’t in the summary yet. They’re added once their text is ready.',
   keyPoints: {
     title: 'Key points',
     add: 'Add a key point',
@@ -27,8 +28,8 @@ export const visitReview = {
   photos: 'Photos',
   notes: 'Notes',
   notesPlaceholder: 'Anything else worth remembering',
-  clips: 'Clips',
-  clipKinds: { answer: 'Conversation', memo: 'My memo' },
+  clips: 'Recordings',
+  clipKinds: { answer: 'Other recording', memo: 'My memo' },
   record: {
     memo: 'Voice memo',
     answer: 'Record answer',
@@ -43,13 +44,14 @@ export const visitReview = {
   },
   deletion: {
     title: 'Delete the visit to “{{name}}”?',
-    message: 'This deletes its summary, notes and follow-ups from this phone. You can’t undo it.',
+    message:
+      'This deletes its summary, notes and follow-ups from this phone. This can’t be undone.',
     messageWithMedia:
-      'This deletes its {{media}}, summary, notes and follow-ups from this phone. You can’t undo it.',
+      'This deletes its {{media}}, summary, notes and follow-ups from this phone. This can’t be undone.',
     done: 'Visit deleted',
   },
   notFound: {
     title: 'This visit was deleted',
-    message: 'Its clips, photos and notes are no longer on this phone.',
+    message: 'Its recordings, photos and notes are no longer on this phone.',
   },
 };

@@ -7,7 +7,7 @@ export const comparison: KoreanCatalogue<typeof english> = {
   previewTitle: '{{industry}} 업체 비교',
   seeAll: '전체 보기',
   unknownPrice: '단가 미확인',
-  columns: { rating: '평가', price: '단가', moq: 'MOQ', leadTime: '납기', certifications: '인증' },
+  columns: { rating: '평점', price: '단가', moq: 'MOQ', leadTime: '납기', certifications: '인증' },
   sort: {
     unsorted: '{{column}} 기준 정렬',
     ascending: '{{column}} 오름차순',

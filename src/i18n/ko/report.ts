@@ -48,6 +48,8 @@ export const report: KoreanCatalogue<typeof english> = {
     action: '방문 열기',
   },
   untranscribedClips_other: '녹음 {{count}}개는 아직 글로 바뀌지 않아 보고서에 빠져 있어요.',
+  reducedPhotos:
+    '사진이 많아서 파일이 너무 커지지 않게 화질을 낮춰요. 기간을 줄이면 더 선명하게 담을 수 있어요.',
   details: {
     title: '작성자와 출장 목적',
     prompt: '첫 페이지에 넣을 내용을 적어 주세요',

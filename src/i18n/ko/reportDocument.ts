@@ -7,7 +7,7 @@ export const reportDocument: KoreanCatalogue<typeof english> = {
   sections: {
     overview: '출장 개요',
     conclusion: '결과 요약',
-    topRated: '평가 상위 업체',
+    topRated: '평점 상위 업체',
     visits: '주요 일정',
     comparison: '업체 비교표',
     companies: '업체별 상담 내용',
@@ -49,7 +49,7 @@ export const reportDocument: KoreanCatalogue<typeof english> = {
     country: '국가',
     categories: '취급 품목',
     website: '웹사이트',
-    rating: '평가',
+    rating: '평점',
     industry: '분야',
     product: '품목',
     priceWithBasis: '단가(조건)',

@@ -6,7 +6,7 @@ export const visitReview: KoreanCatalogue<typeof english> = {
   startedAt: '{{date}} {{time}}',
   summary: '요약',
   summaryPlaceholder: '이번 방문을 한두 문장으로 정리해 보세요',
-  rating: '평가',
+  rating: '평점',
   starCount_other: '별 {{count}}개',
   pendingClips_other: '녹음 {{count}}개는 아직 요약에 없어요. 글로 바뀌면 자동으로 반영돼요.',
   keyPoints: {
@@ -28,7 +28,7 @@ export const visitReview: KoreanCatalogue<typeof english> = {
   notes: '메모',
   notesPlaceholder: '더 기억해 둘 내용을 적어 보세요',
   clips: '녹음',
-  clipKinds: { answer: '대화', memo: '내 음성 메모' },
+  clipKinds: { answer: '그 밖의 녹음', memo: '내 음성 메모' },
   record: {
     memo: '음성 메모',
     answer: '답변 녹음',
@@ -52,5 +52,4 @@ export const visitReview: KoreanCatalogue<typeof english> = {
     title: '삭제된 방문이에요',
     message: '이 방문의 녹음과 사진, 메모는 남아 있지 않아요.',
   },
-  // These sentences appear in the trip report, so they use the formal register.
 };

@@ -11,7 +11,7 @@ export const visits: KoreanCatalogue<typeof english> = {
   ratingValue: '5점 만점에 {{rating}}점',
   search: {
     label: '방문 기록 검색',
-    placeholder: '업체명, 메모, 대화 내용',
+    placeholder: '업체, 담당자, 메모, 대화 내용',
     clear: '검색어 지우기',
   },
   sources: {
@@ -19,6 +19,7 @@ export const visits: KoreanCatalogue<typeof english> = {
     summary: '요약',
     keyPoint: '핵심 내용',
     followUp: '후속 조치',
+    contact: '연락처',
     translation: '녹음 번역',
     conversation: '통역 대화',
     transcript: '녹음 원문',

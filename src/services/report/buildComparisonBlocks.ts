@@ -9,7 +9,11 @@ import type { ReportBlock } from '../../domain/report/reportDocument';
 import { hasUnconfirmedTerms, type TripReport } from '../../domain/report/tripReport';
 import { getInterfaceLanguage, type I18n } from '../../i18n';
 import { buildSection, buildTable, buildText } from './buildBlocks';
-import { type ComparisonRowTexts, formatComparisonRow } from './formatComparisonRow';
+import {
+  type ComparisonRowTexts,
+  formatComparisonRow,
+  UNCONFIRMED_MARK,
+} from './formatComparisonRow';
 import { formatCompanyName, formatRating } from './formatVisitFields';
 
 /** Keeps the table on the first page. */
@@ -33,15 +37,17 @@ function buildOffersTable(rows: readonly ComparisonRow[], i18n: I18n): ReportBlo
     [
       t('reportDocument.fields.company'),
       17,
-      ({ company }) => formatCompanyName(company.latestRecord, i18n),
+      ({ company, confirmation }) =>
+        formatCompanyName(company.latestRecord, i18n) +
+        (confirmation === 'none' ? `\n${UNCONFIRMED_MARK} ${t('terms.unconfirmed')}` : ''),
     ],
-    [t('reportDocument.fields.product'), 16, ({ product }) => product ?? unknown],
+    [t('reportDocument.fields.product'), 19, ({ product }) => product ?? unknown],
     [
       t('reportDocument.fields.priceWithBasis'),
-      25,
+      23,
       (offer) => formatPrices(offer, i18n) || unknown,
     ],
-    [t('terms.kinds.moq'), 11, ({ moq }) => moq ?? unknown],
+    [t('terms.kinds.moq'), 10, ({ moq }) => moq ?? unknown],
     [t('terms.kinds.leadTime'), 11, ({ leadTime }) => leadTime ?? unknown],
     [
       t('reportDocument.fields.certifications'),

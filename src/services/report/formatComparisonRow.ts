@@ -9,7 +9,7 @@ import { formatTermConditions, formatTermValue, getCompanyName, joinDetails } fr
 export const UNCONFIRMED_MARK = '†';
 const MAX_CATEGORY_COUNT = 2;
 
-/** A null text is unknown. An unconfirmed value ends with UNCONFIRMED_MARK. */
+/** A null text is unknown. */
 export interface ComparisonRowTexts {
   readonly companyName: string;
   /** The named product, or else the exhibitor's first categories. */
@@ -18,27 +18,25 @@ export interface ComparisonRowTexts {
   readonly moq: string | null;
   readonly leadTime: string | null;
   readonly certifications: string | null;
-  readonly hasUnconfirmedTerms: boolean;
+  /** In a `partial` row each unconfirmed value ends with UNCONFIRMED_MARK. */
+  readonly confirmation: 'complete' | 'partial' | 'none';
 }
 
-function formatMarkedValue({ value, isConfirmed }: Term, t: TFunction): string {
-  return formatTermValue(t, value) + (isConfirmed ? '' : UNCONFIRMED_MARK);
+function getConfirmation(terms: readonly Term[]): ComparisonRowTexts['confirmation'] {
+  if (!hasUnconfirmedTerms({ terms })) return 'complete';
+  return terms.some(({ isConfirmed }) => isConfirmed) ? 'partial' : 'none';
 }
 
-function joinValues(terms: readonly Term[], t: TFunction, separator = ' / '): string | null {
-  return terms.map((term) => formatMarkedValue(term, t)).join(separator) || null;
-}
-
-function formatPriceBasis(price: TermValue, incoterms: readonly Term[], t: TFunction): string {
+function formatPriceBasis(price: TermValue, incoterms: string | null, t: TFunction): string {
   const unknownFields = [
     price.unit === null && t('reportDocument.basis.currency'),
     !price.taxBasis && t('reportDocument.basis.tax'),
-    incoterms.length === 0 && t('reportDocument.basis.incoterm'),
+    incoterms === null && t('reportDocument.basis.incoterm'),
   ]
     .filter(Boolean)
     .join(', ');
   return joinDetails([
-    joinValues(incoterms, t),
+    incoterms,
     formatTermConditions(t, price),
     unknownFields && t('reportDocument.basis.unknown', { fields: unknownFields }),
   ]);
@@ -46,17 +44,28 @@ function formatPriceBasis(price: TermValue, incoterms: readonly Term[], t: TFunc
 
 export function formatComparisonRow(row: ComparisonRow, t: TFunction): ComparisonRowTexts {
   const { exhibitor, latestRecord } = row.company;
+  const confirmation = getConfirmation(listRowTerms(row));
+
+  function formatValue({ value, isConfirmed }: Term): string {
+    const isMarked = confirmation === 'partial' && !isConfirmed;
+    return formatTermValue(t, value) + (isMarked ? UNCONFIRMED_MARK : '');
+  }
+
+  function joinValues(terms: readonly Term[], separator = ' / '): string | null {
+    return terms.map(formatValue).join(separator) || null;
+  }
+
   return {
     companyName: getCompanyName(latestRecord, t),
     product: row.product || exhibitor?.categories.slice(0, MAX_CATEGORY_COUNT).join(', ') || null,
     prices: row.prices.map(({ term, isBest }) => ({
-      amount: formatMarkedValue(term, t),
-      basis: formatPriceBasis(term.value, row.incoterms, t),
+      amount: formatValue(term),
+      basis: formatPriceBasis(term.value, joinValues(row.incoterms), t),
       isBest,
     })),
-    moq: joinValues(row.moqs, t),
-    leadTime: joinValues(row.leadTimes, t),
-    certifications: joinValues(row.certifications, t, ', '),
-    hasUnconfirmedTerms: hasUnconfirmedTerms({ terms: listRowTerms(row) }),
+    moq: joinValues(row.moqs),
+    leadTime: joinValues(row.leadTimes),
+    certifications: joinValues(row.certifications, ', '),
+    confirmation,
   };
 }
