@@ -68,6 +68,14 @@
       #root [style*='Pretendard'] {
         word-break: keep-all;
       }
+      /* The horizontal margin of a native header. */
+      #root div:has(> div > h1[aria-level='1']) {
+        padding-right: 6px;
+      }
+      /* A switch that is on ignores thumbColor. */
+      #root div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
       #root * {
         scrollbar-width: none;
       }
