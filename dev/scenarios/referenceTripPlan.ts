@@ -88,6 +88,7 @@ function planVisit(visitIndex: number, scale: number) {
       answerCount < 2 ? null : Math.min(answerCount, pickOption(visitIndex, [2, 3, 3, 3, 4, 5])),
     hasConfirmedTerms: visitIndex % 5 !== 3,
     followUpChanges: {
+      isEdited: true,
       isDone: visitIndex % 9 === 6,
       dueDate: pickOption(visitIndex, [
         '2027-03-19',
