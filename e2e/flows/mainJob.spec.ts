@@ -33,7 +33,7 @@ test('imports a pack, records a visit and exports the trip report', async ({ pag
     await expect(getVisibleText(page, SUPPLIER_ANSWERS.price.zh)).toBeVisible();
     await expect(getVisibleText(page, SUPPLIER_ANSWERS.price.en)).toBeVisible();
     await getButton(page, 'Play recording').click();
-    await expect(getButton(page, 'Pause recording')).toBeVisible();
+    await expect(getButton(page, 'Pause playback')).toBeVisible();
     await expect(getButton(page, 'Play recording')).toBeVisible();
   });
 
