@@ -17,10 +17,4 @@ export class FakeAudioPlayer extends ControllableFake<Error> implements AudioPla
   emitProgress(positionMs: number): void {
     this.currentRequest?.onProgress(positionMs);
   }
-
-  finishPlayback(): void {
-    const request = this.currentRequest;
-    this.stop();
-    request?.onEnd();
-  }
 }

@@ -4,7 +4,6 @@ import type { PermissionKind, Permissions, PermissionStatus } from '../../src/pl
 export class FakePermissions implements Permissions {
   /** The user's response to the system prompt of an `undetermined` permission. */
   promptResponse: 'granted' | 'denied' = 'granted';
-  readonly promptedKinds: PermissionKind[] = [];
   settingsOpenCount = 0;
   private readonly statuses = new Map<PermissionKind, PermissionStatus>();
 
@@ -17,10 +16,7 @@ export class FakePermissions implements Permissions {
   }
 
   async requestPermission(kind: PermissionKind): Promise<PermissionStatus> {
-    if (this.statuses.get(kind) === 'undetermined') {
-      this.promptedKinds.push(kind);
-      this.setStatus(kind, this.promptResponse);
-    }
+    if (this.statuses.get(kind) === 'undetermined') this.setStatus(kind, this.promptResponse);
     return this.getStatus(kind);
   }
 
