@@ -45,7 +45,7 @@ const ko: SpeakerLabels = {
     listening: '듣고 있어요…',
     translating: '번역하고 있어요…',
     nothingHeard: '말소리가 들리지 않았어요. 버튼을 누른 채 휴대폰 가까이에서 말해 주세요.',
-    modelMissing: '언어를 먼저 다운로드해야 해요.',
+    modelMissing: '언어를 먼저 내려받아야 해요.',
     microphoneDenied: '마이크 권한이 꺼져 있어요. 직접 입력은 할 수 있어요.',
     denied: '음성 인식이 꺼져 있어요. 직접 입력은 할 수 있어요.',
     unsupported: '이 휴대폰에서는 이 언어를 통역할 수 없어요.',
