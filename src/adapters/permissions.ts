@@ -17,7 +17,7 @@ const PERMISSION_APIS = {
 };
 
 /** Android allows a second prompt after the first refusal, which counts as `undetermined`. */
-function toPermissionStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
+function convertToPermissionStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
   if (granted) return 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }
@@ -29,11 +29,11 @@ export function createPermissions(isSpeechDenied: () => boolean): Permissions {
   return {
     async getStatus(kind) {
       if (kind === 'speech') return getSpeechStatus();
-      return toPermissionStatus(await PERMISSION_APIS[kind].getPermission());
+      return convertToPermissionStatus(await PERMISSION_APIS[kind].getPermission());
     },
     async requestPermission(kind) {
       if (kind === 'speech') return getSpeechStatus();
-      return toPermissionStatus(await PERMISSION_APIS[kind].requestPermission());
+      return convertToPermissionStatus(await PERMISSION_APIS[kind].requestPermission());
     },
     openSystemSettings: () => Linking.openSettings(),
   };

@@ -12,7 +12,7 @@ const TRANSLATION_LANGUAGE_TAGS: Readonly<Record<Language, string>> = {
 };
 
 /** A sequence of steps has the first of these statuses that any step has. */
-const STATUS_PRECEDENCE: readonly ModelStatus[] = ['unsupported', 'missing', 'downloading'];
+const STEP_STATUS_PRECEDENCE: readonly ModelStatus[] = ['unsupported', 'missing', 'downloading'];
 
 interface TranslationStep {
   readonly sourceTag: string;
@@ -56,7 +56,7 @@ export function createTranslator(nativeModule: OnDeviceLanguageModule): Translat
     async getModelStatus(from, to) {
       const steps = await callLanguageModule(() => planSteps(nativeModule, from, to));
       const statuses = steps.map((step) => step.status);
-      return STATUS_PRECEDENCE.find((status) => statuses.includes(status)) ?? 'installed';
+      return STEP_STATUS_PRECEDENCE.find((status) => statuses.includes(status)) ?? 'installed';
     },
 
     downloadModel: (from, to) =>
