@@ -21,7 +21,7 @@ export function VisitNotices({ record, recording }: VisitNoticesProps) {
   const { visit, exhibitor, clips, photos, contacts } = record;
   const { isMicrophoneDenied, isSpeechDenied } = recording;
   const exhibitorNote = exhibitor?.note.trim();
-  const isUnnamed = !exhibitor && visit.companyName.trim() === '';
+  const isUnnamed = visit.companyName.trim() === '';
 
   return (
     <>
@@ -31,16 +31,19 @@ export function VisitNotices({ record, recording }: VisitNoticesProps) {
       {exhibitorNote ? (
         <Banner icon={NotebookPen} title={t('exhibitors.note.title')} message={exhibitorNote} />
       ) : null}
-      {!exhibitor && <CompanySuggestions record={record} />}
-      {isUnnamed && (
-        <ListGroup>
-          <ListRow
-            icon={BuildingComplex}
-            title={t('visit.company.prompt')}
-            subtitle={contacts.length === 0 ? t('visit.company.hint') : undefined}
-            onPress={() => navigation.navigate('VisitCompany', { visitId: visit.id })}
-          />
-        </ListGroup>
+      {!exhibitor && (
+        <CompanySuggestions record={record}>
+          {isUnnamed && (
+            <ListGroup>
+              <ListRow
+                icon={BuildingComplex}
+                title={t('visit.company.prompt')}
+                subtitle={contacts.length === 0 ? t('visit.company.hint') : undefined}
+                onPress={() => navigation.navigate('VisitCompany', { visitId: visit.id })}
+              />
+            </ListGroup>
+          )}
+        </CompanySuggestions>
       )}
     </>
   );

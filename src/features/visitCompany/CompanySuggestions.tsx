@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import IdCard from 'lucide-react-native/icons/id-card';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { observeSuggestedExhibitors } from '../../database/exhibitorSuggestions';
@@ -11,10 +13,14 @@ import { useSaveCompany } from './useSaveCompany';
 
 /**
  * For a visit without an exhibitor: offers the exhibitors that match its contacts, or else the
- * company name of a contact when the visit is unnamed.
+ * company name of a contact when the visit is unnamed. Without either, it renders `children`.
  */
-export function CompanySuggestions({ record: { visit, contacts } }: { record: VisitRecord }) {
+export function CompanySuggestions({
+  record: { visit, contacts },
+  children,
+}: PropsWithChildren<{ record: VisitRecord }>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const saveCompany = useSaveCompany(visit.id);
   const exhibitors = useQuery(
     observeSuggestedExhibitors,
@@ -22,6 +28,10 @@ export function CompanySuggestions({ record: { visit, contacts } }: { record: Vi
     contacts.filter(hasContactDetails),
   );
   const name = contacts.map(({ company, localCompany }) => company || localCompany).find(Boolean);
+  const otherCompanyAction = {
+    label: t('visit.company.other'),
+    onPress: () => navigation.navigate('VisitCompany', { visitId: visit.id }),
+  };
 
   if (exhibitors?.length === 0 && name && visit.companyName === '') {
     return (
@@ -30,10 +40,12 @@ export function CompanySuggestions({ record: { visit, contacts } }: { record: Vi
         title={t('contacts.company.question', { name })}
         message={t('contacts.company.unlisted')}
         action={{ label: t('contacts.company.useName'), onPress: () => saveCompany({ name }) }}
+        secondaryAction={otherCompanyAction}
       />
     );
   }
-  return exhibitors?.map((exhibitor) => (
+  if (!exhibitors?.length) return children;
+  return exhibitors.map((exhibitor) => (
     <Banner
       key={exhibitor.id}
       icon={IdCard}
@@ -43,6 +55,7 @@ export function CompanySuggestions({ record: { visit, contacts } }: { record: Vi
         label: t('contacts.company.useExhibitor'),
         onPress: () => saveCompany({ exhibitorId: exhibitor.id }),
       }}
+      secondaryAction={otherCompanyAction}
     />
   ));
 }

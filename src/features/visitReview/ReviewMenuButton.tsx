@@ -8,11 +8,10 @@ import { useTranslation } from 'react-i18next';
 import type { VisitRecord } from '../../domain/visit/visitRecord';
 import { useExclusiveAction, useServices } from '../../hooks';
 import { getCompanyName } from '../../i18n';
-import { deleteVisit } from '../../services/deleteVisit';
 import { stopVisitRecording } from '../../services/stopVisitRecording';
 import { IconButton } from '../../ui';
 import { useOptionPicker } from '../optionPicker';
-import { formatMediaCounts } from './formatMediaCounts';
+import { useVisitDeletion } from '../visit';
 
 export function ReviewMenuButton({ record }: { record: VisitRecord }) {
   const { id: visitId, exhibitorId } = record.visit;
@@ -21,30 +20,13 @@ export function ReviewMenuButton({ record }: { record: VisitRecord }) {
   const pickOption = useOptionPicker();
   const services = useServices();
   const name = getCompanyName(record, t);
-
-  async function confirmAndDeleteVisit() {
-    const media = formatMediaCounts(t, record).join(', ');
-    const isConfirmed = await services.platform.dialogs.requestConfirmation({
-      title: t('visitReview.deletion.title', { name }),
-      message: media
-        ? t('visitReview.deletion.messageWithMedia', { media })
-        : t('visitReview.deletion.message'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    // Closing first prevents the screen from flashing its deleted state.
-    navigation.goBack();
-    await deleteVisit(services, visitId);
-    services.platform.toaster.showToast(t('visitReview.deletion.done'), 'neutral');
-  }
+  const confirmAndDeleteVisit = useVisitDeletion(visitId, name);
 
   const [openMenu] = useExclusiveAction(async () => {
     const options = [
       { value: 'exhibitor', label: t('visitReview.menu.exhibitor'), icon: Store },
       { value: 'company', label: t('visitReview.menu.company'), icon: BuildingComplex },
-      { value: 'delete', label: t('visitReview.menu.delete'), icon: Trash, isDestructive: true },
+      { value: 'delete', label: t('visit.deletion.action'), icon: Trash, isDestructive: true },
     ] as const;
     const action = await pickOption({
       title: name,

@@ -184,7 +184,7 @@ test('deletes the visit after a confirmation that names its contents', async () 
 
   await pressButton('Visit options');
   await pressButton('Delete visit');
-  expect(await screen.findByText(/deletes its 1 recording, summary/)).toBeOnTheScreen();
+  expect(await screen.findByText(/also deletes 1 /)).toBeOnTheScreen();
   await pressButton('Delete');
 
   await screen.findByText('Visit deleted');

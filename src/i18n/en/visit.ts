@@ -3,6 +3,7 @@ export const visit = {
   company: {
     prompt: 'Which company is this?',
     hint: 'No rush. Photograph their card and name it later.',
+    other: 'Another company',
     change: 'Set or change company',
   },
   deletion: {

@@ -40,15 +40,6 @@ export const visitReview = {
     label: 'Visit options',
     company: 'Change company',
     exhibitor: 'Exhibitor details',
-    delete: 'Delete visit',
-  },
-  deletion: {
-    title: 'Delete the visit to “{{name}}”?',
-    message:
-      'This deletes its summary, notes and follow-ups from this phone. This can’t be undone.',
-    messageWithMedia:
-      'This deletes its {{media}}, summary, notes and follow-ups from this phone. This can’t be undone.',
-    done: 'Visit deleted',
   },
   notFound: {
     title: 'This visit was deleted',

@@ -6,6 +6,7 @@ export const visit: KoreanCatalogue<typeof english> = {
   company: {
     prompt: '어느 업체인가요?',
     hint: '명함만 찍어 두고 나중에 정해도 돼요.',
+    other: '다른 업체예요',
     change: '업체 지정·변경',
   },
   deletion: {

@@ -39,14 +39,6 @@ export const visitReview: KoreanCatalogue<typeof english> = {
     label: '방문 메뉴',
     company: '업체 변경',
     exhibitor: '업체 정보 보기',
-    delete: '방문 삭제',
-  },
-  deletion: {
-    title: '‘{{name}}’ 방문을 삭제할까요?',
-    message: '요약, 메모, 후속 조치가 이 휴대폰에서 삭제돼요. 되돌릴 수 없어요.',
-    messageWithMedia:
-      '{{media}}, 요약, 메모, 후속 조치가 이 휴대폰에서 삭제돼요. 되돌릴 수 없어요.',
-    done: '방문을 삭제했어요',
   },
   notFound: {
     title: '삭제된 방문이에요',
