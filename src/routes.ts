@@ -25,7 +25,7 @@ export type RouteParameters = {
   Visit: { visitId: string };
   VisitQuestion: { visitId: string; questionId: string };
   Visits: { showId: string };
-  VisitReview: { visitId: string };
+  VisitReview: { visitId: string; isJustFinished?: boolean };
   Camera: { visitId: string; kind?: PhotoKind };
   Contacts: { showId: string };
   /** Without `contactId` the form adds a contact. */

@@ -43,7 +43,7 @@ export function VisitScreen({ navigation, route }: ScreenProps<'Visit'>) {
   const [finishAndReview, isFinishing] = useExclusiveAction(async () => {
     await finishVisit(services, visitId);
     services.platform.haptics.playEffect('success');
-    navigation.replace('VisitReview', { visitId });
+    navigation.replace('VisitReview', { visitId, isJustFinished: true });
   });
 
   if (!record) return <VisitSkeleton />;
