@@ -1,8 +1,10 @@
+import fc from 'fast-check';
 import waitForExpect from 'wait-for-expect';
 
 import { createTestContext } from '../../test/createTestContext';
 import { rejectWrites } from '../../test/createTestDatabase';
 import { createTestExhibitor, createTestShow } from '../../test/factories/records';
+import { EXHIBITOR_FILTERS } from '../domain/search/search';
 import { updateExhibitor } from './exhibitors';
 import { observeExhibitorSearch, searchExhibitors } from './exhibitorSearch';
 import { prepareDelete } from './operations';
@@ -64,11 +66,45 @@ test('limits the rows but not the counts', async () => {
   });
 });
 
+test('a blank query gives the same result as a query that matches every exhibitor', async () => {
+  const { database } = await createTestContext();
+  const fieldsArbitrary = fc.record({
+    name: fc.constantFrom(...EXHIBITORS.map(({ name }) => name)),
+    boothCode: fc.constantFrom('', 'A9', 'A10'),
+    hallId: fc.constantFrom(null, 'north', 'south'),
+    country: fc.constant('Japan'),
+    isTarget: fc.boolean(),
+    isVisited: fc.boolean(),
+  });
+  for (const fields of fc.sample(fieldsArbitrary, 30))
+    await createTestExhibitor(database, { showId: 'show', ...fields });
+  const requestArbitrary = fc.record({
+    showId: fc.constant('show'),
+    filter: fc.constantFrom(...EXHIBITOR_FILTERS),
+    hallId: fc.constantFrom(null, 'north'),
+    limit: fc.integer({ min: 1, max: 30 }),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(requestArbitrary, async (request) => {
+      const { exhibitors, counts } = await searchExhibitors(database, {
+        ...request,
+        query: 'japan',
+      });
+      expect(await searchExhibitors(database, { ...request, query: '' })).toMatchObject({
+        exhibitors,
+        counts,
+      });
+    }),
+    { numRuns: 30 },
+  );
+});
+
 describe('after the first search', () => {
   async function createIndexedShow() {
     const { database } = await createTestContext();
     const exhibitor = await createTestExhibitor(database, { name: 'Beta' });
-    const request = { ...DEFAULT_REQUEST, showId: exhibitor.showId };
+    const request = { ...DEFAULT_REQUEST, showId: exhibitor.showId, query: exhibitor.boothCode };
     async function searchNames(overrides = {}) {
       const { exhibitors } = await searchExhibitors(database, { ...request, ...overrides });
       return exhibitors.map(({ name }) => name);
@@ -94,6 +130,22 @@ describe('after the first search', () => {
 
     expect(await searchNames({ query: 'huichuan' })).toEqual(['汇川']);
     expect(await searchNames({ query: 'beta' })).toEqual([]);
+  });
+
+  test('finds an exhibitor by an edited category', async () => {
+    const { database, exhibitor, searchNames } = await createIndexedShow();
+
+    await updateExhibitor(database, exhibitor.id, { categories: ['Grippers'] });
+
+    expect(await searchNames({ query: 'grippers' })).toEqual(['Beta']);
+  });
+
+  test('lists a starred exhibitor as a target', async () => {
+    const { database, exhibitor, searchNames } = await createIndexedShow();
+
+    await updateExhibitor(database, exhibitor.id, { isTarget: true });
+
+    expect(await searchNames({ filter: 'targets' })).toEqual(['Beta']);
   });
 
   test('does not count a deleted exhibitor', async () => {

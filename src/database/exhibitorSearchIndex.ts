@@ -1,24 +1,23 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 
-import { sortEntries, type SearchEntry } from '../domain/search/findMatches';
+import { buildSearchIndex, type SearchEntry, type SearchIndex } from '../domain/search/findMatches';
 import type { Row } from './defineTable';
 import { exhibitorsTable } from './tables';
 
 interface IndexContents {
-  /** In the order of `sortKey`. */
-  readonly entries: readonly SearchEntry[];
+  readonly index: SearchIndex;
   readonly rowsById: ReadonlyMap<string, Row>;
 }
 
 /** An in-memory copy of one show's rows and their search keys, which follows committed writes. */
-interface SearchIndex {
+interface IndexCache {
   readonly showId: string;
   getContents(): Promise<IndexContents>;
   dispose(): void;
 }
 
 /** Each database keeps the index of the show that was searched last. */
-const indexesByDatabase = new WeakMap<Database, SearchIndex>();
+const cachesByDatabase = new WeakMap<Database, IndexCache>();
 
 function toSearchEntry(row: Row): SearchEntry {
   return {
@@ -33,13 +32,17 @@ function toSearchEntry(row: Row): SearchEntry {
   };
 }
 
-function createSearchIndex(database: Database, showId: string): SearchIndex {
+function hasSameIndexKeys(entry: SearchEntry, row: Row): boolean {
+  return entry.sortKey === row.sort_key && entry.searchText === row.search_text;
+}
+
+function createIndexCache(database: Database, showId: string): IndexCache {
   const collection = database.get(exhibitorsTable.name);
   const rowsById = new Map<string, Row>();
   const entriesById = new Map<string, SearchEntry>();
   /** Applied after the initial load, which a write can overlap. Null marks a deleted row. */
   const changedRowsById = new Map<string, Row | null>();
-  let sortedEntries: SearchEntry[] | null = null;
+  let index: SearchIndex | null = null;
   let loadPromise: Promise<void> | null = null;
 
   const subscription = collection.changes.subscribe((changes) => {
@@ -51,7 +54,10 @@ function createSearchIndex(database: Database, showId: string): SearchIndex {
 
   async function loadEntries(): Promise<void> {
     try {
-      const rows = await collection.query(Q.where('show_id', showId)).unsafeFetchRaw();
+      // Rows that arrive in index order are cheaper to sort, and adjacent in memory for a scan.
+      const rows = await collection
+        .query(Q.where('show_id', showId), Q.sortBy('sort_key'))
+        .unsafeFetchRaw();
       for (const row of rows) applyChange(row.id, row);
     } catch (error) {
       // The next search retries.
@@ -64,14 +70,14 @@ function createSearchIndex(database: Database, showId: string): SearchIndex {
     if (row) rowsById.set(id, row);
     else rowsById.delete(id);
     const currentEntry = entriesById.get(id);
-    if (row && currentEntry && currentEntry.sortKey === row.sort_key) {
-      // sortedEntries holds the same object, so starring or editing a note needs no sort.
+    if (row && currentEntry && hasSameIndexKeys(currentEntry, row)) {
+      // The index holds the same object, so starring or editing a note does not rebuild it.
       Object.assign(currentEntry, toSearchEntry(row));
       return;
     }
     if (row) entriesById.set(id, toSearchEntry(row));
     else entriesById.delete(id);
-    sortedEntries = null;
+    index = null;
   }
 
   return {
@@ -81,8 +87,8 @@ function createSearchIndex(database: Database, showId: string): SearchIndex {
       await loadPromise;
       for (const [id, row] of changedRowsById) applyChange(id, row);
       changedRowsById.clear();
-      sortedEntries ??= sortEntries(entriesById.values(), 'sortKey');
-      return { entries: sortedEntries, rowsById };
+      index ??= buildSearchIndex(entriesById.values());
+      return { index, rowsById };
     },
     dispose: () => subscription.unsubscribe(),
   };
@@ -90,11 +96,11 @@ function createSearchIndex(database: Database, showId: string): SearchIndex {
 
 /** Only the first call for a show reads the table. */
 export function getIndexContents(database: Database, showId: string): Promise<IndexContents> {
-  let searchIndex = indexesByDatabase.get(database);
-  if (searchIndex?.showId !== showId) {
-    searchIndex?.dispose();
-    searchIndex = createSearchIndex(database, showId);
-    indexesByDatabase.set(database, searchIndex);
+  let cache = cachesByDatabase.get(database);
+  if (cache?.showId !== showId) {
+    cache?.dispose();
+    cache = createIndexCache(database, showId);
+    cachesByDatabase.set(database, cache);
   }
-  return searchIndex.getContents();
+  return cache.getContents();
 }

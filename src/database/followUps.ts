@@ -2,7 +2,7 @@ import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
 import type { FollowUp } from '../domain/followUp/followUp';
-import { getEntities, observeEntity, observeQuery } from './queries';
+import { getEntities, observeEntities, observeEntity } from './queries';
 import { followUpsTable, visitsTable } from './tables';
 import { updateEntity, type Changes } from './writers';
 
@@ -17,13 +17,7 @@ export function getVisitFollowUps(database: Database, visitId: string): Promise<
 }
 
 export function observeShowFollowUps(database: Database, showId: string): Observable<FollowUp[]> {
-  return observeQuery(database, [followUpsTable], async () => {
-    const visitIds = await database
-      .get(visitsTable.name)
-      .query(Q.where('show_id', showId))
-      .fetchIds();
-    return getEntities(database, followUpsTable, Q.where('visit_id', Q.oneOf(visitIds)));
-  });
+  return observeEntities(database, followUpsTable, Q.on(visitsTable.name, 'show_id', showId));
 }
 
 export function observeFollowUp(database: Database, id: string): Observable<FollowUp | null> {

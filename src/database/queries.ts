@@ -23,6 +23,14 @@ export async function getEntity<T extends Entity>(
   return entity ?? null;
 }
 
+export function getEntityIds(
+  database: Database,
+  table: Table<Entity>,
+  ...clauses: Q.Clause[]
+): Promise<string[]> {
+  return database.get(table.name).query(clauses).fetchIds();
+}
+
 export function countEntities(
   database: Database,
   table: Table<Entity>,

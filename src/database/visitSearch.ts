@@ -4,28 +4,16 @@ import type { Observable } from 'rxjs';
 import { buildTermCondition, parseSearchTerms } from '../domain/search/searchQuery';
 import type { VisitSearchRequest, VisitSearchResult } from '../domain/search/visitSearch';
 import { getLocalDate, type IsoDate } from '../domain/time/time';
-import type { Visit } from '../domain/visit/visit';
-import type { Entity, Table } from './defineTable';
-import { getEntities, observeQuery } from './queries';
-import {
-  clipsTable,
-  contactsTable,
-  exhibitorsTable,
-  followUpsTable,
-  interpreterTurnsTable,
-  visitsTable,
-} from './tables';
+import type { VisitRecord } from '../domain/visit/visitRecord';
+import { countEntities, getEntityIds, observeQuery } from './queries';
+import { visitsTable } from './tables';
 import { getVisitRecords, RECORD_TABLES } from './visitRecords';
-import { getShowVisits } from './visits';
 
-const CHILD_TABLES: readonly Table<Entity & { readonly visitId: string | null }>[] = [
-  followUpsTable,
-  contactsTable,
-  clipsTable,
-  interpreterTurnsTable,
-];
+const JOINED_TABLES = RECORD_TABLES.filter(
+  (table) => table !== visitsTable && 'search_text' in table.schema.columns,
+);
 
-function buildTermClause(term: string): Q.Clause {
+function buildTermClause(term: string): Q.Where {
   return Q.or(
     buildTermCondition(term).map((substrings) =>
       Q.and(substrings.map((substring) => Q.where('search_text', Q.includes(substring)))),
@@ -33,46 +21,36 @@ function buildTermClause(term: string): Q.Clause {
   );
 }
 
-/** Reads child rows only for visits that have not matched yet, so a common term reads few clips. */
-async function filterByTerm(
+/** Returns a clause for the visits of `visitClause` that contain `term`. */
+async function narrowByTerm(
   database: Database,
-  visits: readonly Visit[],
+  visitClause: Q.Clause,
   term: string,
-): Promise<Visit[]> {
+): Promise<Q.Clause> {
   const termClause = buildTermClause(term);
-  const getMatchingIds = async (table: Table<Entity>, ids: string[]) =>
-    new Set(
-      await database
-        .get(table.name)
-        .query(Q.where('id', Q.oneOf(ids)), termClause)
-        .fetchIds(),
-    );
-
-  const visitIds = visits.map(({ id }) => id);
-  const matchingIds = await getMatchingIds(visitsTable, visitIds);
-  const matchingExhibitorIds = await getMatchingIds(
-    exhibitorsTable,
-    visits.flatMap(({ exhibitorId }) => exhibitorId ?? []),
-  );
-  for (const { id, exhibitorId } of visits) {
-    if (exhibitorId !== null && matchingExhibitorIds.has(exhibitorId)) matchingIds.add(id);
+  let ids = await getEntityIds(database, visitsTable, visitClause, termClause);
+  for (const { name } of JOINED_TABLES) {
+    const clauses = [visitClause, Q.where('id', Q.notIn(ids)), Q.on(name, termClause)];
+    ids = ids.concat(await getEntityIds(database, visitsTable, ...clauses));
   }
-  for (const table of CHILD_TABLES) {
-    const parentClause = Q.where(
-      'visit_id',
-      Q.oneOf(visitIds.filter((id) => !matchingIds.has(id))),
-    );
-    const children = await getEntities(database, table, parentClause, termClause);
-    for (const { visitId } of children) if (visitId !== null) matchingIds.add(visitId);
-  }
-  return visits.filter(({ id }) => matchingIds.has(id));
+  return Q.where('id', Q.oneOf(ids));
 }
 
-function countVisitsByDate(visits: readonly Visit[]): Record<IsoDate, number> {
+/** Counts the visits of `visitClause` on each local date that occurs in `records`. */
+async function countVisitsByDate(
+  database: Database,
+  visitClause: Q.Clause,
+  records: readonly VisitRecord[],
+): Promise<Record<IsoDate, number>> {
   const counts: Record<IsoDate, number> = {};
-  for (const { startedAt, utcOffsetMinutes } of visits) {
-    const date = getLocalDate(startedAt, utcOffsetMinutes);
-    counts[date] = (counts[date] ?? 0) + 1;
+  for (const { visit } of records) {
+    const date = getLocalDate(visit.startedAt, visit.utcOffsetMinutes);
+    counts[date] ??= await countEntities(
+      database,
+      visitsTable,
+      visitClause,
+      Q.where('local_date', date),
+    );
   }
   return counts;
 }
@@ -83,17 +61,26 @@ export async function searchVisits(
   request: VisitSearchRequest,
 ): Promise<VisitSearchResult> {
   const terms = parseSearchTerms(request.query);
-  let visits = (await getShowVisits(database, request.showId)).reverse();
-  for (const term of terms) visits = await filterByTerm(database, visits, term);
+  let visitClause: Q.Clause = Q.where('show_id', request.showId);
+  for (const term of terms) visitClause = await narrowByTerm(database, visitClause, term);
 
-  const pageIds = visits.slice(0, request.limit).map(({ id }) => id);
-  const records = await getVisitRecords(database, Q.where('id', Q.oneOf(pageIds)));
+  const ids = await getEntityIds(
+    database,
+    visitsTable,
+    visitClause,
+    Q.sortBy('started_at', Q.desc),
+    Q.take(request.limit + 1),
+  );
+  const records = await getVisitRecords(
+    database,
+    Q.where('id', Q.oneOf(ids.slice(0, request.limit))),
+  );
   return {
     request,
     terms,
     records: records.reverse(),
-    matchCountsByDate: countVisitsByDate(visits),
-    hasNextPage: visits.length > request.limit,
+    matchCountsByDate: await countVisitsByDate(database, visitClause, records),
+    hasNextPage: ids.length > request.limit,
   };
 }
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { buildExhibitor } from '../../../test/factories/entities';
 import { INDUSTRY_KEYWORDS } from '../template/industryKeywords';
-import { findMatches, sortEntries } from './findMatches';
+import { buildSearchIndex, findMatches } from './findMatches';
 import { buildSearchKeys } from './searchKeys';
 
 /** Each exhibitor's id is its name. */
@@ -11,7 +11,7 @@ function searchFields(fieldSets, request) {
     .map((fields) => buildExhibitor({ name: 'Acme', ...fields }))
     .map((exhibitor) => ({ ...exhibitor, ...buildSearchKeys(exhibitor), id: exhibitor.name }));
   const defaults = { query: '', filter: 'all', hallId: null, limit: 50 };
-  return findMatches(sortEntries(entries, 'sortKey'), { ...defaults, ...request });
+  return findMatches(buildSearchIndex(entries), { ...defaults, ...request });
 }
 
 function searchNames(names, query) {

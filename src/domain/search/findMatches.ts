@@ -7,10 +7,17 @@ import {
   parseSearchTerms,
   type TextCondition,
 } from './searchQuery';
+import { buildTextColumn, filterBySubstring, type TextColumn } from './textColumn';
 import { convertToKeystrokes } from './transliterate';
 
 /** The part of an exhibitor that a search reads. */
 export type SearchEntry = SearchKeys & Pick<Exhibitor, 'id' | 'hallId' | 'isTarget' | 'isVisited'>;
+
+export interface SearchIndex {
+  /** One show's entries, in the order of `sortKey`. */
+  readonly entries: readonly SearchEntry[];
+  readonly searchTexts: TextColumn;
+}
 
 interface SearchMatches extends Pick<SearchResult, 'terms' | 'counts'> {
   readonly ids: readonly string[];
@@ -29,26 +36,44 @@ function compileCondition(condition: TextCondition): TextPredicate {
     .reduce((first, second) => (text) => first(text) || second(text));
 }
 
-function filterByTerms(entries: readonly SearchEntry[], terms: readonly string[]) {
-  return terms
-    .map((term) => compileCondition(buildTermCondition(term)))
-    .reduce((matches, hasTerm) => matches.filter((entry) => hasTerm(entry.searchText)), entries);
+function scanIndex({ entries, searchTexts }: SearchIndex, condition: TextCondition): SearchEntry[] {
+  const scanAlternative = ([firstSubstring = '', ...otherSubstrings]: readonly string[]) =>
+    otherSubstrings.reduce(
+      (matches, substring) => matches.filter((entry) => entry.searchText.includes(substring)),
+      filterBySubstring(entries, searchTexts, firstSubstring),
+    );
+  return condition.map(scanAlternative).reduce((first, second) => {
+    const union = new Set([...first, ...second]);
+    return entries.filter((entry) => union.has(entry));
+  });
+}
+
+/** Scans the index for the first term, and tests the other terms only on its matches. */
+function filterByTerms(index: SearchIndex, terms: readonly string[]): readonly SearchEntry[] {
+  const [firstCondition, ...otherConditions] = terms.map(buildTermCondition);
+  if (!firstCondition) return index.entries;
+  return otherConditions
+    .map(compileCondition)
+    .reduce(
+      (matches, hasTerm) => matches.filter((entry) => hasTerm(entry.searchText)),
+      scanIndex(index, firstCondition),
+    );
 }
 
 /** When nothing matches, reads the last Hangul syllable as incomplete: 삼서 precedes 삼성. */
-function matchQuery(entries: readonly SearchEntry[], query: string) {
+function matchQuery(index: SearchIndex, query: string) {
   const terms = parseSearchTerms(query);
-  const showMatches = filterByTerms(entries, terms);
+  const showMatches = filterByTerms(index, terms);
   const lastTerm = terms.at(-1) ?? '';
   const keystrokes = convertToKeystrokes(lastTerm);
   if (showMatches.length > 0 || keystrokes === lastTerm) return { terms, showMatches };
 
   const keystrokeTerms = [...terms.slice(0, -1), keystrokes];
-  return { terms: keystrokeTerms, showMatches: filterByTerms(entries, keystrokeTerms) };
+  return { terms: keystrokeTerms, showMatches: filterByTerms(index, keystrokeTerms) };
 }
 
 /** Returns a copy of `entries` in the binary order of `key`, with ties ordered by id. */
-export function sortEntries(entries: Iterable<SearchEntry>, key: keyof SearchKeys): SearchEntry[] {
+function sortEntries(entries: Iterable<SearchEntry>, key: keyof SearchKeys): SearchEntry[] {
   return [...entries].sort((first, second) => {
     if (first[key] === second[key]) return first.id < second.id ? -1 : 1;
     return first[key] < second[key] ? -1 : 1;
@@ -72,13 +97,15 @@ function selectRankedIds(
   return [...ids];
 }
 
-/** Filters, counts and ranks `entries`, which are one show's in the order of `sortKey`. */
-export function findMatches(
-  entries: readonly SearchEntry[],
-  request: SearchRequest,
-): SearchMatches {
+export function buildSearchIndex(unsortedEntries: Iterable<SearchEntry>): SearchIndex {
+  const entries = sortEntries(unsortedEntries, 'sortKey');
+  return { entries, searchTexts: buildTextColumn(entries.map(({ searchText }) => searchText)) };
+}
+
+/** Filters, counts and ranks the entries of `index`. */
+export function findMatches(index: SearchIndex, request: SearchRequest): SearchMatches {
   const { hallId, filter } = request;
-  const { terms, showMatches } = matchQuery(entries, request.query);
+  const { terms, showMatches } = matchQuery(index, request.query);
   const matches = hallId ? showMatches.filter((entry) => entry.hallId === hallId) : showMatches;
   const flaggedMatches = matches.filter((entry) => entry.isTarget || entry.isVisited);
   const targets = flaggedMatches.filter((entry) => entry.isTarget);

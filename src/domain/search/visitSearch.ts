@@ -20,7 +20,7 @@ export interface VisitSearchResult {
   readonly terms: readonly string[];
   /** Newest first. */
   readonly records: readonly VisitRecord[];
-  /** Matches on each local date of the venue, regardless of `request.limit`. */
+  /** Matches on each venue date that occurs in `records`, regardless of `request.limit`. */
   readonly matchCountsByDate: Readonly<Record<IsoDate, number>>;
   readonly hasNextPage: boolean;
 }
