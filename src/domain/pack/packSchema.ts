@@ -14,9 +14,16 @@ const PLACEHOLDER_PHRASES =
   'to follow|to be (?:announced|assigned|confirmed|determined)|not (?:available|assigned|found)|(?:digital|online) only';
 const PLACEHOLDER = new RegExp(`^(?:${PLACEHOLDER_WORDS})$|\\b(?:${PLACEHOLDER_PHRASES})\\b`, 'i');
 
-function cleanText(value: string | number | null | undefined): string | null {
+type Cell = string | number | null | undefined;
+
+/** Matches unless the text is printable ASCII with single spaces, which only needs trimming. */
+const IRREGULAR_TEXT = /[^ -~]| {2}/;
+
+function cleanText(cell: Cell): string | null {
+  const text = String(cell ?? '');
+  if (!IRREGULAR_TEXT.test(text)) return text.trim() || null;
   return (
-    String(value ?? '')
+    text
       .replace(/[\u200b\ufeff]/g, '')
       .replace(/[\s\p{Cc}]+/gu, ' ')
       .trim()
@@ -42,23 +49,31 @@ function discardPlaceholder(text: string | null): string | null {
   return text === null || PLACEHOLDER.test(text) ? null : discardMissingValue(text);
 }
 
+function cleanAttribute(cell: Cell): string | null {
+  return discardPlaceholder(cleanText(cell));
+}
+
+/** A comma before one or two digits is a decimal separator; `1,234` is ambiguous and gives NaN. */
+function parseCoordinate(cell: Cell): number | null {
+  const text = cleanAttribute(cell);
+  return text === null ? null : Number(text.normalize('NFKC').replace(/,(?=\d{1,2}$)/, '.'));
+}
+
 /** Accepts numbers, because JSON exporters write booth and hall codes such as 101 without quotes. */
-const textSchema = z.union([z.string(), z.number()]).nullish().transform(cleanText);
+const cellSchema = z.union([z.string(), z.number()]).nullish();
 
-const nameSchema = textSchema.transform(discardMissingValue);
-const attributeSchema = textSchema.transform(discardPlaceholder);
-
-/** A comma before one or two digits is a decimal separator; `1,234` is ambiguous and invalid. */
-const coordinateSchema = attributeSchema
-  .transform((text) =>
-    text === null ? null : Number(text.normalize('NFKC').replace(/,(?=\d{1,2}$)/, '.')),
-  )
-  .pipe(z.number().nullable());
+const textSchema = cellSchema.transform(cleanText);
+const nameSchema = cellSchema.transform((cell) => discardMissingValue(cleanText(cell)));
+const attributeSchema = cellSchema.transform(cleanAttribute);
+const coordinateSchema = cellSchema
+  .transform(parseCoordinate)
+  .pipe(z.number().nullable())
+  .default(null);
 
 const categoriesSchema = z
   .union([
-    z.array(textSchema),
     z.string().transform((text) => splitCategories(text).map(cleanText)),
+    z.array(textSchema),
   ])
   .nullish()
   .transform((categories) =>

@@ -34,6 +34,9 @@ function joinDistinct(values: readonly string[], separator: string): string {
 /** Returns every normalized code that counts as an exact match for the cell `boothCode`. */
 function listExactBoothCodes(boothCode: string): string[] {
   const booths = boothCode.split(BOOTH_SEPARATORS);
+  if (booths.length === 1 && !AMBIGUOUS_BOOTH_SEPARATORS.test(boothCode)) {
+    return [normalizeSearchText(boothCode)];
+  }
   const numberedParts = booths
     .flatMap((booth) => booth.split(AMBIGUOUS_BOOTH_SEPARATORS))
     .filter((part) => /\d/.test(part));
@@ -63,17 +66,18 @@ export function buildSearchKeys(exhibitor: Exhibitor): SearchKeys {
     .flatMap(transliterateText)
     .map((transliteration) => removeSpaces(transliteration.join('')));
 
-  const searchFields = [
-    ...[...names, ...categories].flatMap(buildFieldKeys),
-    ...transliteratedNames,
-    ...boothCode.split(BOOTH_SEPARATORS).map(normalizeSearchText),
-    normalizeSearchText(country ?? ''),
-  ];
-  const rankTokens = [
-    ...[...compactNames, ...transliteratedNames].map(formatNameToken),
-    ...baseNames.map(formatWordToken),
-    ...listExactBoothCodes(boothCode).map(formatBoothToken),
-  ];
+  const searchFields = names
+    .concat(categories)
+    .flatMap(buildFieldKeys)
+    .concat(
+      transliteratedNames,
+      boothCode.split(BOOTH_SEPARATORS).map(normalizeSearchText),
+      normalizeSearchText(country ?? ''),
+    );
+  const rankTokens = compactNames
+    .concat(transliteratedNames)
+    .map(formatNameToken)
+    .concat(baseNames.map(formatWordToken), listExactBoothCodes(boothCode).map(formatBoothToken));
   const sortName = baseNames[0]?.trim();
   const locationKey = [hallName ?? '', boothCode].map(buildNaturalSortKey).join(FIELD_SEPARATOR);
   return {
