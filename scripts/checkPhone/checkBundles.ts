@@ -1,12 +1,13 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { z } from 'zod';
 
 import { PHONE_PLATFORMS, type PhonePlatform, runExpoTool } from './runExpoTool';
 
+const BYTES_PER_MEGABYTE = 1_000_000;
 const PHONE_PLATFORM_SOURCE = '/src/adapters/createPhonePlatform.ts';
-const DEVELOPMENT_SOURCE_PATTERN = /^\/(bench|dev|e2e|examples|scripts|test)\//;
+const DEVELOPMENT_SOURCE_PATTERN = /^\/(bench|dev|e2e|examples|scripts|server|test)\//;
 
 const platformMetadataSchema = z.object({ bundle: z.string() });
 const metadataSchema = z.object({
@@ -37,7 +38,7 @@ function checkSpeechLibrary(sourcePaths: readonly string[], platform: PhonePlatf
   return [`bundle ${isBundled ? 'contains' : 'lacks'} expo-speech-recognition`];
 }
 
-/** Exports both release bundles to `outputDirectory` and returns their failures. */
+/** Exports both release bundles to `outputDirectory`, prints their sizes and returns their failures. */
 export function checkBundles(projectDirectory: string, outputDirectory: string): string[] {
   const platformArguments = PHONE_PLATFORMS.flatMap((platform) => ['--platform', platform]);
   runExpoTool(
@@ -52,6 +53,8 @@ export function checkBundles(projectDirectory: string, outputDirectory: string):
   return PHONE_PLATFORMS.flatMap((platform) => {
     const { bundle } = fileMetadata[platform];
     if (!bundle.endsWith('.hbc')) return `${platform}: ${bundle} is not Hermes bytecode`;
+    const megabytes = statSync(path.join(outputDirectory, bundle)).size / BYTES_PER_MEGABYTE;
+    console.log(`${platform}: ${megabytes.toFixed(1)} MB of Hermes bytecode`);
     const { sources } = sourceMapSchema.parse(
       readJson(path.join(outputDirectory, `${bundle}.map`)),
     );
