@@ -10,7 +10,10 @@ export async function renderApp(existingContext?, ...initialRoutes) {
   const context = existingContext ?? (await createTestContext());
   const { platform, services } = context;
   platform.views = createFakeViews(platform.camera);
-  const hideSplashScreen = jest.spyOn(platform.device, 'hideSplashScreen');
+  platform.device.isSplashScreenVisible = true;
+  // SQLite, files and real timers update the app at any time, so `act` cannot enclose every update.
+  // React schedules those updates as on a phone, and tests wait for them with `findBy` or `waitFor`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
   render(
     <>
@@ -18,6 +21,6 @@ export async function renderApp(existingContext?, ...initialRoutes) {
       <FakeSystemUi platform={platform} />
     </>,
   );
-  await waitFor(() => expect(hideSplashScreen).toHaveBeenCalled());
+  await waitFor(() => expect(platform.device.isSplashScreenVisible).toBe(false));
   return context;
 }

@@ -14,6 +14,6 @@ test('Start visit on a booth marker opens the visit with its elapsed time', asyn
   await pressButton('Start visit');
 
   expect(await screen.findByRole('button', { name: 'Finish visit' })).toBeOnTheScreen();
-  expect(screen.getByRole('timer')).toHaveTextContent('00:00');
+  expect(screen.getByRole('timer')).toHaveTextContent(/^00:\d\d$/);
   expect(await getActiveVisitSummary(database)).toMatchObject({ companyName: 'Minami Motors' });
 });
