@@ -1,7 +1,6 @@
-import Vcard from 'vcf';
-
 import type { ContactFields } from './contact';
 import { escapeText } from './escapedText';
+import { loadVcardClass } from './loadVcardClass';
 import { containsCjk } from './script';
 
 export type VcardContact = ContactFields & { readonly note?: string };
@@ -25,6 +24,7 @@ function formatNote({ localName, localCompany, wechatId, note }: VcardContact): 
 }
 
 function formatVcard(contact: VcardContact): string {
+  const Vcard = loadVcardClass();
   const card = new Vcard();
   const addText = (key: string, value: string | undefined, type?: string) => {
     if (value) card.add(key, escapeText(value), type ? { type } : {});

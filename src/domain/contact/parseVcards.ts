@@ -1,8 +1,9 @@
 import { decode as decodeQuotedPrintable } from 'quoted-printable';
-import Vcard from 'vcf';
+import type Vcard from 'vcf';
 
 import type { ContactFields } from './contact';
 import { splitEscapedText, unescapeText } from './escapedText';
+import { loadVcardClass } from './loadVcardClass';
 import { joinNameParts } from './script';
 
 const QUOTED_PRINTABLE = /quoted-printable/i;
@@ -17,7 +18,7 @@ function normalizeLineBreaks(text: string): string {
       const [header = ''] = line.split(':', 1);
       isQuotedPrintable =
         (isQuotedPrintable || QUOTED_PRINTABLE.test(header)) && line.endsWith('=');
-      return isQuotedPrintable ? line.slice(0, -1) : line + Vcard.EOL;
+      return isQuotedPrintable ? line.slice(0, -1) : `${line}\r\n`;
     })
     .join('');
 }
@@ -73,7 +74,7 @@ function readContactFields(card: Vcard): ContactFields {
 /** Reads vCard 2.1, 3.0 and 4.0. Returns an empty array if `text` is malformed. */
 export function parseVcards(text: string): ContactFields[] {
   try {
-    return Vcard.parse(normalizeLineBreaks(text)).map(readContactFields);
+    return loadVcardClass().parse(normalizeLineBreaks(text)).map(readContactFields);
   } catch {
     // vcf throws on a missing delimiter or version, and TextDecoder on an unknown charset.
     return [];
