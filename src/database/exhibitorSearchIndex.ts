@@ -47,8 +47,9 @@ function createIndexCache(database: Database, showId: string): IndexCache {
 
   const subscription = collection.changes.subscribe((changes) => {
     for (const { record, type } of changes) {
-      const row: Row = { ...record._raw };
-      if (row.show_id === showId) changedRowsById.set(record.id, type === 'destroyed' ? null : row);
+      const row: Row = record._raw;
+      if (row.show_id === showId)
+        changedRowsById.set(record.id, type === 'destroyed' ? null : { ...row });
     }
   });
 
