@@ -72,7 +72,7 @@ registerScreenshots('review-deletion', {
   screen: 'VisitReview',
   runSteps: async (page, t) => {
     await page.getByRole('button', { name: t('visitReview.menu.label') }).click();
-    await page.getByRole('button', { name: t('visitReview.menu.delete') }).click();
+    await page.getByRole('button', { name: t('visit.deletion.action') }).click();
   },
 });
 

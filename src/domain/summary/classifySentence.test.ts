@@ -18,13 +18,15 @@ test.each([
   expect(classifySentence(text, false).kind).toBe(expectedKind);
 });
 
-test.each(['Ask for the CAD files', '플랜지 도면 보내기', 'KC 인증 여부 확인 필요'])(
-  'treats %j as a follow-up only when the user wrote it',
-  (text) => {
-    expect(classifySentence(text, true).kind).toBe('followUp');
-    expect(classifySentence(text, false).kind).toBe('statement');
-  },
-);
+test.each([
+  'Ask for the CAD files',
+  'Worth a factory audit.',
+  '플랜지 도면 보내기',
+  'KC 인증 여부 확인 필요',
+])('treats %j as a follow-up only when the user wrote it', (text) => {
+  expect(classifySentence(text, true).kind).toBe('followUp');
+  expect(classifySentence(text, false).kind).toBe('statement');
+});
 
 test.each([
   ['MOQ 50 at $12 each.', ['price', 'moq']],

@@ -30,6 +30,7 @@ export function CardPicture({ photo }: { photo: Photo }) {
     <View style={{ height: frameHeight }}>
       <ScrollView
         ref={scrollViewRef}
+        tabIndex={0}
         scrollEnabled={!isZoomed}
         onContentSizeChange={scrollToCenter}
       >

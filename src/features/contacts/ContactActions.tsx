@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteContact } from '../../database/contacts';
 import type { Photo } from '../../domain/photo/photo';
 import type { Contact } from '../../domain/visit/visitContact';
-import { useExclusiveAction, useServices } from '../../hooks';
+import { useDeleteConfirmation, useExclusiveAction, useServices } from '../../hooks';
 import { Banner, Button } from '../../ui';
 
 export function WechatBanner({ photo }: { photo: Photo }) {
@@ -29,14 +29,12 @@ export function DeleteContactButton({
   onDeleted: () => void;
 }) {
   const { t } = useTranslation();
-  const { database, platform } = useServices();
+  const { database } = useServices();
+  const requestDeleteConfirmation = useDeleteConfirmation();
   const [confirmDeletion] = useExclusiveAction(async () => {
-    const isConfirmed = await platform.dialogs.requestConfirmation({
+    const isConfirmed = await requestDeleteConfirmation({
       title: t('contacts.deletion.title'),
       message: contact.photoId ? t('contacts.deletion.photoKept') : undefined,
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteContact(database, contact.id);

@@ -6,6 +6,7 @@ import type { VisitRecord } from '../../domain/visit/visitRecord';
 import { useExclusiveAction, useServices } from '../../hooks';
 import { shareContacts } from '../../services/shareContacts';
 import { BottomBar, Button, Text } from '../../ui';
+import { ActiveVisitBar } from '../activeVisit';
 
 interface ExportBarProps {
   showName: string;
@@ -20,7 +21,7 @@ export function ExportBar({ showName, records }: ExportBarProps) {
   const [exportContacts, isExporting] = useExclusiveAction(() =>
     shareContacts(services, records, t('contacts.export.fileTitle', { showName })),
   );
-  if (contacts.length === 0) return null;
+  if (contacts.length === 0) return <ActiveVisitBar />;
 
   return (
     <BottomBar>
@@ -35,6 +36,7 @@ export function ExportBar({ showName, records }: ExportBarProps) {
         isLoading={isExporting}
         onPress={exportContacts}
       />
+      <ActiveVisitBar isEmbedded />
     </BottomBar>
   );
 }

@@ -13,7 +13,7 @@ import { Badge, Icon, Pressable, spacing } from '../../ui';
 const STATUS_TONES = {
   overdue: 'danger',
   today: 'warning',
-  upcoming: 'warning',
+  upcoming: 'accent',
   undated: 'neutral',
   done: 'neutral',
 } as const;

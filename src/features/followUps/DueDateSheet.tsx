@@ -31,7 +31,7 @@ export function DueDateSheet({ navigation, route }: ScreenProps<'DueDate'>) {
 
   const [saveDueDate] = useExclusiveAction(async (date: IsoDate | null) => {
     await updateFollowUp(database, followUpId, { dueDate: date, isEdited: true });
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   return (

@@ -80,7 +80,7 @@ export function TermsSection({ record: { visit, clips, turns, terms } }: { recor
           <ListRow
             icon={Calculator}
             title={t('terms.add')}
-            subtitle={t('terms.addDescription')}
+            subtitle={t(visit.status === 'active' ? 'terms.addDescription' : 'terms.addAfterVisit')}
             onPress={openForm}
           />
         )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteTerm, saveTerm } from '../../database/terms';
 import type { Term, TermContent } from '../../domain/terms/visitTerm';
-import { useAction, useServices } from '../../hooks';
+import { useAction, useDeleteConfirmation, useServices } from '../../hooks';
 import { formatTerm } from '../../i18n';
 import { refreshSummary } from '../../services/refreshSummary';
 
@@ -12,11 +12,12 @@ export function useTermActions(visitId: string) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
+  const requestDeleteConfirmation = useDeleteConfirmation();
   const updateSummary = useAction(() => refreshSummary(services, visitId));
 
   function completeEdit() {
     updateSummary();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   async function saveContent(content: TermContent, original?: Term) {
@@ -33,12 +34,9 @@ export function useTermActions(visitId: string) {
   }
 
   async function confirmDeletion(term: Term) {
-    const isConfirmed = await services.platform.dialogs.requestConfirmation({
+    const isConfirmed = await requestDeleteConfirmation({
       title: t('terms.deletion.title', { term: formatTerm(t, term.value) }),
       message: t('terms.deletion.message'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteTerm(services.database, term);

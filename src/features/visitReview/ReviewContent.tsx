@@ -22,7 +22,12 @@ import { ReviewHeader } from './ReviewHeader';
 import { SummaryCard } from './SummaryCard';
 import { useStopRecordingOnExit } from './useStopRecordingOnExit';
 
-export function ReviewContent({ record }: { record: VisitRecord }) {
+interface ReviewContentProps {
+  record: VisitRecord;
+  isJustFinished: boolean;
+}
+
+export function ReviewContent({ record, isJustFinished }: ReviewContentProps) {
   const { visit, photos, followUps } = record;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -43,7 +48,11 @@ export function ReviewContent({ record }: { record: VisitRecord }) {
   );
 
   return (
-    <ScrollScreen footer={<ReviewFooter record={record} recording={recording} />}>
+    <ScrollScreen
+      footer={
+        <ReviewFooter record={record} recording={recording} isJustFinished={isJustFinished} />
+      }
+    >
       <ReviewHeader record={record} />
       <VisitNotices record={record} recording={recording} />
       <SummaryCard record={record} />

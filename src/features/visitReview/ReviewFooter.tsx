@@ -1,7 +1,8 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getLocalizedText } from '../../domain/language/language';
 import type { Question } from '../../domain/template/template';
@@ -14,14 +15,24 @@ import { ActiveVisitBar } from '../activeVisit';
 import { useOptionPicker } from '../optionPicker';
 import { RecordingFooter, type VisitRecording } from '../visit';
 
+/** Above this scale both buttons fit one row only without their icons. */
+const MAX_ICON_FONT_SCALE = 1.15;
+
 interface ReviewFooterProps {
   record: VisitRecord;
   recording: VisitRecording;
+  isJustFinished: boolean;
 }
 
-export function ReviewFooter({ record: { visit, clips }, recording }: ReviewFooterProps) {
+export function ReviewFooter({
+  record: { visit, clips },
+  recording,
+  isJustFinished,
+}: ReviewFooterProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const language = useInterfaceLanguage();
+  const hasIcons = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
   const pickOption = useOptionPicker();
 
   /** Resolves with null for no particular question, and with undefined when dismissed. */
@@ -61,9 +72,18 @@ export function ReviewFooter({ record: { visit, clips }, recording }: ReviewFoot
             disabled={recording.isMicrophoneDenied}
             style={styles.action}
             {...action}
+            icon={hasIcons ? action.icon : undefined}
           />
         ))}
       </View>
+      {isJustFinished && (
+        <Button
+          label={t('visitReview.nextBooth')}
+          onPress={() =>
+            navigation.dispatch(StackActions.popTo('ShowHome', { showId: visit.showId }))
+          }
+        />
+      )}
       <ActiveVisitBar isEmbedded />
     </RecordingFooter>
   );

@@ -25,7 +25,8 @@ function ReviewSkeleton() {
 
 export function VisitReviewScreen({ navigation, route }: ScreenProps<'VisitReview'>) {
   const { t } = useTranslation();
-  const record = useQuery(observeVisitRecord, route.params.visitId);
+  const { visitId, isJustFinished = false } = route.params;
+  const record = useQuery(observeVisitRecord, visitId);
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -40,7 +41,8 @@ export function VisitReviewScreen({ navigation, route }: ScreenProps<'VisitRevie
     });
   }, [navigation, t, record]);
 
-  if (record) return <ReviewContent key={record.visit.id} record={record} />;
+  if (record)
+    return <ReviewContent key={record.visit.id} record={record} isJustFinished={isJustFinished} />;
   return <ScrollScreen>{record === null ? <DeletedVisit /> : <ReviewSkeleton />}</ScrollScreen>;
 }
 

@@ -1,7 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestContext } from '../../../test/createTestContext';
-import { createTestShow, createTestVisit } from '../../../test/factories/records';
+import {
+  createTestContact,
+  createTestShow,
+  createTestVisit,
+} from '../../../test/factories/records';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
@@ -44,6 +48,27 @@ test('resumes an active visit', async () => {
   await pressButton(/In progress/);
 
   expect(await screen.findByRole('button', { name: 'Finish visit' })).toBeOnTheScreen();
+});
+
+test('returns to Show home with one press after a visit is finished', async () => {
+  await renderVisits({ status: 'active' });
+  await pressButton(/In progress/);
+  await pressButton('Finish visit');
+
+  await pressButton('Next booth');
+
+  expect(await screen.findByRole('button', { name: 'Quick visit' })).toBeOnTheScreen();
+});
+
+test('finds a visit by the name of its contact', async () => {
+  const context = await createTestContext();
+  const { id: visitId, showId } = await createTestVisit(context.database, { status: 'finished' });
+  await createTestContact(context.database, { visitId, name: 'Amy Wang' });
+  await renderApp(context, { name: 'Visits', params: { showId } });
+
+  fireEvent.changeText(await screen.findByLabelText('Search visits'), 'wang');
+
+  expect(await screen.findByText('In a contact')).toBeOnTheScreen();
 });
 
 test('shows only the matching visits, with an excerpt and its source', async () => {

@@ -60,6 +60,7 @@ export const terms = {
   taxBases: { included: 'incl. tax', excluded: 'excl. tax' },
   add: 'Add a term',
   addDescription: 'Type a price, MOQ or lead time, or let them type it.',
+  addAfterVisit: 'Add a price, MOQ or lead time that you heard or saw.',
   added: 'Added: {{term}}',
   typeAnswer: 'Type the answer',
   editHint: 'Opens the term to correct or delete it',

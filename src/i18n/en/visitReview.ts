@@ -30,6 +30,7 @@ export const visitReview = {
   notesPlaceholder: 'Anything else worth remembering',
   clips: 'Recordings',
   clipKinds: { answer: 'Other recording', memo: 'My memo' },
+  nextBooth: 'Next booth',
   record: {
     memo: 'Voice memo',
     answer: 'Record answer',

@@ -11,7 +11,7 @@ export const visits = {
   ratingValue: 'Rated {{rating}} of 5',
   search: {
     label: 'Search visits',
-    placeholder: 'Company, person or what was said',
+    placeholder: 'Company, person or words',
     clear: 'Clear search',
   },
   sources: {

@@ -52,6 +52,7 @@ export const terms: KoreanCatalogue<typeof english> = {
   taxBases: { included: '세금 포함', excluded: '세금 별도' },
   add: '거래 조건 추가',
   addDescription: '단가, MOQ, 납기를 직접 입력하거나 상대방에게 부탁해요.',
+  addAfterVisit: '듣거나 본 단가, MOQ, 납기를 적어 두세요.',
   added: '추가했어요: {{term}}',
   typeAnswer: '답변 직접 입력',
   editHint: '조건을 수정하거나 삭제할 수 있어요',

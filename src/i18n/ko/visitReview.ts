@@ -29,6 +29,7 @@ export const visitReview: KoreanCatalogue<typeof english> = {
   notesPlaceholder: '더 기억해 둘 내용을 적어 보세요',
   clips: '녹음',
   clipKinds: { answer: '그 밖의 녹음', memo: '내 음성 메모' },
+  nextBooth: '다음 부스로',
   record: {
     memo: '음성 메모',
     answer: '답변 녹음',

@@ -1,10 +1,10 @@
 import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
-import { splitPrintableLines } from '../../domain/report/plainText';
 import {
   getVisitDate,
   hasUnconfirmedTerms,
   listReportFollowUps,
 } from '../../domain/report/tripReport';
+import { splitSentences } from '../../domain/summary/splitSentences';
 import { sortTermsByKind } from '../../domain/terms/visitTerm';
 import { getLocalTime, type IsoDate } from '../../domain/time/time';
 import type { VisitRecord } from '../../domain/visit/visitRecord';
@@ -83,11 +83,11 @@ export function formatNotes({ visit, clips }: VisitRecord, { t }: I18n): string 
   return removeBlankTexts([visit.notes, ...memos]).join('\n');
 }
 
-/** Like formatNotes, but returns an empty string when every line is also a key point. */
+/** Like formatNotes, but empty when every sentence is also a key point or a follow-up. */
 export function formatDistinctNotes(record: VisitRecord, i18n: I18n): string {
   const notes = formatNotes(record, i18n);
-  const keyPoints = listKeyPoints(record);
-  return splitPrintableLines(notes).every((line) => keyPoints.includes(line)) ? '' : notes;
+  const printedTexts = [...listKeyPoints(record), ...record.followUps.map(({ text }) => text)];
+  return splitSentences(notes).every((sentence) => printedTexts.includes(sentence)) ? '' : notes;
 }
 
 export function listTermLines({ terms }: VisitRecord, { t }: I18n): string[] {
