@@ -16,7 +16,12 @@ export function SheetFrame({ children }: PropsWithChildren) {
         style={styles.scrim}
         onPress={() => navigation.goBack()}
       />
-      <View role="dialog" aria-modal style={[styles.sheet, { backgroundColor: colors.surface }]}>
+      <View
+        role="dialog"
+        aria-label="Sheet"
+        aria-modal
+        style={[styles.sheet, { backgroundColor: colors.surface }]}
+      >
         {children}
         <View style={[styles.grabber, { backgroundColor: colors.secondaryText }]} />
       </View>
