@@ -16,7 +16,7 @@ import { prepareRestore, summarizeRestore } from './prepareRestore';
 import { type BackupContent, readBackup } from './readBackup';
 import { extractEntry, type ZipEntry } from './readZip';
 
-const MEDIA_PROGRESS_SHARE = 0.9;
+const MEDIA_PROGRESS_FRACTION = 0.9;
 
 type RestoreServices = Pick<
   Services,
@@ -103,17 +103,18 @@ export function inspectBackup(
 /**
  * Stages the media files that are absent, then commits the absent rows in one batch. A refusal,
  * failure or abort leaves nothing; after a process kill, the next launch deletes the staged files.
+ * A completed restore deletes the app's temporary copy of `file`.
  */
-export function restoreBackup(
+export async function restoreBackup(
   services: RestoreServices,
   file: ExternalFile,
   options: ParseOptions = {},
 ): Promise<RestoreSummary> {
   const { database, mediaStore, platform } = services;
-  const mediaOptions = scaleProgress(options, 0, MEDIA_PROGRESS_SHARE);
-  const commitOptions = scaleProgress(options, MEDIA_PROGRESS_SHARE, 1);
+  const mediaOptions = scaleProgress(options, 0, MEDIA_PROGRESS_FRACTION);
+  const commitOptions = scaleProgress(options, MEDIA_PROGRESS_FRACTION, 1);
 
-  return runWithBackup(platform.fileSystem, file, async (content, archive) => {
+  const summary = await runWithBackup(platform.fileSystem, file, async (content, archive) => {
     await completePendingDeletions(services, content);
     const { source, plan, newEntries } = await prepareRestore(services, content);
     const committedPlan = await mediaStore.stageFiles(
@@ -130,4 +131,8 @@ export function restoreBackup(
     await refreshDerivedState(services, committedPlan);
     return committedPlan;
   });
+  await platform.fileSystem.deleteExternalCopy(file.uri).catch((error: unknown) => {
+    platform.logger.logError('Failed to delete the copy of a restored archive', error);
+  });
+  return summary;
 }
