@@ -2,6 +2,7 @@ import { generateId } from '../../database/generateId';
 import { getTemporaryPath } from '../../domain/media/mediaPaths';
 import { assertNotAborted } from '../../domain/pack/forEachInChunks';
 import type { ParseOptions } from '../../domain/pack/pack';
+import type { ReportFormat } from '../../domain/report/reportFormat';
 import type { TripReport } from '../../domain/report/tripReport';
 import type { Services } from '../Services';
 import {
@@ -13,9 +14,6 @@ import {
   writePdf,
   writeWord,
 } from './reportWriters';
-
-export const REPORT_FORMATS = ['pdf', 'word', 'excel', 'markdown', 'csv'] as const;
-export type ReportFormat = (typeof REPORT_FORMATS)[number];
 
 const WRITERS = {
   pdf: writePdf,

@@ -4,8 +4,6 @@ import { strToU8, zipSync } from 'fflate';
 import type { ParseOptions } from '../../domain/pack/pack';
 import { scaleProgress } from '../../domain/pack/scaleProgress';
 import { createFileName } from '../../domain/report/fileName';
-import { renderCsv } from '../../domain/report/renderCsv';
-import { renderHtml } from '../../domain/report/renderHtml';
 import { renderMarkdown } from '../../domain/report/renderMarkdown';
 import type { TripReport } from '../../domain/report/tripReport';
 import type { Services } from '../Services';
@@ -66,6 +64,7 @@ function encodeDataUri(jpeg: Uint8Array): string {
 }
 
 export async function writePdf(job: ExportJob): Promise<ExportedReport> {
+  const { renderHtml } = await import('../../domain/report/renderHtml');
   const { document, imagesByPath, missingPhotoCount } = await loadDocument(job, encodeDataUri);
   const file = describeFile(job, 'pdf');
   await job.platform.pdfPrinter.printToFile(renderHtml(document, imagesByPath), file.path);
@@ -96,6 +95,7 @@ export async function writeMarkdown(job: ExportJob): Promise<ExportedReport> {
   return { ...file, missingPhotoCount };
 }
 
-export function writeCsv(job: ExportJob): Promise<ExportedReport> {
+export async function writeCsv(job: ExportJob): Promise<ExportedReport> {
+  const { renderCsv } = await import('../../domain/report/renderCsv');
   return writeFile(job, 'csv', renderCsv(buildVisitRows(job.report, job.i18n)));
 }
