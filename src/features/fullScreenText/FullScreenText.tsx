@@ -65,7 +65,7 @@ export function FullScreenText({
         style={[styles.fill, isFlipped && styles.flipped]}
         onLayout={({ nativeEvent: { layout } }) => setArea(layout.width * layout.height)}
       >
-        <ScrollView key={text} contentContainerStyle={styles.content}>
+        <ScrollView key={text} tabIndex={0} contentContainerStyle={styles.content}>
           <Text
             weight="semibold"
             language={language}

@@ -35,8 +35,8 @@ export function PhotoKindSelector({ value, onChange }: PhotoKindSelectorProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  target: { justifyContent: 'center' },
-  option: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: radii.full },
+  row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.sm },
+  target: { flexGrow: 1, justifyContent: 'center' },
+  option: { alignItems: 'center', padding: spacing.sm, borderRadius: radii.full },
   selectedOption: { backgroundColor: colors.target },
 }));

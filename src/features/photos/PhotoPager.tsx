@@ -37,6 +37,7 @@ export function PhotoPager({ photos, currentIndex, onIndexChange }: PhotoPagerPr
         ref={listRef}
         horizontal
         pagingEnabled
+        tabIndex={0}
         data={photos}
         scrollEnabled={!isZoomed}
         showsHorizontalScrollIndicator={false}

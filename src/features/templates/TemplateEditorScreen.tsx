@@ -45,8 +45,9 @@ function TemplateEditor({ template }: { template: Template }) {
       />
     </BottomBar>
   );
+  // A built-in template contains no control through which a keyboard could scroll it.
   return (
-    <ScrollScreen footer={footer}>
+    <ScrollScreen footer={footer} tabIndex={isBuiltIn ? 0 : undefined}>
       {!isBuiltIn && <TemplateFields template={template} />}
       <QuestionSection template={template} />
       <CheckpointSection template={template} />
