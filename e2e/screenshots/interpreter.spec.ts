@@ -54,6 +54,15 @@ registerScreenshots('interpreter-typing', {
   runSteps: (page) =>
     page.getByRole('button', { name: new RegExp(`${en.typeText}|${ko.typeText}`) }).click(),
 });
+registerScreenshots('interpreter-nothing-heard', {
+  ...UNATTACHED,
+  configureFakes: ({ platform }) => platform.transcriber.enqueueTranscript(''),
+  runSteps: (page) => speakTurn(page, USER_BUTTON_NAME),
+});
+registerScreenshots('interpreter-history-empty', {
+  ...UNATTACHED,
+  runSteps: (page, t) => page.getByRole('button', { name: t('interpreter.history.title') }).click(),
+});
 registerScreenshots('interpreter-history', {
   ...UNATTACHED,
   runSteps: async (page, t) => {

@@ -45,7 +45,7 @@ export function TurnRow({ turn, timeLabel }: { turn: InterpreterTurn; timeLabel:
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xxs, padding: spacing.lg, paddingTop: spacing.xs },
+  row: { gap: spacing.xxs, padding: spacing.lg, paddingTop: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   time: { flex: 1, marginLeft: spacing.sm },
 });

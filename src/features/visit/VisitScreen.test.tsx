@@ -63,23 +63,36 @@ test('a voice memo from the bottom bar is transcribed in the interface language'
   ]);
 });
 
-test('an interruption gives its reason and continues the same question in a new clip', async () => {
+test('an interruption gives its reason', async () => {
+  const { platform } = await renderVisitScreen();
+  await startRecording(platform);
+
+  act(() => platform.appLifecycle.emitState('background'));
+
+  expect(await screen.findByText('Stopped when you left the app')).toBeOnTheScreen();
+});
+
+test('continuing after an interruption records the same question in a new clip', async () => {
   const { platform, database, visit } = await renderVisitScreen();
   const [question] = visit.template.questions;
   await startRecording(platform);
 
   act(() => platform.appLifecycle.emitState('background'));
-  await screen.findByText('Stopped when you left the app');
   await recordClip(platform, 'Continue recording');
 
   expect(await getVisitClips(database, visit.id)).toMatchObject([{ question }, { question }]);
 });
 
-test('explains refused speech recognition and still saves the audio', async () => {
+test('explains refused speech recognition', async () => {
+  await renderVisitScreen(({ permissions }) => permissions.setStatus('speech', 'denied'));
+
+  expect(await screen.findByText('Speech recognition is off')).toBeOnTheScreen();
+});
+
+test('saves the audio when speech recognition is refused', async () => {
   const { platform, database, visit } = await renderVisitScreen(({ permissions }) =>
     permissions.setStatus('speech', 'denied'),
   );
-  await screen.findByText('Speech recognition is off');
 
   await recordClip(platform);
 
