@@ -78,7 +78,7 @@ test('rejects a corrupt database file and leaves it unchanged', async () => {
   const corruptContent = 'corrupt'.repeat(1000);
   fs.writeFileSync(fileSystem.databaseFilePath, corruptContent);
 
-  await expect(openTestDatabase()).rejects.toMatchObject({ code: 'failed' });
+  await expect(openTestDatabase()).rejects.toMatchObject({ code: 'databaseCorrupt' });
 
   expect(fs.readFileSync(fileSystem.databaseFilePath, 'utf8')).toBe(corruptContent);
 });

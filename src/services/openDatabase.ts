@@ -2,6 +2,7 @@ import type { AppSchema, DatabaseAdapter } from '@nozbe/watermelondb';
 import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
 import { createDatabase, type Database } from '../database/createDatabase';
+import { generateId } from '../database/generateId';
 import { migrations } from '../database/migrations';
 import { enableSecureDelete } from '../database/pragmas';
 import { schema } from '../database/schema';
@@ -21,12 +22,13 @@ export type CreateDatabaseAdapter = (definition: DatabaseDefinition) => Promise<
  * - `newerVersion`: a later release of the app wrote the database.
  * - `noMigrationPath`: the migrations do not cover every earlier schema version.
  * - `databaseMissing`: the database is new although media files exist.
- * - `failed`: any other failure, such as a corrupt file or a full disk.
+ * - `databaseCorrupt`: SQLite reports that the file is damaged.
+ * - `failed`: any other failure, such as a full disk.
  */
 export type DatabaseOpenErrorCode =
-  'newerVersion' | 'noMigrationPath' | 'databaseMissing' | 'failed';
+  'newerVersion' | 'noMigrationPath' | 'databaseMissing' | 'databaseCorrupt' | 'failed';
 
-export class DatabaseOpenError extends Error {
+class DatabaseOpenError extends Error {
   constructor(
     readonly code: DatabaseOpenErrorCode,
     message: string,
@@ -40,6 +42,15 @@ export class DatabaseOpenError extends Error {
 const SCHEMA_VERSION_PATH = 'schema-version.txt';
 const LOSS_ACCEPTED_PATH = 'database-loss-accepted.txt';
 const INITIALIZED_KEY = 'isInitialized';
+
+/** The messages of SQLITE_NOTADB and SQLITE_CORRUPT. The adapters do not pass the result code. */
+const CORRUPTION_MESSAGE = /not a database|disk image is malformed/;
+
+/** Classifies an error from openDatabase or from a query during startup. */
+export function getDatabaseErrorCode(error: unknown): DatabaseOpenErrorCode {
+  if (error instanceof DatabaseOpenError) return error.code;
+  return CORRUPTION_MESSAGE.test(String(error)) ? 'databaseCorrupt' : 'failed';
+}
 
 function assertMigrationPath(definition: DatabaseDefinition): void {
   const { minVersion, maxVersion } = definition.migrations;
@@ -72,6 +83,14 @@ async function recordSchemaVersion(fileSystem: FileSystem, version: number): Pro
 /** Lets the next openDatabase call initialize a new database beside the existing media files. */
 export function acceptDatabaseLoss({ fileSystem }: Pick<Platform, 'fileSystem'>): Promise<void> {
   return fileSystem.writeFile(LOSS_ACCEPTED_PATH, 'accepted');
+}
+
+/** Moves the database files into the media directory, where exportRawData includes them. */
+export async function archiveDatabaseFiles({
+  fileSystem,
+}: Pick<Platform, 'fileSystem'>): Promise<void> {
+  await fileSystem.copyDatabaseFiles(`${MEDIA_DIRECTORY}/corrupt-databases/${generateId()}`);
+  await fileSystem.deleteDatabaseFiles();
 }
 
 /**
@@ -108,6 +127,8 @@ export async function openDatabase(
     return database;
   } catch (error) {
     if (error instanceof DatabaseOpenError) throw error;
-    throw new DatabaseOpenError('failed', 'Failed to open the database', { cause: error });
+    throw new DatabaseOpenError(getDatabaseErrorCode(error), 'Failed to open the database', {
+      cause: error,
+    });
   }
 }

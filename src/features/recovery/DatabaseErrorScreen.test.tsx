@@ -1,4 +1,4 @@
-import { rmSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { act, render, screen, waitFor } from '@testing-library/react-native';
@@ -95,4 +95,18 @@ test('a second loss after a restart is detected', async () => {
   rmSync(path.dirname(platform.fileSystem.databaseFilePath), { recursive: true });
 
   await expect(restartApp({ platform })).rejects.toMatchObject({ code: 'databaseMissing' });
+});
+
+test('a restart after corruption keeps a copy of the corrupt file', async () => {
+  const platform = createTestPlatform();
+  const corruptContent = 'corrupt'.repeat(1000);
+  writeFileSync(platform.fileSystem.databaseFilePath, corruptContent);
+  launchApp(platform);
+
+  await answerRestartDialog(platform, true);
+  await screen.findByRole('button', { name: 'Import pack' });
+
+  expect(await platform.fileSystem.listFiles(MEDIA_DIRECTORY)).toMatchObject([
+    { byteCount: corruptContent.length },
+  ]);
 });

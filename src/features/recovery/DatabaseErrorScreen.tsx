@@ -1,11 +1,12 @@
 import type { Platform } from '../../platform/Platform';
-import { DatabaseOpenError, type DatabaseOpenErrorCode } from '../../services/openDatabase';
+import { type DatabaseOpenErrorCode, getDatabaseErrorCode } from '../../services/openDatabase';
 import { RecoveryScreen, type RecoveryReason } from './RecoveryScreen';
 
 const REASONS_BY_ERROR_CODE: Readonly<Record<DatabaseOpenErrorCode, RecoveryReason>> = {
   newerVersion: 'updateRequired',
   noMigrationPath: 'updateRequired',
   databaseMissing: 'databaseMissing',
+  databaseCorrupt: 'databaseCorrupt',
   failed: 'databaseFailed',
 };
 
@@ -16,11 +17,10 @@ interface DatabaseErrorScreenProps {
 }
 
 export function DatabaseErrorScreen({ platform, error, onRetry }: DatabaseErrorScreenProps) {
-  const errorCode = error instanceof DatabaseOpenError ? error.code : 'failed';
   return (
     <RecoveryScreen
       platform={platform}
-      reason={REASONS_BY_ERROR_CODE[errorCode]}
+      reason={REASONS_BY_ERROR_CODE[getDatabaseErrorCode(error)]}
       onRetry={onRetry}
     />
   );

@@ -9,11 +9,11 @@ import { selectInterfaceLanguage } from '../../domain/language/language';
 import { createI18n } from '../../i18n';
 import type { Platform } from '../../platform/Platform';
 import { exportRawData } from '../../services/exportRawData';
-import { acceptDatabaseLoss } from '../../services/openDatabase';
+import { acceptDatabaseLoss, archiveDatabaseFiles } from '../../services/openDatabase';
 import { Banner, BottomBar, Button, EmptyState, Screen, Text } from '../../ui';
 
 export type RecoveryReason =
-  'screenFailed' | 'databaseFailed' | 'updateRequired' | 'databaseMissing';
+  'screenFailed' | 'databaseFailed' | 'updateRequired' | 'databaseMissing' | 'databaseCorrupt';
 
 interface RecoveryScreenProps {
   platform: Platform;
@@ -29,6 +29,7 @@ export function RecoveryScreen({ platform, reason, onRetry }: RecoveryScreenProp
   );
   const [exportStatus, setExportStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
   const [hasRestartFailed, setHasRestartFailed] = useState(false);
+  const canRestart = reason === 'databaseMissing' || reason === 'databaseCorrupt';
   const isExporting = exportStatus === 'pending';
 
   async function exportData() {
@@ -51,6 +52,7 @@ export function RecoveryScreen({ platform, reason, onRetry }: RecoveryScreenProp
     });
     if (!isConfirmed) return;
     try {
+      if (reason === 'databaseCorrupt') await archiveDatabaseFiles(platform);
       await acceptDatabaseLoss(platform);
       onRetry();
     } catch (error) {
@@ -81,7 +83,7 @@ export function RecoveryScreen({ platform, reason, onRetry }: RecoveryScreenProp
             isLoading={isExporting}
             onPress={() => void exportData()}
           />
-          {reason === 'databaseMissing' && (
+          {canRestart && (
             <Button
               variant="plain"
               size="small"

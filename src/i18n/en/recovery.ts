@@ -16,12 +16,17 @@ export const recovery = {
     title: 'Your visit records are missing',
     message: 'Your recordings and photos are still on this phone. Export them now to keep a copy.',
   },
+  databaseCorrupt: {
+    title: 'Your visit records are damaged',
+    message:
+      'Your recordings and photos are still on this phone. Export a copy, then start again and restore your latest backup.',
+  },
   uninstallWarning: 'Don’t delete the app. That would erase your data.',
   startAgain: {
     action: 'Start again',
     title: 'Start again without your records?',
     message:
-      'The app opens with no shows or visits. Your recordings and photos stay on this phone, and you can export them from Settings.',
+      'The app opens with no shows or visits. Your old files stay on this phone. In Settings you can export them or restore a backup.',
     confirm: 'Start with no records',
     failed: 'The app couldn’t start again. Free up some space, then try once more.',
   },
