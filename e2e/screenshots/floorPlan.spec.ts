@@ -11,7 +11,7 @@ async function addUnpositionedExhibitor(page: Page, t: I18n['t']) {
   await getButton(page, t('exhibitors.add')).click();
   await page.getByLabel(t('exhibitors.form.fields.name'), { exact: true }).fill('Aiwo Hydraulics');
   await getButton(page, t('common.add')).click();
-  await getButton(page, t('floorPlan.position.set')).click();
+  await getButton(page, t('floorPlan.markOnPlan')).click();
 }
 
 function tapPlan(page: Page) {

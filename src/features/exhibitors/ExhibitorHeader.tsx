@@ -9,17 +9,23 @@ import { detectScriptLanguage } from '../../domain/language/detectScriptLanguage
 import { Badge, spacing, Text } from '../../ui';
 
 const MAX_LARGE_TITLE_LENGTH = 32;
+/** Full-width characters that fit one line of the large title on a 360 pt screen. */
+const MAX_LARGE_CJK_TITLE_LENGTH = 10;
+const CJK_CHARACTER = /[\u3040-\u9fff\uac00-\ud7af]/;
 
 export function ExhibitorHeader({ exhibitor }: { exhibitor: Exhibitor }) {
   const { t } = useTranslation();
   const { name, localName, isTarget, isVisited } = exhibitor;
+  const maxLargeLength = CJK_CHARACTER.test(name)
+    ? MAX_LARGE_CJK_TITLE_LENGTH
+    : MAX_LARGE_TITLE_LENGTH;
   const isManual = exhibitor.source === 'manual';
   return (
     <View style={styles.header}>
       <Text
         role="heading"
         language={detectScriptLanguage(name)}
-        variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
+        variant={name.length > maxLargeLength ? 'title' : 'largeTitle'}
         selectable
       >
         {name}

@@ -29,7 +29,7 @@ export function PlanButton({ exhibitor }: { exhibitor: Exhibitor }) {
 
   return (
     <Button
-      label={t(position ? 'floorPlan.showOnPlan' : 'floorPlan.position.set')}
+      label={t(position ? 'floorPlan.showOnPlan' : 'floorPlan.markOnPlan')}
       icon={position ? MapPin : MapPinPlus}
       variant="inverse"
       size="small"

@@ -23,7 +23,7 @@ export function MarkerButton({
       accessible
       role="button"
       aria-label={label}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       // TalkBack sends the action, and VoiceOver sends the tap.
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={onPress}

@@ -1,7 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '../../ui';
+import { useToday } from '../../hooks';
+import { Text, TextField } from '../../ui';
 import { DateRangeField } from '../dateField';
 import { LanguageField } from './LanguageField';
 import type { useShowDetailsForm } from './useShowDetailsForm';
@@ -18,6 +19,7 @@ export function ShowDetailsFields({
   const endDate = useController({ control, name: 'endDate' }).field;
   const city = useController({ control, name: 'city' }).field;
   const language = useController({ control, name: 'counterpartLanguage' }).field;
+  const today = useToday();
 
   return (
     <>
@@ -37,6 +39,11 @@ export function ShowDetailsFields({
           endDate.onChange(range.endDate);
         }}
       />
+      {startDate.value === today && endDate.value === today && (
+        <Text variant="footnote" color="textSecondary">
+          {t('shows.form.todayHint')}
+        </Text>
+      )}
       <TextField
         label={t('shows.form.city')}
         defaultValue={city.value ?? ''}

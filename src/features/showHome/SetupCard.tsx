@@ -9,7 +9,8 @@ import { Button, Card, spacing, Text } from '../../ui';
 import { useImportPack } from '../packImport';
 
 /** Presents the next preparation step of a show that has no targets. */
-export function SetupCard({ summary: { show, exhibitorCount } }: { summary: ShowSummary }) {
+export function SetupCard({ summary }: { summary: ShowSummary }) {
+  const { show, exhibitorCount, visitedCount } = summary;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startImport = useImportPack();
@@ -26,7 +27,9 @@ export function SetupCard({ summary: { show, exhibitorCount } }: { summary: Show
   return (
     <Card variant="inverse" style={styles.card}>
       <Text role="heading" variant="title" color="textOnInverse">
-        {t(`showHome.${step}.title`)}
+        {visitedCount > 0
+          ? t('showHome.visitedCount', { count: visitedCount })
+          : t(`showHome.${step}.title`)}
       </Text>
       <Text color="textSecondaryOnInverse">{t(`showHome.${step}.message`)}</Text>
       <Button variant="inverse" size="small" style={styles.button} {...actions[step]} />

@@ -101,8 +101,8 @@ export function ShowHomeScreen({ navigation, route }: ScreenProps<'ShowHome'>) {
       ) : (
         <SetupCard summary={summary} />
       )}
-      {backupStatus && !activeVisit && <BackupReminder showId={showId} status={backupStatus} />}
       <ShowLinks summary={summary} planCount={halls.filter((hall) => hall.planImagePath).length} />
+      {backupStatus && !activeVisit && <BackupReminder showId={showId} status={backupStatus} />}
       {hasVisits ? (
         <ResultLinks summary={summary} followUps={followUps} />
       ) : (

@@ -45,9 +45,11 @@ export function CurrentShowCard({ summary, today, ...pressHandlers }: ShowItemPr
           />
         )}
         <View style={styles.counts}>
-          <CountLabel label={t('shows.counts.visited', { count: visitedCount })} />
-          <CountLabel label={t('shows.counts.targets', { count: targetCount })} />
-          <Text variant="footnote" color="textSecondaryOnInverse" style={styles.exhibitorCount}>
+          <View style={styles.counts}>
+            <CountLabel label={t('shows.counts.visited', { count: visitedCount })} />
+            <CountLabel label={t('shows.counts.targets', { count: targetCount })} />
+          </View>
+          <Text variant="footnote" color="textSecondaryOnInverse">
             {t('shows.counts.exhibitors', { count: exhibitorCount })}
           </Text>
         </View>
@@ -59,6 +61,10 @@ export function CurrentShowCard({ summary, today, ...pressHandlers }: ShowItemPr
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg + spacing.xs },
   heading: { gap: spacing.xs, marginBottom: spacing.sm },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  exhibitorCount: { marginLeft: 'auto' },
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

@@ -4,7 +4,7 @@ export const backup = {
     'Your phone’s system backup (iCloud or Google) excludes this app’s data. Keep a backup file somewhere else.',
   create: {
     action: 'Back up',
-    description: 'One show or everything, in one file',
+    description: 'One show or everything',
     heading: 'Keep a copy off this phone',
     message: 'One zip file that you can send to your computer, your drive or yourself.',
     scope: 'What to back up',

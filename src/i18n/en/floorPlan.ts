@@ -1,5 +1,6 @@
 export const floorPlan = {
   title: 'Floor plan',
+  markOnPlan: 'Mark on plan',
   showOnPlan: 'Show on plan',
   search: 'Find an exhibitor',
   closeSearch: 'Close search',

@@ -3,7 +3,7 @@ export const settings = {
   interfaceLanguage: 'App language',
   deviceLanguage: 'Same as phone',
   counterpartLanguage: 'Default language at the booths',
-  templatesDescription: 'Questions and checkpoints by industry',
+  templatesDescription: 'Questions for each industry',
   storage: {
     title: 'Storage used',
     free: '{{size}} free on this phone',

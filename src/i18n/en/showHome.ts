@@ -12,6 +12,8 @@ export const showHome = {
     complete: 'You have met every target',
     openReport: 'See report',
   },
+  visitedCount_one: '{{count, number}} company visited',
+  visitedCount_other: '{{count, number}} companies visited',
   noExhibitors: {
     title: 'Add the exhibitor list',
     message:

@@ -63,6 +63,7 @@ export const shows = {
     create: 'Create show',
     name: 'Show name',
     nameRequired: 'Enter the show’s name.',
+    todayHint: 'Set to today. Change it if the show is later.',
     city: 'City (optional)',
     language: 'Language at the booths',
     discard: { title: 'Discard what you entered?', confirm: 'Discard', cancel: 'Keep editing' },

@@ -3,6 +3,7 @@ import type { KoreanCatalogue } from './KoreanCatalogue';
 
 export const floorPlan: KoreanCatalogue<typeof english> = {
   title: '배치도',
+  markOnPlan: '배치도에 위치 표시',
   showOnPlan: '배치도에서 보기',
   search: '업체 찾기',
   closeSearch: '검색 닫기',

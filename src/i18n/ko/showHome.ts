@@ -13,6 +13,7 @@ export const showHome: KoreanCatalogue<typeof english> = {
     complete: '방문 대상을 모두 만났어요',
     openReport: '보고서 보기',
   },
+  visitedCount_other: '지금까지 {{count, number}}곳을 방문했어요',
   noExhibitors: {
     title: '참가업체 목록을 추가해 주세요',
     message: '전시회 팩이나 엑셀·CSV 목록을 가져오면 업체를 검색하고 방문 대상을 고를 수 있어요.',

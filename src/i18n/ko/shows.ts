@@ -62,6 +62,7 @@ export const shows: KoreanCatalogue<typeof english> = {
     create: '전시회 만들기',
     name: '전시회 이름',
     nameRequired: '전시회 이름을 입력해 주세요.',
+    todayHint: '오늘 날짜예요. 전시회 일정에 맞게 바꿔 주세요.',
     city: '도시 (선택)',
     language: '부스에서 쓰는 언어',
     discard: { title: '저장하지 않고 닫을까요?', confirm: '저장 안 함', cancel: '계속 입력' },
