@@ -84,7 +84,7 @@ function CalendarButton({ label, text, isSelected, isDisabled, onPress }: Calend
     <Pressable
       role="button"
       aria-label={label}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
       onPress={onPress}
       style={[
