@@ -14,7 +14,7 @@ async function renderWithDeniedMicrophone() {
   return context;
 }
 
-test('a refused microphone disables every record button', async () => {
+test('a denied microphone disables every record button', async () => {
   await renderWithDeniedMicrophone();
 
   for (const button of screen.getAllByLabelText(/^(Record|Record answer|Voice memo)$/)) {
@@ -22,7 +22,7 @@ test('a refused microphone disables every record button', async () => {
   }
 });
 
-test('a photo is saved while the microphone is refused', async () => {
+test('a photo is saved while the microphone is denied', async () => {
   const { database, visit } = await renderWithDeniedMicrophone();
 
   await act(async () => fireEvent.press(screen.getByLabelText('Photo')));

@@ -10,8 +10,6 @@ import { createTestVisit } from '../factories/records';
 import { FAULT_MODES, injectFault } from './injectFault';
 import { expectConsistentStorage, readRows } from './storageState';
 
-jest.setTimeout(120_000);
-
 let seedDirectory, seedRows, visit;
 
 async function importShow({ services, platform }, show, hallNames) {
