@@ -26,7 +26,7 @@ export interface DatePickerProps {
 }
 
 /** How the navigator presents forms and pickers. */
-export interface SheetPresenter {
+interface SheetPresenter {
   readonly presentation: 'formSheet' | 'transparentModal';
   /** Wraps the content of each sheet route. */
   readonly Frame: ComponentType<PropsWithChildren>;

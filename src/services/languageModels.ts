@@ -31,7 +31,7 @@ export const DOWNLOAD_TIMEOUT_MS = 600 * MS_PER_SECOND;
 /** The longest time for which one download delays the start of the next. */
 export const QUEUE_TIMEOUT_MS = 45 * MS_PER_SECOND;
 
-export type DownloadOutcome = 'installed' | 'offline' | 'failed';
+type DownloadOutcome = 'installed' | 'offline' | 'failed';
 
 /** Tracks the on-device models, and resumes blocked clips whenever one becomes installed. */
 export interface LanguageModels {

@@ -22,7 +22,7 @@ import type { Platform } from '../platform/Platform';
 const PHOTO_ENCODING = { maxEdgePx: 2048, quality: 0.8 };
 export const THUMBNAIL_ENCODING = { maxEdgePx: 480, quality: 0.7 };
 
-export interface NewPhoto {
+interface NewPhoto {
   readonly visitId: string;
   readonly sourceUri: string;
   readonly kind: PhotoKind;

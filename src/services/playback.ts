@@ -3,7 +3,7 @@ import { BehaviorSubject } from 'rxjs';
 import type { Clip } from '../domain/clip/clip';
 import type { Platform } from '../platform/Platform';
 
-export interface PlaybackState {
+interface PlaybackState {
   readonly clipId: string;
   readonly positionMs: number;
   readonly isPlaying: boolean;

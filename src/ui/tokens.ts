@@ -31,7 +31,7 @@ const lightColors = {
 };
 
 export type ColorName = keyof typeof lightColors;
-export type Colors = Readonly<Record<ColorName, string>>;
+type Colors = Readonly<Record<ColorName, string>>;
 
 const darkColors: Colors = {
   ...lightColors,

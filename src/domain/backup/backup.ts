@@ -37,7 +37,7 @@ export interface BackupFile {
 }
 
 /** What a restore adds to the stored data. */
-export interface RestoreCounts {
+interface RestoreCounts {
   readonly showCount: number;
   readonly visitCount: number;
   readonly photoCount: number;

@@ -13,12 +13,12 @@ import type { Visit } from '../visit/visit';
 import type { Contact } from '../visit/visitContact';
 
 /** Excludes the cloud summary's consent and address, so that no file can redirect transcripts. */
-export type BackupSettings = { readonly id: string } & Pick<
+type BackupSettings = { readonly id: string } & Pick<
   Settings,
   'interfaceLanguage' | 'defaultCounterpartLanguage' | 'authorName' | 'department'
 >;
 
-export interface BackupEntities {
+interface BackupEntities {
   shows: Show;
   halls: Hall;
   exhibitors: Exhibitor;

@@ -18,7 +18,7 @@ export interface Transcription {
 /** `recording` precedes the specified states: the row exists before the first sample is written. */
 export type ClipStatus = 'recording' | 'recorded' | 'transcribing' | 'done' | 'failed';
 
-export type ClipErrorCode = Exclude<LanguageErrorCode, 'cancelled'>;
+type ClipErrorCode = Exclude<LanguageErrorCode, 'cancelled'>;
 
 export interface Clip {
   readonly id: string;

@@ -1,8 +1,8 @@
 import type { PlanSize } from '../show/hall';
 
 /** A plan is stored as a directory with one overview image and, when it is larger, a grid of tiles. */
-export const OVERVIEW_EDGE_PX = 2048;
-export const TILE_EDGE_PX = 1024;
+const OVERVIEW_EDGE_PX = 2048;
+const TILE_EDGE_PX = 1024;
 
 /** An image file that covers a rectangle of the plan. The rectangle is in plan pixels. */
 export interface PlanTile extends PlanSize {

@@ -7,7 +7,7 @@ import type { CompanyReport } from './tripReport';
 
 const PRODUCT_TERM_KINDS: readonly TermKind[] = ['unitPrice', 'moq', 'leadTime', 'certification'];
 
-export interface ComparedPrice {
+interface ComparedPrice {
   readonly term: Term;
   readonly isBest: boolean;
 }

@@ -6,7 +6,7 @@ export interface ReportImage {
   readonly caption: string;
 }
 
-export interface LabeledValue {
+interface LabeledValue {
   readonly label: string;
   readonly value: string;
 }

@@ -4,7 +4,7 @@ import type { Language } from '../language/language';
 /** Han characters, kana and full-width punctuation. The group keeps matches in `split`'s result. */
 const HAN_RUN = /([\u3001-\u30ff\u3400-\u9fff\uff01-\uff9f]+)/;
 
-export type HanLanguage = Extract<Language, 'zh' | 'ja'>;
+type HanLanguage = Extract<Language, 'zh' | 'ja'>;
 
 export interface ScriptRun {
   readonly text: string;

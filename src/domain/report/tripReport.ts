@@ -65,7 +65,7 @@ export function getVisitDate({ visit }: VisitRecord): IsoDate {
 }
 
 /** Returns the show's dates, extended to include every visit. */
-export function getFullDateRange(show: Show, records: readonly VisitRecord[]): DateRange {
+function getFullDateRange(show: Show, records: readonly VisitRecord[]): DateRange {
   let { startDate, endDate } = show;
   for (const date of records.map(getVisitDate)) {
     if (date < startDate) startDate = date;

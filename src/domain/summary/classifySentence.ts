@@ -10,7 +10,7 @@ import {
   TOPIC_VOCABULARY,
 } from './summaryVocabulary';
 
-export type SentenceKind = 'followUp' | 'question' | 'introduction' | 'smallTalk' | 'statement';
+type SentenceKind = 'followUp' | 'question' | 'introduction' | 'smallTalk' | 'statement';
 
 export interface SentenceClassification {
   readonly kind: SentenceKind;

@@ -7,7 +7,7 @@ import { useInterfaceLanguage } from '../../i18n';
 import type { RecorderState, RecordingRequest } from '../../services/recorder';
 import { usePermission } from '../permissions';
 
-export type RecordingSubject = Pick<RecordingRequest, 'kind' | 'question'>;
+type RecordingSubject = Pick<RecordingRequest, 'kind' | 'question'>;
 
 export interface VisitRecording {
   /** Null unless the recorder is recording, or was interrupted in, this visit. */

@@ -3,7 +3,7 @@ import type { Token } from './patterns';
 import { canDescribeDimension, isGenericTopic, type Topic } from './topics';
 
 /** The keyword that describes a quantity. */
-export interface Label {
+interface Label {
   readonly topic: Topic;
   /**
    * `direct`: in the quantity's clause. `distant`: in an earlier clause, with no value yet.

@@ -1,7 +1,7 @@
 import type { ContextPatterns, Pattern } from './patterns';
 import type { Topic } from './topics';
 
-export type TopicPatterns = Readonly<Partial<Record<Topic, readonly Pattern[]>>>;
+type TopicPatterns = Readonly<Partial<Record<Topic, readonly Pattern[]>>>;
 
 /** One language's keywords. Patterns apply to masked text (see maskMentions), except `noMinimum`. */
 export interface KeywordVocabulary {

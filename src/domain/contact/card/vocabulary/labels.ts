@@ -10,7 +10,7 @@ export const MOBILE_LABEL = buildLabel(
   'm c mob mobile? mobi1e móvil cell cellphone cellular handy portable [hmc][./]?p whats_?app',
   '手机 手機 移动电话 行動電話 行動 手提 携帯電話 携帯 휴대전화 휴대폰 핸드폰 모바일',
 );
-export const LANDLINE_LABEL = buildLabel(
+const LANDLINE_LABEL = buildLabel(
   't p o d te[l1i] telephone telefono? tél fon phone ph office direct dir did main hotline toll.free',
   '电话 電話 座机 总机 直线 热线 專線 直通 전화 대표전화 대표번호 직통 연락처 사무실',
 );
@@ -19,11 +19,11 @@ export const FAX_LABEL = buildLabel(
   '传真 传真电话 傳真 傳真電話 ファックス ファクス ファクシミリ 팩스 전송 📠',
 );
 export const WECHAT_LABEL = buildLabel('we_?chat weixin [wv]x(?=_?:)', '微信 위챗');
-export const EMAIL_LABEL = buildLabel(
+const EMAIL_LABEL = buildLabel(
   'e e?-?mai[l1] e_mail',
   '邮箱 电子邮箱 邮件 电邮 電郵 信箱 メール 이메일 메일 전자우편',
 );
-export const WEBSITE_LABEL = buildLabel(
+const WEBSITE_LABEL = buildLabel(
   'w web website url homepage internet',
   '网址 网站 官网 網址 ホームページ 홈페이지 웹사이트',
 );
