@@ -4,6 +4,8 @@ const DEFERRED_LIBRARIES = [
   'docx',
   'jschardet',
   'libphonenumber-js',
+  'marked',
+  'papaparse',
   'pinyin-pro',
   'vcf',
   'write-excel-file/universal-single-thread',

@@ -2,7 +2,7 @@ import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
 import type { Exhibitor } from '../domain/exhibitor/exhibitor';
-import { getEntities, getEntity, observeEntity } from './queries';
+import { getEntities, getEntity, getEntityIds, observeEntity } from './queries';
 import { exhibitorsTable, visitsTable } from './tables';
 import { updateEntity, type Changes } from './writers';
 
@@ -20,7 +20,7 @@ export function observeExhibitor(database: Database, id: string): Observable<Exh
 }
 
 export function getExhibitorVisitIds(database: Database, id: string): Promise<string[]> {
-  return database.get(visitsTable.name).query(Q.where('exhibitor_id', id)).fetchIds();
+  return getEntityIds(database, visitsTable, Q.where('exhibitor_id', id));
 }
 
 export function updateExhibitor(

@@ -32,7 +32,8 @@ async function getWalkInputs(database: Database, showId: string) {
     Q.where('show_id', showId),
     Q.where('is_target', true),
     Q.where('is_visited', false),
-    Q.sortBy('sort_key'),
+    // Ordering by sort_key would make SQLite scan the whole show through exhibitors_by_name.
+    Q.sortBy('location_key'),
   );
   const hallIds = new Set(targets.map(({ hallId }) => hallId));
   const clauseLists = [
