@@ -42,6 +42,7 @@ export async function recordAnswer(page: Page, question: string) {
 export async function exportReport(page: Page, format: string) {
   await getButton(page, /^File format/).click();
   await page.getByRole('dialog').getByText(format, { exact: true }).click();
+  await expect(getButton(page, `File format, ${format}`)).toBeVisible();
   await getButton(page, 'Export report').click();
 }
 
