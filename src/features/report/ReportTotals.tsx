@@ -23,6 +23,6 @@ export function ReportTotals({ report }: { report: TripReport }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.sm },
-  total: { flexGrow: 1, flexShrink: 1, minWidth: '31%' },
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  total: { flexGrow: 1 },
 });

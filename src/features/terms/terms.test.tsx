@@ -73,7 +73,7 @@ test('deletes a term after a confirmation', async () => {
   await pressButton('Delete');
   await act(async () => platform.dialogs.closeDialog(true));
 
-  expect(await screen.findByText(/^Type a price/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Add a price/)).toBeOnTheScreen();
 });
 
 test('the counterpart types a price under a prompt in their language', async () => {

@@ -91,5 +91,5 @@ export function ReviewFooter({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

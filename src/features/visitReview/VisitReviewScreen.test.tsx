@@ -75,7 +75,7 @@ test('deletes the selected key point', async () => {
 test('completes a follow-up', async () => {
   const { expectRecord } = await renderReview();
 
-  fireEvent.press(screen.getByRole('checkbox', { name: /send a catalog/ }));
+  fireEvent.press(screen.getByRole('checkbox', { name: /Receive a catalog/ }));
 
   await expectRecord({ followUps: [{ isDone: true }] });
 });
