@@ -13,7 +13,6 @@ import { finishVisit } from '../../src/services/finishVisit';
 import { importPack } from '../../src/services/importPack';
 import type { Services } from '../../src/services/Services';
 import { startExhibitorVisit, startQuickVisit } from '../../src/services/startVisit';
-import { PICTURE_URIS } from '../fakes/cameraPictures';
 import type { FakePlatform } from '../fakes/createFakePlatform';
 import { SHANGHAI_UTC_OFFSET_MINUTES } from '../fakes/fakeDevice';
 import { ANSWER_QUESTIONS } from './answerQuestions';
@@ -38,20 +37,12 @@ interface TripContext {
 }
 
 interface TripOptions {
-  /** A positive integer that multiplies the number of visits and photos. */
-  readonly scale?: number;
-  /** The source of every photo. By default, the fake camera's picture for the photo's kind. */
-  readonly photoUri?: string;
+  /** The source of every photo. */
+  readonly photoUri: string;
 }
 
-async function importShow(services: Services, plans: readonly VisitPlan[]): Promise<string> {
-  const exhibitors = new Map(
-    [...examplePack.exhibitors, ...plans.flatMap(({ exhibitor }) => exhibitor ?? [])].map(
-      (exhibitor) => [exhibitor.booth, exhibitor],
-    ),
-  );
-  const json = JSON.stringify({ ...examplePack, exhibitors: [...exhibitors.values()] });
-  const pack = await parsePack('reference-trip.json', strToU8(json));
+async function importShow(services: Services): Promise<string> {
+  const pack = await parsePack('reference-trip.json', strToU8(JSON.stringify(examplePack)));
   if (!pack.show) throw new Error('The example pack has no show details');
   return (await importPack(services, pack, pack.show)).showId;
 }
@@ -90,7 +81,7 @@ async function completeVisit(
   context: TripContext,
   visitId: string,
   plan: VisitPlan,
-  photoUri?: string,
+  photoUri: string,
 ) {
   const { platform, services } = context;
   await updateVisit(services.database, visitId, {
@@ -103,7 +94,7 @@ async function completeVisit(
     await services.mediaStore.savePhoto({
       visitId,
       kind,
-      sourceUri: photoUri ?? PICTURE_URIS[kind],
+      sourceUri: photoUri,
     });
   platform.clock.setTimestamp(plan.startedAt + plan.durationMs);
   await finishVisit(services, visitId);
@@ -114,15 +105,12 @@ async function completeVisit(
  * Seeds a deterministic, fictional trip of 45 visits and 270 photos through the app's services, in
  * the interface language. It has four spoken languages, repeat visits and unnamed quick visits.
  */
-export async function seedReferenceTrip(
-  context: TripContext,
-  { scale = 1, photoUri }: TripOptions = {},
-) {
+export async function seedReferenceTrip(context: TripContext, { photoUri }: TripOptions) {
   const { platform, services } = context;
   const { database } = services;
   const language = getInterfaceLanguage(services.i18n);
-  const plans = planReferenceTrip(scale);
-  const showId = await importShow(services, plans);
+  const plans = planReferenceTrip();
+  const showId = await importShow(services);
   const exhibitors = await getShowExhibitors(database, showId);
   const exhibitorsByBooth = new Map(
     exhibitors.map((exhibitor) => [exhibitor.boothCode, exhibitor]),

@@ -12,7 +12,7 @@ import {
 } from './referenceTripAnswers';
 
 const VISIT_COUNT = 45;
-const DAY_COUNT = 3;
+const DAILY_VISIT_COUNT = 15;
 const FIRST_VISIT_TIME = '2027-03-16T09:30:00+08:00';
 const DAY_DURATION_MS = 24 * 60 * MS_PER_MINUTE;
 const VISIT_INTERVAL_MS = 29 * MS_PER_MINUTE;
@@ -35,20 +35,13 @@ function pickOption<Option>(visitIndex: number, options: readonly [Option, ...Op
   return options[hash % options.length] ?? options[0];
 }
 
-/** Each further run of VISIT_COUNT visits gets numbered copies of the same exhibitors. */
-function planExhibitor(visitIndex: number) {
-  const baseIndex = visitIndex % VISIT_COUNT;
-  const packIndex = Math.floor((REPEATED_VISIT_INDEXES[baseIndex] ?? baseIndex) * EXHIBITOR_STRIDE);
+function getVisitExhibitor(visitIndex: number) {
+  const packIndex = Math.floor(
+    (REPEATED_VISIT_INDEXES[visitIndex] ?? visitIndex) * EXHIBITOR_STRIDE,
+  );
   const exhibitor = examplePack.exhibitors[packIndex];
   if (!exhibitor) throw new RangeError(`The example pack has no exhibitor at index ${packIndex}`);
-  const copyIndex = Math.floor(visitIndex / VISIT_COUNT);
-  return copyIndex === 0
-    ? exhibitor
-    : {
-        ...exhibitor,
-        name: `${exhibitor.name} ${copyIndex}`,
-        booth: `${exhibitor.booth}-${copyIndex}`,
-      };
+  return exhibitor;
 }
 
 function planOffer(visitIndex: number, category = ''): Offer {
@@ -68,10 +61,9 @@ function planOffer(visitIndex: number, category = ''): Offer {
   };
 }
 
-function planVisit(visitIndex: number, scale: number) {
-  const dailyVisitCount = (VISIT_COUNT * scale) / DAY_COUNT;
-  const exhibitor = planExhibitor(visitIndex);
-  const isQuickVisit = QUICK_VISIT_INDEXES.includes(visitIndex % VISIT_COUNT);
+function planVisit(visitIndex: number) {
+  const exhibitor = getVisitExhibitor(visitIndex);
+  const isQuickVisit = QUICK_VISIT_INDEXES.includes(visitIndex);
   const answers = describeOffer(planOffer(visitIndex, exhibitor.categories[0]));
   const answerCount = isQuickVisit ? 0 : pickOption(visitIndex, [1, 2, 3, 4, 4, 5, 5, 5]);
   return {
@@ -79,9 +71,9 @@ function planVisit(visitIndex: number, scale: number) {
     language: LANGUAGES_BY_COUNTRY[exhibitor.country] ?? 'en',
     startedAt:
       Date.parse(FIRST_VISIT_TIME) +
-      Math.floor(visitIndex / dailyVisitCount) * DAY_DURATION_MS +
-      Math.round(((visitIndex % dailyVisitCount) * VISIT_INTERVAL_MS) / scale),
-    durationMs: Math.round(((answerCount * 4 + 3.5) * MS_PER_MINUTE) / scale),
+      Math.floor(visitIndex / DAILY_VISIT_COUNT) * DAY_DURATION_MS +
+      (visitIndex % DAILY_VISIT_COUNT) * VISIT_INTERVAL_MS,
+    durationMs: (answerCount * 4 + 3.5) * MS_PER_MINUTE,
     answers: ANSWER_TOPICS.slice(0, answerCount).map((topic) => ({ topic, texts: answers[topic] })),
     notes: pickOption<(typeof VISIT_NOTES)[number]>(visitIndex, VISIT_NOTES),
     rating:
@@ -101,7 +93,7 @@ function planVisit(visitIndex: number, scale: number) {
   };
 }
 
-/** Returns 45 visits for each unit of `scale`, in chronological order. */
-export function planReferenceTrip(scale: number): VisitPlan[] {
-  return Array.from({ length: VISIT_COUNT * scale }, (_, index) => planVisit(index, scale));
+/** Returns the visits in chronological order. */
+export function planReferenceTrip(): VisitPlan[] {
+  return Array.from({ length: VISIT_COUNT }, (_, index) => planVisit(index));
 }
