@@ -5,7 +5,7 @@ import type { Clip, ClipStatus } from '../domain/clip/clip';
 import { getClipAudioPath } from '../domain/media/mediaPaths';
 import { generateId } from './generateId';
 import type { Operation } from './operations';
-import { getEntities, getEntity, observeEntity, observeQuery } from './queries';
+import { getEntities, getEntity, observeEntity } from './queries';
 import { clipsTable } from './tables';
 import { insertVisitChild } from './visits';
 import { updateEntity, type Changes } from './writers';
