@@ -35,7 +35,7 @@ async function renderFloorPlan(exhibitors, { plan = PLAN, exhibitorId } = {}) {
 test('opens the hall that has remaining targets and shows their count', async () => {
   await renderFloorPlan([KITA, { ...MINAMI, hallId: 'hall2', isTarget: true }]);
 
-  expect(screen.getByRole('button', { name: 'Hall 2 1 left' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Hall 2 (1 left)' })).toBeSelected();
 });
 
 test('a shared booth opens a list that leads to an exhibitor and back', async () => {

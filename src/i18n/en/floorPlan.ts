@@ -8,7 +8,7 @@ export const floorPlan = {
   addPlan: 'Add floor plan',
   changePlan: 'Replace or remove this plan',
   unreadablePlan: 'The plan of {{hall}} can’t be shown. Replace it from the menu at the top.',
-  remaining: '{{targetCount, number}} left',
+  remaining: '({{targetCount, number}} left)',
   booth: {
     title: 'Booth {{code}}',
     details: 'Details',
@@ -19,7 +19,7 @@ export const floorPlan = {
   order: {
     title: 'Walking order',
     stop: 'Stop {{orderNumber}}',
-    byDistance: 'An order, not directions',
+    byDistance: 'Suggested order, not a route',
     byBoothCode: 'In booth number order',
     expand: 'All {{targetCount, number}}',
     collapse: 'Next only',

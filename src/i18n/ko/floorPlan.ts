@@ -11,7 +11,7 @@ export const floorPlan: KoreanCatalogue<typeof english> = {
   addPlan: '배치도 추가',
   changePlan: '배치도 바꾸기 또는 삭제',
   unreadablePlan: '{{hall}} 배치도를 열 수 없어요. 위쪽 메뉴에서 다른 이미지로 바꿔 주세요.',
-  remaining: '{{targetCount, number}}곳 남음',
+  remaining: '({{targetCount, number}}곳 남음)',
   booth: {
     title: '{{code}} 부스',
     details: '업체 정보',
