@@ -25,6 +25,8 @@ function findSmallControls(page: Page) {
       controls
         // A control that ignores touches exists only for screen readers.
         .filter((control) => getComputedStyle(control).pointerEvents !== 'none')
+        // The plan's tap gesture picks the nearest marker within 24 pt, whatever its drawn size.
+        .filter((control) => !control.closest('[data-testid=plan-viewer]'))
         .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
         .map(
           (control) =>
