@@ -4,7 +4,13 @@ import { buildClip, buildVisit } from '../../../test/factories/entities';
 import { findExcerpt } from './findExcerpt';
 
 function buildRecord(notes, ...clips) {
-  return { visit: buildVisit({ notes }), clips: clips.map(buildClip), turns: [], followUps: [] };
+  return {
+    visit: buildVisit({ notes }),
+    clips: clips.map(buildClip),
+    turns: [],
+    followUps: [],
+    contacts: [],
+  };
 }
 
 test('returns null when no text contains a term', () => {

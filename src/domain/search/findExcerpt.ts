@@ -43,7 +43,7 @@ function truncateAroundMatch(text: string, normalizedOffset: number): string {
  * match, or null when no text of the visit contains one.
  */
 export function findExcerpt(
-  { visit, clips, turns, followUps, contacts = [] }: VisitRecord,
+  { visit, clips, turns, followUps, contacts }: VisitRecord,
   terms: readonly string[],
 ): SearchableText | null {
   if (terms.length === 0) return null;
