@@ -10,7 +10,7 @@ export const visit = {
     action: 'Delete visit',
     title: 'Delete the visit to “{{companyName}}”?',
     message: 'Its notes, contacts and follow-ups are deleted.',
-    irreversible: 'You can’t undo it.',
+    irreversible: 'This can’t be undone.',
     done: 'Visit deleted',
   },
   question: {
