@@ -13,7 +13,6 @@ import { useQuery } from '../../hooks';
 import { useInterfaceLanguage } from '../../i18n';
 import type { ScreenProps } from '../../routes';
 import {
-  EmptyState,
   radii,
   Screen,
   SCREEN_MARGIN,
@@ -23,6 +22,7 @@ import {
   spacing,
 } from '../../ui';
 import { ActiveVisitBar } from '../activeVisit';
+import { VisitsEmptyState } from '../visits';
 import { ComparisonCard } from './ComparisonCard';
 import { ComparisonLegend } from './ComparisonValues';
 import { SortChips, type SortOrder } from './SortChips';
@@ -66,17 +66,7 @@ export function ComparisonScreen({ navigation, route }: ScreenProps<'Comparison'
         renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
         renderItem={({ item }) => <ComparisonCard row={item} />}
         ListFooterComponent={<ComparisonLegend rows={groups.flatMap(({ rows }) => rows)} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon={Scale}
-            title={t('comparison.empty.title')}
-            message={t('comparison.empty.message')}
-            action={{
-              label: t('comparison.empty.action'),
-              onPress: () => navigation.navigate('Visits', { showId }),
-            }}
-          />
-        }
+        ListEmptyComponent={<VisitsEmptyState showId={showId} listName="comparison" icon={Scale} />}
       />
     </Screen>
   );

@@ -10,7 +10,6 @@ import { useQuery } from '../../hooks';
 import { getCompanyName } from '../../i18n';
 import type { ScreenProps } from '../../routes';
 import {
-  EmptyState,
   ListGroup,
   radii,
   Screen,
@@ -20,6 +19,7 @@ import {
   Skeleton,
   spacing,
 } from '../../ui';
+import { VisitsEmptyState } from '../visits';
 import { ContactRow } from './ContactRow';
 import { ExportBar } from './ExportBar';
 
@@ -58,17 +58,7 @@ export function ContactsScreen({ navigation, route }: ScreenProps<'Contacts'>) {
             </ListGroup>
           </View>
         )}
-        ListEmptyComponent={
-          <EmptyState
-            icon={IdCard}
-            title={t('contacts.empty.title')}
-            message={t('contacts.empty.message')}
-            action={{
-              label: t('contacts.empty.action'),
-              onPress: () => navigation.navigate('Visits', { showId }),
-            }}
-          />
-        }
+        ListEmptyComponent={<VisitsEmptyState showId={showId} listName="contacts" icon={IdCard} />}
       />
     </Screen>
   );

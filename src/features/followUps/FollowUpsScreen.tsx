@@ -8,7 +8,6 @@ import { observeShowVisitRecords } from '../../database/visitRecords';
 import { useQuery, useToday } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import {
-  EmptyState,
   radii,
   Screen,
   SCREEN_MARGIN,
@@ -19,6 +18,7 @@ import {
   Text,
 } from '../../ui';
 import { ActiveVisitBar } from '../activeVisit';
+import { VisitsEmptyState } from '../visits';
 import { FollowUpCard } from './FollowUpCard';
 import { groupFollowUps } from './groupFollowUps';
 
@@ -67,15 +67,7 @@ export function FollowUpsScreen({ navigation, route }: ScreenProps<'FollowUps'>)
           />
         )}
         ListEmptyComponent={
-          <EmptyState
-            icon={ListChecks}
-            title={t('followUps.empty.title')}
-            message={t('followUps.empty.message')}
-            action={{
-              label: t('followUps.empty.action'),
-              onPress: () => navigation.navigate('Visits', { showId }),
-            }}
-          />
+          <VisitsEmptyState showId={showId} listName="followUps" icon={ListChecks} />
         }
       />
     </Screen>

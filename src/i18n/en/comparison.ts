@@ -19,6 +19,5 @@ export const comparison = {
   empty: {
     title: 'Nothing to compare yet',
     message: 'Prices, minimum orders and lead times from your finished visits line up here.',
-    action: 'Go to visits',
   },
 };

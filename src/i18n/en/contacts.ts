@@ -69,7 +69,6 @@ export const contacts = {
   empty: {
     title: 'No contacts yet',
     message: 'Photograph a business card or scan a QR code during a visit.',
-    action: 'Go to visits',
   },
   export: {
     action_one: 'Export {{count}} contact (.vcf)',

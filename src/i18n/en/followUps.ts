@@ -24,6 +24,5 @@ export const followUps = {
   empty: {
     title: 'Nothing to follow up yet',
     message: 'The quotes, samples and drawings you agree on at each booth are listed here.',
-    action: 'Go to visits',
   },
 };

@@ -1,5 +1,6 @@
 export const visits = {
   title: 'Visits',
+  open: 'Go to visits',
   inProgress: 'In progress',
   visitCount_one: '{{count}} visit',
   visitCount_other: '{{count}} visits',

@@ -16,6 +16,5 @@ export const comparison: KoreanCatalogue<typeof english> = {
   empty: {
     title: '아직 비교할 업체가 없어요',
     message: '방문을 마치면 단가와 최소 주문 수량, 납기를 한눈에 비교할 수 있어요.',
-    action: '방문 기록 보기',
   },
 };

@@ -72,7 +72,6 @@ export const contacts: KoreanCatalogue<typeof english> = {
   empty: {
     title: '아직 연락처가 없어요',
     message: '방문 중에 명함을 찍거나 QR 코드를 스캔해 보세요.',
-    action: '방문 기록 보기',
   },
   export: {
     action_other: '연락처 {{count}}개 내보내기 (.vcf)',

@@ -25,6 +25,5 @@ export const followUps: KoreanCatalogue<typeof english> = {
   empty: {
     title: '아직 후속 조치가 없어요',
     message: '부스에서 약속한 견적, 샘플, 도면 같은 할 일이 여기에 모여요.',
-    action: '방문 기록 보기',
   },
 };

@@ -3,6 +3,7 @@ import type { KoreanCatalogue } from './KoreanCatalogue';
 
 export const visits: KoreanCatalogue<typeof english> = {
   title: '방문 기록',
+  open: '방문 기록 보기',
   inProgress: '방문 중',
   visitCount_other: '방문 {{count}}건',
   clipCount_other: '녹음 {{count}}개',
