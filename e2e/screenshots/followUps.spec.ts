@@ -32,7 +32,10 @@ registerScreenshots('follow-ups-calendar', {
   ...tripFollowUps,
   runSteps: async (page, t) => {
     await openDueDateSheet(page, t);
-    await page.getByText(t('followUps.dueDate.choose')).click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: new RegExp(`^${t('followUps.dueDate.date')}`) })
+      .click();
   },
 });
 
