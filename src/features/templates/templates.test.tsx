@@ -136,3 +136,13 @@ test('deletes a template after confirmation', async () => {
 
   expect(await screen.findByText('Ask your own questions')).toBeOnTheScreen();
 });
+
+test('discards a new template that the user leaves without an edit', async () => {
+  const { database } = await openNewTemplate();
+  const nameInput = await screen.findByLabelText('Template name');
+
+  // The native stack reports its back button and swipe with this event.
+  fireEvent(nameInput, 'dismissed', { nativeEvent: { dismissCount: 1 } });
+
+  await waitFor(async () => expect(await getCustomTemplates(database)).toEqual([]));
+});

@@ -78,6 +78,7 @@ test('continuing after an interruption records the same question in a new clip',
   await startRecording(platform);
 
   act(() => platform.appLifecycle.emitState('background'));
+  await screen.findByLabelText('Continue recording');
   await recordClip(platform, 'Continue recording');
 
   expect(await getVisitClips(database, visit.id)).toMatchObject([{ question }, { question }]);
