@@ -5,29 +5,28 @@ registerScreenshots('recovery-database', { scenario: 'databaseError' });
 
 registerScreenshots('recovery-export-failed', {
   scenario: 'databaseError',
-  configureFakes: ({ platform }) => platform.shareSheet.rejectNextCall(),
+  // The export fails because this scenario has no files.
   runSteps: async (page, t) => {
     await page.getByRole('button', { name: t('recovery.exportData') }).click();
     await expect(page.getByText(t('recovery.exportFailed'))).toBeVisible();
   },
 });
 
-async function retryStartup(page, t, expectedReason) {
-  await page.getByRole('button', { name: t('recovery.tryAgain') }).click();
-  await expect(page.getByText(t(`recovery.${expectedReason}.title`))).toBeVisible();
-}
-
 registerScreenshots('recovery-update', {
-  scenario: 'databaseError',
-  configureFakes: ({ platform }) => platform.fileSystem.writeFile('schema-version.txt', '999'),
-  runSteps: (page, t) => retryStartup(page, t, 'updateRequired'),
+  configureFakes: async ({ platform }) => {
+    await platform.fileSystem.writeFile('schema-version.txt', '999');
+    throw new Error('Injected startup failure, so that a retry reads the schema version');
+  },
+  scenario: 'emptyShow',
+  runSteps: async (page, t) => {
+    await page.getByRole('button', { name: t('recovery.tryAgain') }).click();
+    await expect(page.getByText(t('recovery.updateRequired.title'))).toBeVisible();
+  },
 });
 
 registerScreenshots('recovery-corrupt', {
-  scenario: 'databaseError',
-  // The preview has no SQLite, so the first step of startup raises its error.
-  configureFakes: ({ platform }) => {
-    platform.fileSystem.fileExists = () => Promise.reject(new Error('file is not a database'));
-  },
-  runSteps: (page, t) => retryStartup(page, t, 'databaseCorrupt'),
+  scenario: 'emptyShow',
+  // The preview has no SQLite, so its error is injected into startup.
+  configureFakes: () => Promise.reject(new Error('database disk image is malformed')),
+  runSteps: (page, t) => page.getByText(t('recovery.databaseCorrupt.title')).waitFor(),
 });
