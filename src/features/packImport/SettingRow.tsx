@@ -27,7 +27,7 @@ export function SettingRow<Value>({ title, options, value, onChange }: SettingRo
       <Text
         color={value === null ? 'textSecondary' : 'accent'}
         align="right"
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.value}
       >
         {valueLabel}
