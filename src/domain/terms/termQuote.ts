@@ -30,10 +30,12 @@ export function truncateQuote(quote: Quote): Quote {
   const maxLength = MAX_CONTEXT_LENGTHS[quote.language];
   const [rawPrefix, words, rawSuffix] = splitQuote(quote);
   const prefix =
-    rawPrefix.length > maxLength ? `…${rawPrefix.slice(-maxLength)}` : rawPrefix.trimStart();
+    rawPrefix.length > maxLength
+      ? `…${Array.from(rawPrefix).slice(-maxLength).join('')}`
+      : rawPrefix.trimStart();
   const suffix =
     rawSuffix.trimEnd().length > maxLength
-      ? `${rawSuffix.slice(0, maxLength)}…`
+      ? `${Array.from(rawSuffix).slice(0, maxLength).join('')}…`
       : rawSuffix.trimEnd();
   return {
     language: quote.language,
