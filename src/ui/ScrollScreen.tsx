@@ -27,6 +27,8 @@ export function ScrollScreen({
       {header}
       <KeyboardAwareScrollView
         bottomOffset={Math.max(footerHeight - insets.bottom, 0) + spacing.xl}
+        // A hardware keyboard must be able to scroll content that contains no control.
+        tabIndex={0}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}

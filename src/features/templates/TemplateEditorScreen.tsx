@@ -45,9 +45,8 @@ function TemplateEditor({ template }: { template: Template }) {
       />
     </BottomBar>
   );
-  // A built-in template contains no control through which a keyboard could scroll it.
   return (
-    <ScrollScreen footer={footer} tabIndex={isBuiltIn ? 0 : undefined}>
+    <ScrollScreen footer={footer}>
       {!isBuiltIn && <TemplateFields template={template} />}
       <QuestionSection template={template} />
       <CheckpointSection template={template} />
