@@ -17,6 +17,7 @@ const VARIANTS = [
   { language: 'ko', theme: 'light', ...REGULAR_SIZE },
   { language: 'ko', theme: 'dark', ...REGULAR_SIZE },
   { language: 'en', theme: 'light', ...SMALL_SIZE },
+  { language: 'ko', theme: 'dark', ...SMALL_SIZE },
   { language: 'en', theme: 'light', ...LARGE_TEXT },
 ] as const;
 

@@ -30,7 +30,7 @@ export function FakeDatePicker({ value, minimumDate = '', language, onSelect }: 
   const gridStart = startOfWeek(month);
 
   return (
-    <View>
+    <View style={styles.calendar}>
       <View style={styles.grid}>
         <Text style={[styles.month, { color: colors.text }]}>
           {format(month, monthPattern, { locale })}
@@ -102,6 +102,8 @@ function CalendarButton({ label, text, isSelected, isDisabled, onPress }: Calend
 }
 
 const styles = StyleSheet.create({
+  // Seven 44 pt columns overflow a card's padding on a 360 pt screen.
+  calendar: { width: '100%', minWidth: 7 * 44, alignSelf: 'center' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   column: { width: '14.28%' },
   month: { flex: 1, paddingLeft: 12, fontSize: 17, fontWeight: '600' },
