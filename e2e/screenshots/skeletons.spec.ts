@@ -8,6 +8,13 @@ const SCREENS_BY_NAME = {
   exhibitor: 'ExhibitorDetail',
   plan: 'FloorPlan',
   readiness: 'OfflineReadiness',
+  visit: 'Visit',
+  visits: 'Visits',
+  review: 'VisitReview',
+  phrases: 'Phrases',
+  report: 'Report',
+  comparison: 'Comparison',
+  'follow-ups': 'FollowUps',
 } as const;
 
 const suspendQueries: PreviewCallback = ({ services }) => {
