@@ -14,7 +14,7 @@ import { ShareVisitButton } from './ShareVisitButton';
 function ReviewSkeleton() {
   const { t } = useTranslation();
   return (
-    <View accessible aria-label={t('common.loading')} style={styles.skeleton}>
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
       <Skeleton width="70%" height={48} radius={radii.badge} />
       <Skeleton height={140} radius={radii.card} />
       <Skeleton width={120} height={20} />

@@ -44,7 +44,7 @@ function observeDebouncedSearch(
 function VisitListSkeleton() {
   const { t } = useTranslation();
   return (
-    <View accessible aria-label={t('common.loading')} style={styles.skeleton}>
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
       <Skeleton width={120} height={20} />
       <Skeleton height={156} radius={radii.card} />
       <Skeleton height={156} radius={radii.card} />
