@@ -78,11 +78,10 @@ module.exports = defineConfig([
   { ignores: ['ios', 'android', 'dist', '**/.expo', 'e2e/output', 'bench/output'] },
   expoConfig,
   {
+    // By default the import graph expires after 30 seconds, and no-cycle rebuilds it mid-run.
     settings: { 'import/cache': { lifetime: Infinity }, 'import/ignore': ['node_modules'] },
     rules: {
       'no-empty': 'error',
-      // The strongly connected components pass also parses every imported package.
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/order': [
         'error',
         {
@@ -114,6 +113,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       ...hermesRules,
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-default-export': 'error',
       'import/no-restricted-paths': [
         'error',

@@ -1,8 +1,8 @@
 import { printToFileAsync } from 'expo-print';
 import { firstValueFrom, from, timeout } from 'rxjs';
 
-import { MS_PER_MINUTE } from '../domain/time/time';
 import { PAGE_MARGIN_MM } from '../domain/report/reportStyles';
+import { MS_PER_MINUTE } from '../domain/time/time';
 import type { PdfPrinter } from '../platform/PdfPrinter';
 import { moveToDocuments } from './documentFiles';
 
