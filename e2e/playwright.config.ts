@@ -19,6 +19,7 @@ process.env.E2E_RUN_ID ??= String(process.pid);
 
 export default defineConfig({
   outputDir: `output/runs/${process.env.E2E_RUN_ID}`,
+  globalSetup: './buildPreviewBundle.ts',
   fullyParallel: true,
   reporter: 'list',
   timeout: 120_000,
