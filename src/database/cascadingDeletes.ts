@@ -8,16 +8,14 @@ import { getExhibitorVisitIds } from './exhibitors';
 import { getShowHalls } from './halls';
 import { prepareDelete, prepareDeleteWhere, type Operation } from './operations';
 import { preparePendingDeletion } from './pendingDeletions';
+import { VISIT_CHILD_TABLES } from './schema';
 import {
   clipsTable,
-  contactsTable,
   exhibitorsTable,
-  followUpsTable,
   hallsTable,
   interpreterTurnsTable,
   photosTable,
   showsTable,
-  termsTable,
   visitsTable,
 } from './tables';
 import { getShowVisits, prepareVisitedFlagUpdates } from './visits';
@@ -25,14 +23,6 @@ import { writeForEntity } from './writers';
 
 // Each function deletes rows and schedules their files in one batch. MediaStore deletes the files.
 
-const VISIT_CHILD_TABLES = [
-  clipsTable,
-  photosTable,
-  followUpsTable,
-  interpreterTurnsTable,
-  termsTable,
-  contactsTable,
-];
 const SHOW_CHILD_TABLES = [hallsTable, exhibitorsTable];
 
 async function prepareChildDeletes(

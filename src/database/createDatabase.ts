@@ -1,14 +1,12 @@
 import { Database, Model, type DatabaseAdapter } from '@nozbe/watermelondb';
 import type { Associations } from '@nozbe/watermelondb/Model';
 
-import { ALL_TABLES } from './schema';
+import { ALL_TABLES, VISIT_CHILD_TABLES } from './schema';
 import { exhibitorsTable, visitsTable } from './tables';
 
 export type { Database };
 
-const VISIT_CHILD_TABLE_NAMES = ALL_TABLES.filter(({ schema }) => 'visit_id' in schema.columns).map(
-  ({ name }) => name,
-);
+const VISIT_CHILD_TABLE_NAMES = VISIT_CHILD_TABLES.map(({ name }) => name);
 
 /** Lets `Q.on` join a visit to its exhibitor and its child rows, and a child row to its visit. */
 function buildAssociations(tableName: string): Associations {

@@ -11,20 +11,12 @@ import {
 import type { Timestamp } from '../domain/time/time';
 import type { Entity, Table } from './defineTable';
 import { countEntities, getEntities, observeQuery } from './queries';
+import { VISIT_CHILD_TABLES } from './schema';
 import { getSettings, updateSettings } from './settings';
 import * as tables from './tables';
 import { getShowVisits } from './visits';
 
-const STATUS_TABLES = [
-  tables.settingsTable,
-  tables.visitsTable,
-  tables.clipsTable,
-  tables.photosTable,
-  tables.interpreterTurnsTable,
-  tables.contactsTable,
-  tables.followUpsTable,
-  tables.termsTable,
-];
+const STATUS_TABLES = [tables.settingsTable, tables.visitsTable, ...VISIT_CHILD_TABLES];
 
 async function getVisitStates(database: Database, showId: string): Promise<VisitState[]> {
   const visits = await getShowVisits(database, showId);

@@ -1,8 +1,10 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 
+import { groupBy } from '../domain/report/groupBy';
 import type { VisitRecord } from '../domain/visit/visitRecord';
 import { getEntities, observeQuery } from './queries';
+import { VISIT_CHILD_TABLES } from './schema';
 import {
   clipsTable,
   contactsTable,
@@ -14,25 +16,10 @@ import {
   visitsTable,
 } from './tables';
 
-export const RECORD_TABLES = [
-  visitsTable,
-  exhibitorsTable,
-  clipsTable,
-  photosTable,
-  followUpsTable,
-  interpreterTurnsTable,
-  termsTable,
-  contactsTable,
-];
+export const RECORD_TABLES = [visitsTable, exhibitorsTable, ...VISIT_CHILD_TABLES];
 
 function groupByVisitId<T extends { readonly visitId: string | null }>(entities: readonly T[]) {
-  const groups = new Map<T['visitId'], T[]>();
-  for (const entity of entities) {
-    const group = groups.get(entity.visitId);
-    if (group) group.push(entity);
-    else groups.set(entity.visitId, [entity]);
-  }
-  return groups;
+  return groupBy(entities, ({ visitId }) => visitId);
 }
 
 /** Oldest first. Runs eight queries, regardless of how many visits match `visitClause`. */
