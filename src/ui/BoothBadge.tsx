@@ -12,7 +12,7 @@ const BADGE_WIDTH = 60;
 const MAX_FONT_SCALE = 1.5;
 const MAX_FULL_SIZE_CODE_LENGTH = 5;
 
-export type BoothStatus = keyof typeof STATUS_TONES;
+type BoothStatus = keyof typeof STATUS_TONES;
 
 interface BoothBadgeProps {
   hall?: string | null;

@@ -1,6 +1,6 @@
 export { Badge } from './Badge';
 export { Banner } from './Banner';
-export { BoothBadge, type BoothStatus } from './BoothBadge';
+export { BoothBadge } from './BoothBadge';
 export { BottomBar } from './BottomBar';
 export { Button } from './Button';
 export { Card } from './Card';

@@ -34,7 +34,9 @@ export function groupIntoBooths(exhibitors: readonly Exhibitor[], hall: Hall): B
 }
 
 /** A shared booth stays a target until each of its targets is visited. */
-export function getBoothStatus({ exhibitors }: Booth): 'target' | 'visited' | 'default' {
+export function getBoothStatus({
+  exhibitors,
+}: Pick<Booth, 'exhibitors'>): 'target' | 'visited' | 'default' {
   if (exhibitors.some(({ isTarget, isVisited }) => isTarget && !isVisited)) return 'target';
   return exhibitors.some(({ isVisited }) => isVisited) ? 'visited' : 'default';
 }

@@ -1,20 +1,16 @@
 import { View } from 'react-native';
 
 import type { Exhibitor } from '../../domain/exhibitor/exhibitor';
+import { getBoothStatus } from '../../domain/plan/booths';
 import type { SearchResult } from '../../domain/search/search';
 import { splitByMatches } from '../../domain/search/splitByMatches';
-import { BoothBadge, type BoothStatus, createThemedStyles, radii } from '../../ui';
+import { BoothBadge, createThemedStyles, radii } from '../../ui';
 
 const OUTLINE_OFFSET = 3;
 
 interface ExhibitorBoothBadgeProps {
   exhibitor: Exhibitor;
   terms: SearchResult['terms'];
-}
-
-function getBoothStatus({ isVisited, isTarget }: Exhibitor): BoothStatus {
-  if (isVisited) return 'visited';
-  return isTarget ? 'target' : 'default';
 }
 
 /** Outlined when `terms` match a digit of the booth code; a letter alone matches most booths. */
@@ -26,7 +22,11 @@ export function ExhibitorBoothBadge({ exhibitor, terms }: ExhibitorBoothBadgePro
   );
   return (
     <View>
-      <BoothBadge hall={hallName} booth={boothCode} status={getBoothStatus(exhibitor)} />
+      <BoothBadge
+        hall={hallName}
+        booth={boothCode}
+        status={getBoothStatus({ exhibitors: [exhibitor] })}
+      />
       {isHighlighted && <View style={styles.outline} />}
     </View>
   );
